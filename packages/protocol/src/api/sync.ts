@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { idSchema } from '../fields';
+import { MAX_PUSH_MUTATION_COUNT } from '../limits';
+import { userSchema } from '../rows/user';
+import { parentTableNameSchema, ROW_SCHEMAS, type Row, type TableName } from '../tables';
+
+/**
+ * The epoch that the phone last saw, absent before its first sync. The server answers any other
+ * than its own with `epoch_changed`.
+ */
+const knownEpochSchema = idSchema.optional();
+
+export const pushRequestSchema = z.object({
+  epoch: knownEpochSchema,
+  /** Each is validated alone with `mutationSchema`, so an invalid one does not fail the batch. */
+  mutations: z.array(z.looseObject({ id: idSchema })).max(MAX_PUSH_MUTATION_COUNT),
+});
+
+export const rejectionCodeSchema = z.enum([
+  'invalid_mutation',
+  'project_limit_exceeded',
+  'entry_limit_exceeded',
+  /** The row, or its entry or report, has a tombstone. */
+  'row_deleted',
+  'project_deleted',
+  /** The row or one of its parents is not on the server. It may arrive later. */
+  'row_missing',
+]);
+export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
+
+const mutationResultSchema = z.discriminatedUnion('status', [
+  z.object({ id: idSchema, status: z.literal('applied') }),
+  z.object({
+    id: idSchema,
+    status: z.literal('rejected'),
+    code: rejectionCodeSchema,
+    message: z.string(),
+  }),
+]);
+export type MutationResult = z.infer<typeof mutationResultSchema>;
+
+export const pushResponseSchema = z.object({
+  epoch: idSchema,
+  results: z.array(mutationResultSchema),
+});
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+
+export const pullQuerySchema = z.object({
+  epoch: knownEpochSchema,
+  cursor: z.coerce.number().int().nonnegative().default(0),
+});
+
+const tombstoneSchema = z.object({ table: parentTableNameSchema, id: idSchema });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export type RowsByTable = { [Table in TableName]: Row<Table>[] };
+
+// Object.fromEntries loses the link between a table and its rows, which `RowsByTable` restores.
+const rowsByTableSchema = z.object(
+  Object.fromEntries(Object.entries(ROW_SCHEMAS).map(([table, row]) => [table, z.array(row)])),
+) as z.ZodType<unknown> as z.ZodType<RowsByTable, RowsByTable>;
+
+export const pullResponseSchema = z.object({
+  epoch: idSchema,
+  user: userSchema,
+  rows: rowsByTableSchema,
+  tombstones: z.array(tombstoneSchema),
+  /** The version that this page reaches. More pages follow while it is below `latestVersion`. */
+  cursor: z.int(),
+  latestVersion: z.int(),
+});
+export type PullResponse = z.infer<typeof pullResponseSchema>;

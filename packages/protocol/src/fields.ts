@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { MAX_LINE_LENGTH } from './limits';
+
+/** PostgreSQL rejects U+0000 and unpaired surrogates. With the `u` flag a valid pair is no match. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+export function normalizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/\s+/g, ' ');
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(normalizeText).max(maxLength);
+}
+
+export function createLineSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(normalizeLine).max(maxLength);
+}
+
+export const lineSchema = createLineSchema(MAX_LINE_LENGTH);
+
+/** Lower case only, so that the phone, PostgreSQL and file names agree on one spelling. */
+export const idSchema = z.uuid().lowercase();
+
+/** An instant in UTC, as `Date.toISOString` writes it. These strings sort chronologically. */
+export const timestampSchema = z.iso.datetime({ precision: 3 });
+
+export const localDateSchema = z.iso.date();
