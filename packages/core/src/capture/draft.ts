@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export type DraftContent = Record<string, unknown>;

@@ -1,0 +1,4 @@
+export * from './local';
+export * from './media';
+export * from './sync';
+export * from './synced';

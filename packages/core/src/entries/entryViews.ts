@@ -1,0 +1,89 @@
+import type { AudioClip, Entry, Photo } from '@sitelog/protocol';
+import { asc, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import {
+  audioClips,
+  entries,
+  photos,
+  transcriptEdits,
+  transcriptionJobs,
+  transcripts,
+} from '../database/schema';
+import { entrySyncState, type SyncState } from '../sync/syncState';
+import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
+
+/** An entry with everything that belongs to it. */
+export interface EntryView extends Entry {
+  syncState: SyncState;
+  clips: AudioClip[];
+  photos: Photo[];
+  /** Null for an entry without audio. */
+  transcript: TranscriptView | null;
+}
+
+export interface EntrySelection {
+  where: SQL | undefined;
+  orderBy: SQL[];
+  /** At most a few hundred, because the ids become query parameters. */
+  limit: number;
+}
+
+function groupByEntry<Row extends { entryId: string }>(rows: Row[]): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.entryId);
+    if (group) group.push(row);
+    else groups.set(row.entryId, [row]);
+  }
+  return groups;
+}
+
+export async function selectEntryViews(
+  db: Database,
+  { where, orderBy, limit }: EntrySelection,
+): Promise<EntryView[]> {
+  const entryRows = await db
+    .select({ ...getTableColumns(entries), syncState: entrySyncState })
+    .from(entries)
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  const entryIds = entryRows.map((entry) => entry.id);
+
+  const clipGroups = groupByEntry(
+    await db
+      .select()
+      .from(audioClips)
+      .where(inArray(audioClips.entryId, entryIds))
+      .orderBy(asc(audioClips.position)),
+  );
+  const photoGroups = groupByEntry(
+    await db
+      .select()
+      .from(photos)
+      .where(inArray(photos.entryId, entryIds))
+      .orderBy(asc(photos.position)),
+  );
+  const transcriptGroups = groupByEntry(
+    await db.select().from(transcripts).where(inArray(transcripts.entryId, entryIds)),
+  );
+  const editGroups = groupByEntry(
+    await db.select().from(transcriptEdits).where(inArray(transcriptEdits.entryId, entryIds)),
+  );
+  const jobGroups = groupByEntry(
+    await db.select().from(transcriptionJobs).where(inArray(transcriptionJobs.entryId, entryIds)),
+  );
+
+  return entryRows.map((entry) => {
+    const transcript = transcriptGroups.get(entry.id)?.[0];
+    const edits = editGroups.get(entry.id) ?? [];
+    const job = jobGroups.get(entry.id)?.[0];
+    return {
+      ...entry,
+      clips: clipGroups.get(entry.id) ?? [],
+      photos: photoGroups.get(entry.id) ?? [],
+      transcript: transcript ? buildTranscriptView(transcript, edits, job) : null,
+    };
+  });
+}

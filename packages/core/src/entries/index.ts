@@ -1,0 +1,4 @@
+export * from './diary';
+export * from './entries';
+export type { EntryView } from './entryViews';
+export * from './formatCoordinates';

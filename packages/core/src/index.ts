@@ -1,0 +1,14 @@
+export * from './account';
+export * from './annotation';
+export type { ApiClient } from './api/apiClient';
+export * from './api/apiError';
+export * from './capture';
+export type { Store } from './database/store';
+export * from './entries';
+export * from './media';
+export * from './ports';
+export * from './projects';
+export * from './report';
+export * from './sync';
+export * from './time/localTime';
+export * from './transcription';

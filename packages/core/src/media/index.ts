@@ -1,0 +1,2 @@
+export type { MediaDownloader } from './mediaDownloader';
+export type { StoredFile } from './storedFiles';

@@ -1,0 +1,92 @@
+import { FREE_PROJECT_LIMIT, type MutationValues, type Project } from '@sitelog/protocol';
+import { and, eq, ne } from 'drizzle-orm';
+
+import { selectUser } from '../account/user';
+import type { Database } from '../database/database';
+import { drafts, entries, projects } from '../database/schema';
+import type { Store } from '../database/store';
+import { applyChange } from '../sync/applyChange';
+import { entrySyncState } from '../sync/syncState';
+
+export type ProjectDetails = Pick<Project, 'name' | 'client' | 'siteLabel' | 'vocabulary'>;
+
+export class ProjectLimitError extends Error {
+  override readonly name = 'ProjectLimitError';
+}
+
+/** Archived projects count towards the limit. */
+async function isBelowProjectLimit(db: Database): Promise<boolean> {
+  const { plan } = await selectUser(db);
+  return plan === 'pro' || (await db.$count(projects)) < FREE_PROJECT_LIMIT;
+}
+
+export function canCreateProject(store: Store): Promise<boolean> {
+  return store.read(isBelowProjectLimit);
+}
+
+async function selectProject(db: Database, projectId: string): Promise<Project | null> {
+  return (await db.select().from(projects).where(eq(projects.id, projectId)).get()) ?? null;
+}
+
+export function getProject(store: Store, projectId: string): Promise<Project | null> {
+  return store.read((db) => selectProject(db, projectId));
+}
+
+/** Returns the new project's id. */
+export function createProject(store: Store, details: ProjectDetails): Promise<string> {
+  return store.write(async (transaction) => {
+    if (!(await isBelowProjectLimit(transaction.db))) {
+      throw new ProjectLimitError(`plan free allows ${FREE_PROJECT_LIMIT} projects`);
+    }
+    const rowId = transaction.createId();
+    const { timestamp } = transaction;
+    await applyChange(transaction, {
+      name: 'createProject',
+      rowId,
+      values: { ...details, status: 'active', createdAt: timestamp, updatedAt: timestamp },
+    });
+    return rowId;
+  });
+}
+
+/** Sends only the fields that differ, so that another phone's change to the others survives. */
+export function updateProject(
+  store: Store,
+  projectId: string,
+  changes: Omit<MutationValues<'updateProject'>, 'updatedAt'>,
+): Promise<void> {
+  return store.write(async (transaction) => {
+    const project: Record<string, unknown> | null = await selectProject(transaction.db, projectId);
+    const changedFields = Object.entries(changes).filter(
+      ([key, value]) => project?.[key] !== value,
+    );
+    if (changedFields.length === 0) return;
+    await applyChange(transaction, {
+      name: 'updateProject',
+      rowId: projectId,
+      values: { ...Object.fromEntries(changedFields), updatedAt: transaction.timestamp },
+    });
+  });
+}
+
+/** What deleting a project removes. */
+export interface ProjectContents {
+  entryCount: number;
+  unsyncedEntryCount: number;
+  hasDraft: boolean;
+}
+
+export function getProjectContents(store: Store, projectId: string): Promise<ProjectContents> {
+  const isInProject = eq(entries.projectId, projectId);
+  return store.read(async (db) => ({
+    entryCount: await db.$count(entries, isInProject),
+    unsyncedEntryCount: await db.$count(entries, and(isInProject, ne(entrySyncState, 'synced'))),
+    hasDraft: (await db.$count(drafts, eq(drafts.projectId, projectId))) > 0,
+  }));
+}
+
+export function deleteProject(store: Store, projectId: string): Promise<void> {
+  return store.write((transaction) =>
+    applyChange(transaction, { name: 'deleteProject', rowId: projectId, values: {} }),
+  );
+}

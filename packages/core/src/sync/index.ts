@@ -1,0 +1,2 @@
+export type { SyncEngine, SyncStatus } from './syncEngine';
+export type { SyncState } from './syncState';
