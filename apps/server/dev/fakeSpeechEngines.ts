@@ -1,0 +1,6 @@
+import type { SpeechEngines } from '../src/transcription/engines';
+
+// PLACEHOLDER
+export function createFakeSpeechEngines(): SpeechEngines {
+  return {};
+}

@@ -1,0 +1,2 @@
+/** Returns the current time. Tests hand in one that they can advance. */
+export type GetTime = () => Date;

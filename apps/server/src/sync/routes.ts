@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+import type { App } from '../http/app';
+
+// PLACEHOLDER
+export function registerSyncRoutes(_app: App, _context: ServerContext): void {}

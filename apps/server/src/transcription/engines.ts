@@ -1,0 +1,2 @@
+// PLACEHOLDER: the interfaces `SpeechRecognizer` and `Translator` belong here.
+export type SpeechEngines = Record<string, never>;

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import pino from 'pino';
+import { afterAll, beforeAll } from 'vitest';
+
+import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../dev/databases';
+import { createFakeSpeechEngines } from '../dev/fakeSpeechEngines';
+import { users } from '../src/account/schema';
+import { createSession } from '../src/auth/sessions';
+import { createServer } from '../src/server';
+
+/** Starts the API and its workers on a free port, with their own database and media directory. */
+export async function startTestServer(overrides = {}) {
+  const database = await createTemporaryDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sitelog-media-'));
+  let timeOffsetMs = 0;
+  const getTime = () => new Date(Date.now() + timeOffsetMs);
+  const server = await createServer({
+    databaseUrl: database.url,
+    migrationsDirectory: MIGRATIONS_DIRECTORY,
+    logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
+    getTime,
+    mediaDirectory,
+    storageLimitBytes: 200e9,
+    speechEngines: createFakeSpeechEngines(),
+    ...overrides,
+  });
+  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+
+  /** Sends a request. A `Uint8Array` body goes as bytes, and any other as JSON. */
+  async function sendRequest(method, requestPath, body?, headers = {}) {
+    const isBytes = body instanceof Uint8Array;
+    const contentType = isBytes ? 'application/octet-stream' : 'application/json';
+    const response = await fetch(url + requestPath, {
+      method,
+      headers: { ...(body !== undefined && { 'content-type': contentType }), ...headers },
+      body: isBytes ? body : JSON.stringify(body),
+    });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isJson = response.headers.get('content-type')?.includes('json');
+    const responseBody = isJson ? JSON.parse(bytes.toString()) : bytes;
+    return { status: response.status, headers: response.headers, body: responseBody };
+  }
+
+  /** Creates a signed-in account, whose `sendRequest` carries its session token. */
+  async function createAccount({ plan = 'free', email = `${randomUUID()}@example.com` } = {}) {
+    const [user] = await server.context.db
+      .insert(users)
+      .values({
+        id: randomUUID(),
+        email,
+        plan,
+        defaultSpokenLang: 'en',
+        defaultTranscriptLang: 'en',
+        createdAt: getTime().toISOString(),
+      })
+      .returning();
+    const session = await createSession(server.context.db, user.id, getTime());
+    const authorization = `Bearer ${session.sessionToken}`;
+    return {
+      user,
+      session,
+      sendRequest: (method, requestPath, body?, headers = {}) =>
+        sendRequest(method, requestPath, body, { authorization, ...headers }),
+    };
+  }
+
+  return {
+    url,
+    databaseUrl: database.url,
+    context: server.context,
+    sendRequest,
+    createAccount,
+    advanceTime: (durationMs) => void (timeOffsetMs += durationMs),
+    async close() {
+      await server.close();
+      await database.drop();
+      await rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Shares one server between the tests of a file. The returned object is filled before they run. */
+export function useTestServer(overrides = {}) {
+  const server = {} as Awaited<ReturnType<typeof startTestServer>>;
+  beforeAll(async () => void Object.assign(server, await startTestServer(overrides)));
+  afterAll(() => server.close());
+  return server;
+}
