@@ -1,0 +1,49 @@
+import { mkdir, open, readdir, rename, stat } from 'node:fs/promises';
+import type { Stats } from 'node:fs';
+import path from 'node:path';
+
+/** Resolves to undefined when `operation` fails because its path does not exist. */
+export async function ignoreMissingPath<Result>(
+  operation: Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await operation;
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return undefined;
+    throw error;
+  }
+}
+
+export function findFileStats(filePath: string): Promise<Stats | undefined> {
+  return ignoreMissingPath(stat(filePath));
+}
+
+/** Returns no names for a directory that does not exist. */
+export async function listDirectory(directory: string): Promise<string[]> {
+  return (await ignoreMissingPath(readdir(directory))) ?? [];
+}
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Creates `directory` and its missing parents, so that they survive a power cut. */
+export async function createDirectoryDurably(directory: string): Promise<void> {
+  let current = path.resolve(directory);
+  const firstCreated = await mkdir(current, { recursive: true });
+  while (firstCreated && current.startsWith(firstCreated)) {
+    current = path.dirname(current);
+    await flushDirectory(current);
+  }
+}
+
+/** Renames a file that has been flushed, so that the new name survives a power cut. */
+export async function moveFileDurably(sourcePath: string, targetPath: string): Promise<void> {
+  await rename(sourcePath, targetPath);
+  await flushDirectory(path.dirname(targetPath));
+}
