@@ -9,6 +9,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "audio_links" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"report_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"refresh_token_hash" text PRIMARY KEY NOT NULL,
 	"session_token_hash" text NOT NULL,
@@ -18,5 +25,207 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_sessionTokenHash_unique" UNIQUE("session_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "storage_usage" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"used_bytes" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_mutations" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "applied_mutations_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "audio_clips" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"file_id" uuid NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"waveform" smallint[] NOT NULL,
+	CONSTRAINT "audio_clips_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"title" text,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"tz_offset_min" smallint NOT NULL,
+	"local_date" date NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"location_status" text NOT NULL,
+	"spoken_lang" text NOT NULL,
+	"transcript_lang" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"report_id" uuid,
+	"kind" text NOT NULL,
+	"extension" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"uploaded_at" timestamp (3) with time zone,
+	CONSTRAINT "media_files_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"is_imported" boolean NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"original_file_id" uuid NOT NULL,
+	"annotation" jsonb,
+	"annotated_file_id" uuid,
+	"thumbnail_file_id" uuid NOT NULL,
+	"print_file_id" uuid NOT NULL,
+	CONSTRAINT "photos_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "projects" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"name" text NOT NULL,
+	"client" text,
+	"site_label" text,
+	"vocabulary" text,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "projects_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"inspector_name" text NOT NULL,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL,
+	"entry_ids" uuid[] NOT NULL,
+	"include_photos" boolean NOT NULL,
+	"include_gps" boolean NOT NULL,
+	"include_audio_links" boolean NOT NULL,
+	"audio_link_token" text,
+	"file_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "support_requests" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"message" text NOT NULL,
+	"priority" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "support_requests_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_epoch" (
+	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"epoch" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"project_id" uuid,
+	"version" bigint,
+	CONSTRAINT "tombstones_user_id_id_table_name_pk" PRIMARY KEY("user_id","id","table_name")
+);
+--> statement-breakpoint
+CREATE TABLE "transcript_edits" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"text" text NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transcript_edits_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "transcripts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"original_text" text,
+	"status" text NOT NULL,
+	"error_code" text,
+	"attempts" integer NOT NULL,
+	"superseded_edit_ids" uuid[] NOT NULL,
+	CONSTRAINT "transcripts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "audio_links" ADD CONSTRAINT "audio_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");
+ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audio_clips" ADD CONSTRAINT "audio_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_requests" ADD CONSTRAINT "support_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcript_edits" ADD CONSTRAINT "transcript_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcripts" ADD CONSTRAINT "transcripts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audio_links_user" ON "audio_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "applied_mutations_applied_at" ON "applied_mutations" USING brin ("applied_at");--> statement-breakpoint
+CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "audio_clips_entry" ON "audio_clips" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "entries_version" ON "entries" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "media_files_version" ON "media_files" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "media_files_entry" ON "media_files" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "photos_version" ON "photos" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "photos_entry" ON "photos" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "projects_version" ON "projects" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "reports_version" ON "reports" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "support_requests_version" ON "support_requests" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "tombstones_version" ON "tombstones" USING btree ("user_id","version") WHERE "tombstones"."version" is not null;--> statement-breakpoint
+CREATE INDEX "transcript_edits_version" ON "transcript_edits" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transcript_edits_entry" ON "transcript_edits" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "transcripts_version" ON "transcripts" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transcripts_entry" ON "transcripts" USING btree ("entry_id");
