@@ -1,9 +1,163 @@
+import { Mutex } from 'async-mutex';
+
+import { deleteQueuedFiles } from '../media/fileDeletions';
+import type { ImageProcessor, PickedPhoto } from '../ports';
+import { createCaptureState, type CaptureStateStore } from './captureState';
+import { createClipRecorder, type ClipRecorderDependencies } from './clipRecorder';
+import { commitDraft, deleteDraft } from './closeDraft';
+import { getDrafts, type DraftLanguages } from './draft';
+import {
+  addDraftPhotos,
+  finishDraftPhotos,
+  removeDraftPhoto,
+  type AddedPhotos,
+} from './draftPhotos';
+import { createDraftWriter, type DraftWriterDependencies } from './draftWriter';
+import { storeAnnotation, type RenderedAnnotation } from './photoAnnotation';
+
+/** Changes drafts, of which a project has at most one. Read them with `getDraftContent`. */
 export interface CaptureManager {
+  state: CaptureStateStore;
+  /** Resolves when the drafts of an earlier launch have their clips and photo copies. */
+  waitForRecovery(): Promise<void>;
+  /** The caller obtains the microphone permission first. */
+  startRecording(projectId: string): Promise<void>;
+  stopRecording(): Promise<void>;
+  removeClip(projectId: string, clipId: string): Promise<void>;
+  addPhotos(projectId: string, photos: PickedPhoto[]): Promise<AddedPhotos>;
+  /** Adds what `pick` returns, and remembers the project in case the app is destroyed meanwhile. */
+  pickPhotos(projectId: string, pick: () => Promise<PickedPhoto[]>): Promise<AddedPhotos>;
+  /** Completes a `pickPhotos` of an earlier launch. Returns its project id, or null if none ran. */
+  resumePickPhotos(takePendingPhotos: () => Promise<PickedPhoto[]>): Promise<string | null>;
+  removePhoto(projectId: string, photoId: string): Promise<void>;
+  /** Works on a photo of a draft or of a saved entry. Null restores the original. */
+  annotatePhoto(photoId: string, rendered: RenderedAnnotation | null): Promise<void>;
+  setLanguages(projectId: string, languages: Partial<DraftLanguages>): Promise<void>;
+  /** Includes a running clip. Returns the entry's id, or null when there is nothing to save. */
+  saveDraft(projectId: string): Promise<string | null>;
+  discardDraft(projectId: string): Promise<void>;
   /** Ends a running recording, keeping its clip in the draft. */
   close(): Promise<void>;
 }
 
-// PLACEHOLDER
-export function createCaptureManager(_dependencies: object): CaptureManager {
-  return { close: async () => {} };
+interface CaptureDependencies extends ClipRecorderDependencies, DraftWriterDependencies {
+  imageProcessor: ImageProcessor;
+}
+
+export function createCaptureManager(dependencies: CaptureDependencies): CaptureManager {
+  const { store, files, reportError } = dependencies;
+  const state = createCaptureState();
+  const writer = createDraftWriter(dependencies, state);
+  const photoDependencies = { ...dependencies, writer };
+  const clipRecorder = createClipRecorder(dependencies, state, writer, () => {
+    stopRecording().catch(reportError);
+  });
+
+  // Separate locks, so that stopping a recording never waits for a batch of photos.
+  const audioMutex = new Mutex();
+  const photoMutex = new Mutex();
+
+  function stopRecording(): Promise<void> {
+    return audioMutex.runExclusive(clipRecorder.stop);
+  }
+
+  function closeDraft<Result>(projectId: string, work: () => Promise<Result>): Promise<Result> {
+    return audioMutex.runExclusive(async () => {
+      if (state.getState().recordingProjectId === projectId) await clipRecorder.stop();
+      const result = await photoMutex.runExclusive(work);
+      state.setState({ automaticStopReason: null });
+      return result;
+    });
+  }
+
+  async function addPhotos(projectId: string, photos: PickedPhoto[]): Promise<AddedPhotos> {
+    const added = await photoMutex.runExclusive(() =>
+      addDraftPhotos(photoDependencies, projectId, photos),
+    );
+    if (added.photoIds.length > 0) writer.locate(projectId);
+    return added;
+  }
+
+  async function pickPhotos(
+    projectId: string,
+    pick: () => Promise<PickedPhoto[]>,
+  ): Promise<AddedPhotos> {
+    await writer.update(projectId, () => ({ isAwaitingPhoto: true }));
+    const photos = await pick().catch(async (error: unknown) => {
+      await writer.update(projectId, () => ({ isAwaitingPhoto: false }));
+      throw error;
+    });
+    // Both are queued at once, so that a Save cannot come between them.
+    const [, added] = await Promise.all([
+      writer.update(projectId, () => ({ isAwaitingPhoto: false })),
+      addPhotos(projectId, photos),
+    ]);
+    return added;
+  }
+
+  function recoverDrafts(
+    mutex: Mutex,
+    recover: (projectId: string) => Promise<void>,
+  ): Promise<void> {
+    return mutex.runExclusive(async () => {
+      for (const { projectId } of await getDrafts(store))
+        await recover(projectId).catch(reportError);
+    });
+  }
+
+  const recovery = Promise.all([
+    recoverDrafts(audioMutex, clipRecorder.recover),
+    recoverDrafts(photoMutex, (projectId) => finishDraftPhotos(photoDependencies, projectId)),
+  ]).catch(reportError);
+
+  return {
+    state,
+    stopRecording,
+    addPhotos,
+    pickPhotos,
+
+    async waitForRecovery() {
+      await recovery;
+    },
+
+    startRecording: (projectId) => audioMutex.runExclusive(() => clipRecorder.start(projectId)),
+
+    removeClip: (projectId, clipId) =>
+      writer.update(projectId, ({ clips }) => ({ clips: clips.filter(({ id }) => id !== clipId) })),
+
+    async resumePickPhotos(takePendingPhotos) {
+      const draft = (await getDrafts(store)).find(({ content }) => content.isAwaitingPhoto);
+      if (!draft) return null;
+      const { errors } = await pickPhotos(draft.projectId, takePendingPhotos);
+      for (const error of errors) reportError(error);
+      return draft.projectId;
+    },
+
+    removePhoto: (projectId, photoId) =>
+      photoMutex.runExclusive(() => removeDraftPhoto(writer, projectId, photoId)),
+
+    annotatePhoto: (photoId, rendered) =>
+      photoMutex.runExclusive(() => storeAnnotation(photoDependencies, photoId, rendered)),
+
+    setLanguages: (projectId, languages) => writer.update(projectId, () => languages),
+
+    saveDraft: (projectId) =>
+      closeDraft(projectId, async () => {
+        await clipRecorder.recover(projectId);
+        await finishDraftPhotos(photoDependencies, projectId);
+        return store.write((transaction) => commitDraft(transaction, projectId));
+      }),
+
+    discardDraft: (projectId) =>
+      closeDraft(projectId, async () => {
+        await store.write((transaction) => deleteDraft(transaction, projectId));
+        await deleteQueuedFiles(store, files).catch(reportError);
+      }),
+
+    async close() {
+      writer.close();
+      await stopRecording().catch(reportError);
+      await photoMutex.waitForUnlock();
+    },
+  };
 }

@@ -1,1 +1,15 @@
+export { CaptureError, type CaptureErrorCode } from './captureError';
 export type { CaptureManager } from './captureManager';
+export type { AutomaticStopReason, CaptureState } from './captureState';
+export {
+  getDraftContent,
+  hasDraftMedia,
+  listDraftSummaries,
+  type DraftContent,
+  type DraftLanguages,
+  type DraftPhoto,
+  type DraftSummary,
+  type EntryLocation,
+} from './draft';
+export { getAnnotatablePhoto, type AnnotatablePhoto } from './photoAnnotation';
+export { getStorageLevel, type StorageLevel } from './storageLevel';

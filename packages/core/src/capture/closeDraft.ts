@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+
+import { drafts } from '../database/schema';
+import type { Transaction } from '../database/store';
+import { createEntry, type NewPhoto } from '../entries/createEntry';
+import { queueFileDeletions } from '../media/fileDeletions';
+import { getDraftFileNames, hasDraftMedia, selectDraft, type DraftPhoto } from './draft';
+
+function toNewPhoto({ copies, ...photo }: DraftPhoto): NewPhoto {
+  if (!copies) throw new Error(`photo ${photo.id} has no copies`);
+  return { ...photo, ...copies };
+}
+
+/** Turns the project's draft into an entry and returns its id, or null if there is nothing to save. */
+export async function commitDraft(
+  transaction: Transaction,
+  projectId: string,
+): Promise<string | null> {
+  const draft = await selectDraft(transaction.db, projectId);
+  if (!draft || !hasDraftMedia(draft.content)) return null;
+  const { location, photos, recordingId, isAwaitingPhoto, ...values } = draft.content;
+  await createEntry(transaction, {
+    ...values,
+    ...location,
+    id: draft.id,
+    projectId,
+    title: null,
+    photos: photos.map(toNewPhoto),
+  });
+  await transaction.db.delete(drafts).where(eq(drafts.id, draft.id));
+  return draft.id;
+}
+
+export async function deleteDraft({ db }: Transaction, projectId: string): Promise<void> {
+  const draft = await selectDraft(db, projectId);
+  if (!draft) return;
+  await queueFileDeletions(db, getDraftFileNames(draft.content));
+  await db.delete(drafts).where(eq(drafts.id, draft.id));
+}
