@@ -16,13 +16,38 @@ CREATE TABLE "audio_links" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "session_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"refresh_token_hash" text PRIMARY KEY NOT NULL,
-	"session_token_hash" text NOT NULL,
+	"user_id" uuid,
+	"refresh_expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"subscription_id" text NOT NULL,
 	"user_id" uuid NOT NULL,
-	"session_expires_at" timestamp (3) with time zone NOT NULL,
-	"refresh_expires_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "sessions_sessionTokenHash_unique" UNIQUE("session_token_hash")
+	"entitled_until" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
 );
 --> statement-breakpoint
 CREATE TABLE "storage_usage" (
@@ -197,8 +222,29 @@ CREATE TABLE "transcripts" (
 	CONSTRAINT "transcripts_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "transcription_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"spoken_lang" text NOT NULL,
+	"transcript_lang" text NOT NULL,
+	"recognizer_id" text,
+	"outcome" jsonb,
+	CONSTRAINT "transcription_jobs_request" UNIQUE("user_id","file_id","request_id","spoken_lang","transcript_lang")
+);
+--> statement-breakpoint
+CREATE TABLE "transcription_usage" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"audio_sec" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "audio_links" ADD CONSTRAINT "audio_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_refresh_token_hash_sessions_refresh_token_hash_fk" FOREIGN KEY ("refresh_token_hash") REFERENCES "public"."sessions"("refresh_token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audio_clips" ADD CONSTRAINT "audio_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -211,8 +257,13 @@ ALTER TABLE "support_requests" ADD CONSTRAINT "support_requests_user_id_users_id
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcript_edits" ADD CONSTRAINT "transcript_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcripts" ADD CONSTRAINT "transcripts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcription_jobs" ADD CONSTRAINT "transcription_jobs_file" FOREIGN KEY ("user_id","file_id") REFERENCES "public"."media_files"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcription_usage" ADD CONSTRAINT "transcription_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audio_links_user" ON "audio_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_entitled_until" ON "subscriptions" USING btree ("entitled_until");--> statement-breakpoint
 CREATE INDEX "applied_mutations_applied_at" ON "applied_mutations" USING brin ("applied_at");--> statement-breakpoint
 CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "audio_clips_entry" ON "audio_clips" USING btree ("entry_id");--> statement-breakpoint
@@ -228,4 +279,6 @@ CREATE INDEX "tombstones_version" ON "tombstones" USING btree ("user_id","versio
 CREATE INDEX "transcript_edits_version" ON "transcript_edits" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transcript_edits_entry" ON "transcript_edits" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "transcripts_version" ON "transcripts" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "transcripts_entry" ON "transcripts" USING btree ("entry_id");
+CREATE INDEX "transcripts_entry" ON "transcripts" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "transcription_jobs_unfinished" ON "transcription_jobs" USING btree ("user_id") WHERE "transcription_jobs"."outcome" is null;--> statement-breakpoint
+CREATE INDEX "transcription_usage_user" ON "transcription_usage" USING btree ("user_id","created_at");
