@@ -1,31 +1,43 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import pino from 'pino';
 import { afterAll, beforeAll } from 'vitest';
 
 import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../dev/databases';
 import { createFakeSpeechEngines } from '../dev/fakeSpeechEngines';
+import { createFakeStoreClients } from '../dev/fakeStoreClients';
+import { startMailbox } from '../dev/mailbox';
 import { users } from '../src/account/schema';
 import { createSession } from '../src/auth/sessions';
+import { createMailer } from '../src/mail/mailer';
+import { createLogger } from '../src/operations/logger';
 import { createServer } from '../src/server';
 
 /** Starts the API and its workers on a free port, with their own database and media directory. */
 export async function startTestServer(overrides = {}) {
   const database = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sitelog-media-'));
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'sitelog-server-'));
+  const mediaDirectory = path.join(dataDirectory, 'media');
+  await mkdir(mediaDirectory);
+  const mailbox = await startMailbox();
   let timeOffsetMs = 0;
   const getTime = () => new Date(Date.now() + timeOffsetMs);
   const server = await createServer({
     databaseUrl: database.url,
     migrationsDirectory: MIGRATIONS_DIRECTORY,
-    logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
+    logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     getTime,
     mediaDirectory,
     storageLimitBytes: 200e9,
     speechEngines: createFakeSpeechEngines(),
+    accountLogDirectory: path.join(dataDirectory, 'account-log'),
+    secretKey: randomUUID(),
+    clientSignInLimit: 1_000_000,
+    mailer: createMailer(mailbox.smtpUrl, 'no-reply@sitelog.example'),
+    supportEmail: 'support@sitelog.example',
+    storeClients: createFakeStoreClients(getTime),
     ...overrides,
   });
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
@@ -72,13 +84,16 @@ export async function startTestServer(overrides = {}) {
     url,
     databaseUrl: database.url,
     context: server.context,
+    dataDirectory,
+    mailbox,
     sendRequest,
     createAccount,
     advanceTime: (durationMs) => void (timeOffsetMs += durationMs),
     async close() {
       await server.close();
       await database.drop();
-      await rm(mediaDirectory, { recursive: true, force: true });
+      await mailbox.close();
+      await rm(dataDirectory, { recursive: true, force: true });
     },
   };
 }

@@ -1,9 +1,11 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const MIGRATION_LOCK_KEY = 1;
+import { StartupError } from '../config/startupError';
+import { createConnectionError } from './connectionError';
+
+const SCHEMA_LOCK_KEY = 1;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -21,14 +23,35 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool, { casing: 'snake_case' });
 }
 
-/** Applies pending migrations. Processes that start together take turns. */
-export async function migrateDatabase(db: Database, migrationsDirectory: string): Promise<void> {
-  const client = await db.$client.connect();
+/** Opens one connection outside the pool, or throws a `StartupError` that says what to do. */
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  if (!URL.canParse(databaseUrl)) {
+    throw new StartupError('DATABASE_URL must be postgres://USER:PASSWORD@HOST:PORT/DATABASE.');
+  }
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
-    await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
+    await client.connect();
+  } catch (error) {
+    await client.end();
+    throw createConnectionError(databaseUrl, error);
+  }
+  return client;
+}
+
+/** Processes that start together take turns at `changeSchema`, which would otherwise deadlock. */
+export async function runWithSchemaLock(
+  databaseUrl: string,
+  changeSchema: () => Promise<void>,
+): Promise<void> {
+  const client = await connectClient(databaseUrl);
+  try {
+    await client.query('select pg_advisory_lock($1)', [SCHEMA_LOCK_KEY]);
+    await changeSchema();
   } finally {
     // Closing the connection releases the lock.
-    client.release(true);
+    await client.end();
   }
 }

@@ -1,8 +1,10 @@
+import http from 'node:http';
+import https from 'node:https';
+
 import swagger from '@fastify/swagger';
-import { API_HEADER_NAME, ERROR_STATUSES, type ErrorResponse } from '@sitelog/protocol';
+import { API_HEADER_NAME } from '@sitelog/protocol';
 import Fastify, {
   type FastifyBaseLogger,
-  type FastifyError,
   type FastifyInstance,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
@@ -15,6 +17,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
+import { sendError } from './errorHandler';
 import { HttpError } from './httpError';
 
 export type App = FastifyInstance<
@@ -25,28 +28,52 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
-function toErrorResponse(error: FastifyError): ErrorResponse {
-  if (error instanceof HttpError) return { code: error.code, message: error.message };
-  const status = error.statusCode ?? 500;
-  if (status === 413) return { code: 'request_too_large', message: error.message };
-  if (status < 500) return { code: 'invalid_request', message: error.message };
-  return { code: 'internal_error', message: 'the request failed on the server' };
+export interface TransportOptions {
+  /** A PEM certificate chain and key. Without them the app serves plain HTTP. */
+  tls?: { cert: string; key: string };
+  /** Addresses or CIDR ranges whose `X-Forwarded-*` headers are believed. */
+  trustedProxies?: string[];
 }
 
+/** Longer than a load balancer's usual 60 s, so that it never reuses a closed connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 72_000;
+/** Ends a stalled upload. A slow one continues for as long as bytes arrive. */
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+
+const DEFAULT_HEADERS = {
+  [API_HEADER_NAME]: '1',
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+};
+
 /** Returns a Fastify instance with validation, error responses and OpenAPI, and no routes. */
-export async function createApp(logger: FastifyBaseLogger): Promise<App> {
-  const app = Fastify({ loggerInstance: logger }).withTypeProvider<ZodTypeProvider>();
+export async function createApp(
+  logger: FastifyBaseLogger,
+  { tls, trustedProxies }: TransportOptions = {},
+): Promise<App> {
+  const serverOptions = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...tls };
+  const app = Fastify({
+    loggerInstance: logger,
+    trustProxy: trustedProxies,
+    // Fastify's `https` option would give the instance another type.
+    serverFactory: (handler) =>
+      tls ? https.createServer(serverOptions, handler) : http.createServer(serverOptions, handler),
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, reply.headers(DEFAULT_HEADERS)),
+  }).withTypeProvider<ZodTypeProvider>();
+  app.server.setTimeout(IDLE_SOCKET_TIMEOUT_MS);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
 
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header(API_HEADER_NAME, '1');
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers(DEFAULT_HEADERS);
+    if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=31536000');
   });
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const response = toErrorResponse(error);
-    if (response.code === 'internal_error') request.log.error({ err: error }, 'request failed');
-    return reply.status(ERROR_STATUSES[response.code]).send(response);
+  // A connection kept alive after its last response would hold up the shutdown.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
   });
+  app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new HttpError('not_found', 'no route matches this method and path');
   });
