@@ -17,7 +17,8 @@ export interface PhotoCopyDependencies {
   createId: CreateId;
 }
 
-function fitSize({ width, height }: ImageSize, longSidePx: number): ImageSize {
+/** Scales a size down, never up, so that its long side is at most `longSidePx`. */
+export function fitSize({ width, height }: ImageSize, longSidePx: number): ImageSize {
   const scale = Math.min(1, longSidePx / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),
