@@ -58,7 +58,9 @@ CREATE TABLE "storage_usage" (
 CREATE TABLE "applied_mutations" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"applied_at" timestamp (3) with time zone NOT NULL,
+	"applied_at_us" bigint NOT NULL,
+	"updated_row_id" uuid,
+	"updated_fields" text[],
 	CONSTRAINT "applied_mutations_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -111,6 +113,11 @@ CREATE TABLE "media_files" (
 	"sha256" text NOT NULL,
 	"uploaded_at" timestamp (3) with time zone,
 	CONSTRAINT "media_files_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "mutation_clocks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"latest_applied_at_us" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -250,6 +257,7 @@ ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_
 ALTER TABLE "audio_clips" ADD CONSTRAINT "audio_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutation_clocks" ADD CONSTRAINT "mutation_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -264,7 +272,8 @@ CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("refresh_
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_entitled_until" ON "subscriptions" USING btree ("entitled_until");--> statement-breakpoint
-CREATE INDEX "applied_mutations_applied_at" ON "applied_mutations" USING brin ("applied_at");--> statement-breakpoint
+CREATE INDEX "applied_mutations_time" ON "applied_mutations" USING brin ("applied_at_us");--> statement-breakpoint
+CREATE INDEX "applied_mutations_row" ON "applied_mutations" USING btree ("updated_row_id") WHERE "applied_mutations"."updated_row_id" is not null;--> statement-breakpoint
 CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "audio_clips_entry" ON "audio_clips" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "entries_version" ON "entries" USING btree ("user_id","version");--> statement-breakpoint
