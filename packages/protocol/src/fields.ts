@@ -26,7 +26,10 @@ export const lineSchema = createLineSchema(MAX_LINE_LENGTH);
 /** Lower case only, so that the phone, PostgreSQL and file names agree on one spelling. */
 export const idSchema = z.uuid().lowercase();
 
-/** An instant in UTC, as `Date.toISOString` writes it. These strings sort chronologically. */
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+/** ISO 8601 has a year 0000, which PostgreSQL rejects. */
+const FOUR_DIGIT_YEAR = /^[1-9]/;
 
-export const localDateSchema = z.iso.date();
+/** An instant in UTC, as `Date.toISOString` writes it. These strings sort chronologically. */
+export const timestampSchema = z.iso.datetime({ precision: 3 }).regex(FOUR_DIGIT_YEAR);
+
+export const localDateSchema = z.iso.date().regex(FOUR_DIGIT_YEAR);
