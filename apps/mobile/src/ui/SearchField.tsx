@@ -1,0 +1,72 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { createStyles, useColors, useIsDark } from './theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from './tokens';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const isDark = useIsDark();
+  return (
+    <View style={styles.field}>
+      <Icon icon={Search} size={20} color="secondaryText" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.placeholder}
+        cursorColor={colors.text}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          label={t('common.clear')}
+          icon={X}
+          fill={null}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingStart: SPACING.lg,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: 0,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

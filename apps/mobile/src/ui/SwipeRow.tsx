@@ -1,0 +1,80 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { SheetAction } from './ActionSheet';
+import { Icon } from './Icon';
+import { useIsRightToLeft } from './layoutDirection';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { RADIUS, SPACING } from './tokens';
+import { Touchable } from './Touchable';
+
+interface SwipeRowProps {
+  /** Each must also be reachable without a swipe. */
+  actions: SheetAction[];
+  children: ReactNode;
+}
+
+/** Reveals buttons when its card is swiped towards the start of the line. */
+export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
+  const colors = useColors();
+  const isRightToLeft = useIsRightToLeft();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const renderActions = (): ReactNode => (
+    <View aria-hidden={!isOpen} style={styles.actions}>
+      {actions.map(({ title, icon, isDanger, onPress }) => {
+        const tone = isDanger ? 'danger' : 'info';
+        return (
+          <Touchable
+            key={title}
+            label={title}
+            tabIndex={isOpen ? 0 : -1}
+            onPress={() => {
+              swipeableRef.current?.close();
+              onPress();
+            }}
+            style={[styles.action, { backgroundColor: colors[`${tone}Fill`] }]}
+          >
+            <Icon icon={icon} size={24} color={tone} />
+            <Text variant="tag" color={tone} isCentered>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={isRightToLeft ? renderActions : undefined}
+      renderRightActions={isRightToLeft ? undefined : renderActions}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      containerStyle={styles.container}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
+  actions: { flexDirection: 'row', gap: SPACING.sm, paddingStart: SPACING.sm },
+  action: {
+    minWidth: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+});

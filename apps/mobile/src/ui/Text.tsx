@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useColors } from './theme';
+import { TYPOGRAPHY, type ColorName } from './tokens';
+
+/** Titles are large already, and at twice their size one word would not fit a line. */
+const MAX_TITLE_SCALE = 1.4;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives all digits one width, so that times line up and timers do not jitter. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text',
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+
+const TOAST_DURATION_MS = { success: 2500, error: 6000 };
+
+interface Toast {
+  kind: keyof typeof TOAST_DURATION_MS;
+  message: string;
+}
+
+const ShowToastContext = createContext<(toast: Toast) => void>(() => {
+  throw new Error('useShowToast needs a ToastProvider');
+});
+
+/** Returns a function that shows a short message. A sheet covers it, so use a `Notice` in one. */
+export function useShowToast(): (toast: Toast) => void {
+  return use(ShowToastContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + SPACING.sm;
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && (
+        <Animated.View key={toast.message} entering={FadeInUp} style={[styles.layer, { top }]}>
+          <View style={styles.toast}>
+            <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="onStrong" />
+            <Text variant="secondaryStrong" color="onStrong" style={styles.message}>
+              {toast.message}
+            </Text>
+          </View>
+        </Animated.View>
+      )}
+    </ShowToastContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  layer: {
+    position: 'absolute',
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.strong,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flexShrink: 1 },
+}));

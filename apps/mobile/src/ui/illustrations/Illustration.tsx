@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G } from 'react-native-svg';
+
+import { useColors, useIsDark } from '../theme';
+
+interface IllustrationProps {
+  width?: number;
+  /** Shapes in a box of 280 by 220, with the ground at y = 204. They inherit the line style. */
+  children: ReactNode;
+}
+
+/** A line drawing in front of the sun. */
+export function Illustration({ width = 280, children }: IllustrationProps): ReactNode {
+  const colors = useColors();
+  // White lines would vanish on the full accent colour.
+  const sunOpacity = useIsDark() ? 0.3 : 1;
+  return (
+    <View aria-hidden style={{ width, maxWidth: '100%', aspectRatio: 280 / 220 }}>
+      <Svg width="100%" height="100%" viewBox="0 0 280 220">
+        <Circle cx={140} cy={112} r={104} fill={colors.accent} opacity={sunOpacity} />
+        <G
+          stroke={colors.text}
+          strokeWidth={4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          fill="none"
+        >
+          {children}
+        </G>
+      </Svg>
+    </View>
+  );
+}
