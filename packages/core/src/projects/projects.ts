@@ -24,12 +24,11 @@ export function canCreateProject(store: Store): Promise<boolean> {
   return store.read(isBelowProjectLimit);
 }
 
-async function selectProject(db: Database, projectId: string): Promise<Project | null> {
-  return (await db.select().from(projects).where(eq(projects.id, projectId)).get()) ?? null;
-}
-
-export function getProject(store: Store, projectId: string): Promise<Project | null> {
-  return store.read((db) => selectProject(db, projectId));
+export async function getProject(store: Store, projectId: string): Promise<Project | null> {
+  const [project] = await store.read((db) =>
+    db.select().from(projects).where(eq(projects.id, projectId)),
+  );
+  return project ?? null;
 }
 
 /** Returns the new project's id. */
@@ -49,24 +48,18 @@ export function createProject(store: Store, details: ProjectDetails): Promise<st
   });
 }
 
-/** Sends only the fields that differ, so that another phone's change to the others survives. */
 export function updateProject(
   store: Store,
   projectId: string,
   changes: Omit<MutationValues<'updateProject'>, 'updatedAt'>,
 ): Promise<void> {
-  return store.write(async (transaction) => {
-    const project: Record<string, unknown> | null = await selectProject(transaction.db, projectId);
-    const changedFields = Object.entries(changes).filter(
-      ([key, value]) => project?.[key] !== value,
-    );
-    if (changedFields.length === 0) return;
-    await applyChange(transaction, {
+  return store.write((transaction) =>
+    applyChange(transaction, {
       name: 'updateProject',
       rowId: projectId,
-      values: { ...Object.fromEntries(changedFields), updatedAt: transaction.timestamp },
-    });
-  });
+      values: { ...changes, updatedAt: transaction.timestamp },
+    }),
+  );
 }
 
 /** What deleting a project removes. */

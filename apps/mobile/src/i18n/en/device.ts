@@ -1,1 +1,11 @@
-export const device = {} as const;
+export const device = {
+  recordingNotification: {
+    title: 'Recording a site note',
+    text: 'Tap to return to your entry.',
+    stop: 'Stop',
+  },
+  datePicker: {
+    cancel: 'Cancel',
+    done: 'Done',
+  },
+} as const;

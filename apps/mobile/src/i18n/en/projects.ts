@@ -1,1 +1,49 @@
-export const projects = {} as const;
+export const projects = {
+  title: 'Projects',
+  settings: 'Settings',
+  newProject: 'New project',
+  emptyTitle: 'Create your first project',
+  emptyMessage: 'One for each site. Then walk, talk and take photos to fill your diary.',
+  allArchivedTitle: 'No active projects',
+  allArchivedMessage: 'Start a new one, or restore one from the archive.',
+  noEntries: 'No entries yet',
+  dayAndTime: '{{day}} {{time}}',
+  actionsFor: 'Actions for {{name}}',
+  edit: 'Edit project',
+  archive: 'Archive',
+  restore: 'Restore',
+  deleteProject: 'Delete project',
+  archivedToast: 'Moved to the archive',
+  restoredToast: 'Project restored',
+  deletedToast: 'Project deleted',
+  archived: {
+    title: 'Archived',
+    subtitle: 'Finished sites stay readable, and you can still make reports from them.',
+    emptyTitle: 'Nothing in the archive',
+    emptyMessage: 'When a job ends, archive its project to keep your list short.',
+  },
+  form: {
+    name: 'Project name',
+    namePlaceholder: 'Dock Street Block B',
+    nameInvalid: 'Give the project a name of up to {{max, number}} characters.',
+    client: 'Client',
+    siteLabel: 'Address',
+    optional: 'Optional',
+    vocabulary: 'Site words',
+    vocabularyPlaceholder: 'Companies, grid lines, trade terms',
+    vocabularyHint:
+      'Names and terms listed here are more likely to be spelled right in transcripts.',
+    create: 'Create project',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    empty: 'This project has no entries. Deleting it can’t be undone.',
+    message_one:
+      'Its {{count, number}} entry, with all recordings, photos and reports, will be deleted from every phone and from your backup. This can’t be undone.',
+    message_other:
+      'Its {{count, number}} entries, with all recordings, photos and reports, will be deleted from every phone and from your backup. This can’t be undone.',
+    unsynced_one: '{{count, number}} entry has not synced yet',
+    unsynced_other: '{{count, number}} entries have not synced yet',
+    draft: 'An unsaved log will be deleted too',
+  },
+} as const;

@@ -1,0 +1,2 @@
+export { RouteErrorBoundary as ErrorBoundary } from '../shell/ErrorScreen';
+export { RootLayout as default } from '../shell/RootLayout';

@@ -1,0 +1,106 @@
+import type { ProjectSummary } from '@sitelog/core';
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { IconButton } from '../../ui/IconButton';
+import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
+import { SwipeRow } from '../../ui/SwipeRow';
+import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { StoredImage } from '../media/StoredImage';
+import { DrawnCover } from './DrawnCover';
+import { useProjectActions } from './useProjectActions';
+
+const COVER_HEIGHT = 112;
+
+function useActivityText({ entryCount, lastEntry }: ProjectSummary): string {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, getRelativeDay } = useFormatters();
+  if (!lastEntry) return t('projects.noEntries');
+
+  const day = getRelativeDay(lastEntry.localDate);
+  const time = formatTime(lastEntry.recordedAt, lastEntry.tzOffsetMin);
+  const lastActivity = day
+    ? t('projects.dayAndTime', { day, time })
+    : formatDate(lastEntry.localDate);
+  return `${t('common.entryCount', { count: entryCount })} · ${lastActivity}`;
+}
+
+export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { openMenu, swipeActions, overlay } = useProjectActions(project);
+  const activityText = useActivityText(project);
+  const { id, name, siteLabel, client, coverFileIds } = project;
+  const subtitle = siteLabel ?? client;
+
+  return (
+    <SwipeRow actions={swipeActions}>
+      <View style={styles.card}>
+        <Touchable
+          label={[name, subtitle, activityText].filter(Boolean).join(', ')}
+          onPress={() => router.navigate(`/projects/${id}`)}
+          onLongPress={openMenu}
+        >
+          <View style={styles.cover}>
+            {coverFileIds.length === 0 && <DrawnCover projectId={id} />}
+            {coverFileIds.map((fileId, index) => (
+              <StoredImage key={fileId} source={{ fileId }} style={{ flex: index === 0 ? 2 : 1 }} />
+            ))}
+          </View>
+          <View style={styles.details}>
+            <View style={styles.titles}>
+              <Text variant="heading" numberOfLines={2}>
+                {name}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <Text variant="secondary">{activityText}</Text>
+          </View>
+        </Touchable>
+        <View style={styles.menuButton}>
+          <IconButton
+            label={t('projects.actionsFor', { name })}
+            icon={Ellipsis}
+            fill={null}
+            onPress={openMenu}
+          />
+        </View>
+      </View>
+      {overlay}
+    </SwipeRow>
+  );
+});
+
+export function ProjectCardSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup style={styles.card}>
+      <Skeleton height={COVER_HEIGHT} radius={0} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="58%" height={20} />
+        <Skeleton width="42%" />
+        <Skeleton width="50%" />
+      </View>
+    </SkeletonGroup>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.surface },
+  cover: { flexDirection: 'row', gap: 2, height: COVER_HEIGHT },
+  details: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  titles: { paddingEnd: TOUCH_TARGET_SIZE - SPACING.md },
+  menuButton: { position: 'absolute', top: COVER_HEIGHT + SPACING.xs, end: SPACING.xs },
+  skeletonLines: { gap: 14, padding: SPACING.lg, paddingTop: SPACING.xs },
+}));

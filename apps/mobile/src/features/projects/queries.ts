@@ -1,0 +1,98 @@
+import {
+  canCreateProject,
+  createProject,
+  deleteProject,
+  getProject,
+  getProjectContents,
+  listProjects,
+  updateProject,
+  type ProjectContents,
+  type ProjectDetails,
+  type ProjectSummary,
+} from '@sitelog/core';
+import type { Project } from '@sitelog/protocol';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../shell/servicesContext';
+import { useShowToast } from '../../ui/Toast';
+
+export function useProjectsQuery(): UseQueryResult<ProjectSummary[]> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['projects'], queryFn: () => listProjects(store) });
+}
+
+/** The data is null once the project has been deleted. */
+export function useProjectQuery(projectId: string): UseQueryResult<Project | null> {
+  const { store } = useAccount();
+  return useQuery({
+    queryKey: ['project', projectId],
+    queryFn: () => getProject(store, projectId),
+  });
+}
+
+export function useProjectContentsQuery(projectId: string): UseQueryResult<ProjectContents> {
+  const { store } = useAccount();
+  return useQuery({
+    queryKey: ['projectContents', projectId],
+    queryFn: () => getProjectContents(store, projectId),
+  });
+}
+
+/** A mutation, so that the answer is read at the moment of the tap. */
+export function useCheckProjectLimitMutation(): UseMutationResult<boolean, Error, void> {
+  const { store } = useAccount();
+  return useMutation({ mutationFn: () => canCreateProject(store) });
+}
+
+export function useCreateProjectMutation(): UseMutationResult<string, Error, ProjectDetails> {
+  const { store } = useAccount();
+  return useMutation({
+    mutationFn: (details) => createProject(store, details),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useUpdateProjectMutation(
+  projectId: string,
+): UseMutationResult<void, Error, Partial<ProjectDetails>> {
+  const { store } = useAccount();
+  return useMutation({
+    mutationFn: (changes) => updateProject(store, projectId, changes),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useToggleArchivedMutation(): UseMutationResult<void, Error, Project> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: ({ id, status }) =>
+      updateProject(store, id, { status: status === 'active' ? 'archived' : 'active' }),
+    onSuccess(_result, { status }) {
+      const message = t(status === 'active' ? 'projects.archivedToast' : 'projects.restoredToast');
+      showToast({ kind: 'success', message });
+    },
+  });
+}
+
+export function useDeleteProjectMutation(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: (projectId) => deleteProject(store, projectId),
+    onSuccess() {
+      showToast({ kind: 'success', message: t('projects.deletedToast') });
+      onDeleted();
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { SIGN_IN_CODE_LENGTH } from '@sitelog/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { createStyles, useIsDark } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+
+/** The zeros of the Arabic, Persian, Devanagari and full-width keypads. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
+
+/** Keeps the digits of typed or pasted text, whichever keypad they came from. */
+function extractDigits(text: string): string {
+  const digits = Array.from(text, (character) => {
+    const codePoint = character.charCodeAt(0);
+    const zero = ZERO_CODE_POINTS.find((first) => codePoint >= first && codePoint <= first + 9);
+    return zero === undefined ? character : String(codePoint - zero);
+  });
+  return digits.join('').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+interface CodeInputProps {
+  value: string;
+  hasError: boolean;
+  onChange(code: string): void;
+}
+
+/** Draws one box for each digit, under a single input that takes typing, pasting and autofill. */
+export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <View aria-hidden style={styles.boxes}>
+        {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.box, index === value.length && styles.active, hasError && styles.error]}
+          >
+            <Text variant="title">{value[index]}</Text>
+          </View>
+        ))}
+      </View>
+      <TextInput
+        aria-label={t('signIn.code')}
+        value={value}
+        onChangeText={(text) => onChange(extractDigits(text))}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        keyboardAppearance={useIsDark() ? 'dark' : 'light'}
+        autoFocus
+        caretHidden
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  // Digits run left to right in every language.
+  boxes: { flexDirection: 'row', gap: SPACING.sm, direction: 'ltr' },
+  box: {
+    flex: 1,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.notice,
+    backgroundColor: colors.surface,
+  },
+  active: { borderColor: colors.text },
+  error: { borderColor: colors.danger },
+  // iOS sends no touches to a view that is fully transparent.
+  input: { opacity: 0.02, color: 'transparent' },
+}));

@@ -1,0 +1,62 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createI18n } from '../i18n/i18n';
+import type { CreateServices } from '../services';
+import { ErrorScreen } from './ErrorScreen';
+import { AccountManagerContext, ServicesContext } from './servicesContext';
+import { startApp, type Runtime } from './startApp';
+
+type StartState = { status: 'starting' | 'failed' } | { status: 'ready'; runtime: Runtime };
+
+interface AppProvidersProps {
+  createServices: CreateServices;
+  children: ReactNode;
+}
+
+/** Starts the app behind the splash screen, and then renders `children` with its services. */
+export function AppProviders({ createServices, children }: AppProvidersProps): ReactNode {
+  const [i18n] = useState(createI18n);
+  const [state, setState] = useState<StartState>({ status: 'starting' });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    const startedState = startApp(createServices, i18n).then(
+      (runtime): StartState => ({ status: 'ready', runtime }),
+      (error: unknown): StartState => {
+        console.error(error);
+        return { status: 'failed' };
+      },
+    );
+    void startedState.then(setState).then(SplashScreen.hide);
+    return () =>
+      void startedState.then((result) =>
+        result.status === 'ready' ? result.runtime.accountManager.close() : undefined,
+      );
+  }, [createServices, i18n, attemptCount]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          {state.status === 'failed' && (
+            <SafeAreaProvider>
+              <ErrorScreen onRetry={() => setAttemptCount(attemptCount + 1)} />
+            </SafeAreaProvider>
+          )}
+          {state.status === 'ready' && (
+            <ServicesContext value={state.runtime.services}>
+              <AccountManagerContext value={state.runtime.accountManager}>
+                {children}
+              </AccountManagerContext>
+            </ServicesContext>
+          )}
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </I18nextProvider>
+  );
+}

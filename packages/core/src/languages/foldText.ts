@@ -1,0 +1,24 @@
+/** Accents, and the optional vowel marks of Arabic. The vowel signs of Hindi are letters. */
+const DIACRITICS = /[\u0300-\u036f\u064b-\u065f\u0670]/g;
+
+/** Letters that people type without their stroke or ligature, and that Unicode does not split. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  đ: 'd',
+  ø: 'o',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+const MARKED_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Removes the differences that a search ignores: case, accents and character width. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(DIACRITICS, '')
+    .replace(MARKED_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}
