@@ -28,31 +28,83 @@ CREATE TABLE `transcription_jobs` (
 	`superseded_edit_ids` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `downloads` (
+	`file_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `file_deletions` (
 	`file_name` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `kept_projects` (
+	`id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `local_files` (
 	`id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `uploads` (
+	`file_id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`was_confirmed` integer DEFAULT false NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`error_code` text
+);
+--> statement-breakpoint
+CREATE INDEX `uploads_order` ON `uploads` (`error_code`,`kind`,`failure_count`);--> statement-breakpoint
+CREATE TABLE `acknowledged_mutations` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`mutation` text NOT NULL,
+	`row_id` text NOT NULL,
+	`project_id` text,
+	`entry_id` text,
+	`report_id` text,
+	`applied_at_us` integer,
+	`acknowledged_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `acknowledged_mutations_entry` ON `acknowledged_mutations` (`entry_id`);--> statement-breakpoint
+CREATE INDEX `acknowledged_mutations_time` ON `acknowledged_mutations` (`acknowledged_at`);--> statement-breakpoint
+CREATE TABLE `deferred_tombstones` (
+	`id` text PRIMARY KEY NOT NULL,
+	`table_name` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`mutation` text NOT NULL,
+	`row_id` text NOT NULL,
 	`project_id` text,
-	`entry_id` text
+	`entry_id` text,
+	`report_id` text,
+	`applied_at_us` integer
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_entry` ON `outbox` (`entry_id`);--> statement-breakpoint
+CREATE INDEX `outbox_row` ON `outbox` (`row_id`);--> statement-breakpoint
 CREATE TABLE `rejected_mutations` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`mutation` text NOT NULL,
+	`row_id` text NOT NULL,
 	`project_id` text,
 	`entry_id` text,
-	`code` text NOT NULL
+	`report_id` text,
+	`applied_at_us` integer,
+	`code` text NOT NULL,
+	`pull_cursor` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `rejected_mutations_entry` ON `rejected_mutations` (`entry_id`);--> statement-breakpoint
+CREATE INDEX `rejected_mutations_row` ON `rejected_mutations` (`row_id`);--> statement-breakpoint
+CREATE TABLE `sync_positions` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`epoch` text,
+	`cursor` integer NOT NULL,
+	`latest_version` integer NOT NULL,
+	`has_completed_pull` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `audio_clips` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
