@@ -1,5 +1,91 @@
+import { audioLinkTokenSchema, getAudioLinkPath, idSchema } from '@sitelog/protocol';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
+import { HttpError } from '../http/httpError';
+import { findMediaFile } from '../media/mediaFiles';
+import { sendFile } from '../media/sendFile';
+import { findLinkedEntry, type LinkProblem } from './findLinkedEntry';
+import { renderEntryPage, renderProblemPage } from './page';
+import { CONTENT_SECURITY_POLICY } from './pageAssets';
+import { PAGE_TEXTS } from './texts';
 
-// PLACEHOLDER
-export function registerAudioLinkRoutes(_app: App, _context: ServerContext): void {}
+const LINK_ROUTE = getAudioLinkPath(':token', ':entryId');
+
+const linkParamsSchema = z.object({ token: audioLinkTokenSchema, entryId: idSchema });
+
+const PROBLEM_STATUSES: Record<LinkProblem, number> = {
+  invalid: 404,
+  notSynced: 404,
+  expired: 410,
+  turnedOff: 410,
+  deleted: 410,
+};
+
+/** The URL is the only credential, so it must reach no other site and no search index. */
+const PRIVACY_HEADERS = { 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noindex, nofollow' };
+
+function sendPage(reply: FastifyReply, status: number, html: string): FastifyReply {
+  return reply
+    .status(status)
+    .type('text/html; charset=utf-8')
+    .headers({ ...PRIVACY_HEADERS, 'content-security-policy': CONTENT_SECURITY_POLICY })
+    .send(html);
+}
+
+function sendProblemPage(reply: FastifyReply, problem: LinkProblem): FastifyReply {
+  return sendPage(reply, PROBLEM_STATUSES[problem], renderProblemPage(PAGE_TEXTS.en, problem));
+}
+
+export function registerAudioLinkRoutes(
+  app: App,
+  { db, getTime, mediaDirectory }: Pick<ServerContext, 'db' | 'getTime' | 'mediaDirectory'>,
+): void {
+  app.get(
+    LINK_ROUTE,
+    {
+      schema: {
+        tags: ['audio links'],
+        summary: 'Show the page that plays one entry of a report',
+        params: linkParamsSchema,
+      },
+      attachValidation: true,
+    },
+    async (request, reply) => {
+      if (request.validationError) return sendProblemPage(reply, 'invalid');
+      const { token, entryId } = request.params;
+      const entry = await findLinkedEntry(db, getTime(), token, entryId);
+      if (typeof entry === 'string') return sendProblemPage(reply, entry);
+      const html = renderEntryPage(PAGE_TEXTS.en, entry, getAudioLinkPath(token, entryId));
+      return sendPage(reply, 200, html);
+    },
+  );
+
+  app.get(
+    `${LINK_ROUTE}/:clipId`,
+    {
+      schema: {
+        tags: ['audio links'],
+        summary: 'Stream one clip of a linked entry',
+        params: linkParamsSchema.extend({ clipId: idSchema }),
+      },
+    },
+    async (request, reply) => {
+      const { token, entryId, clipId } = request.params;
+      const entry = await findLinkedEntry(db, getTime(), token, entryId);
+      if (typeof entry === 'string') throw new HttpError('not_found', `link state is ${entry}`);
+
+      const clip = entry.clips.find(({ id }) => id === clipId);
+      const file = clip && (await findMediaFile(db, mediaDirectory, entry.userId, clip.fileId));
+      if (!file) throw new HttpError('not_found', `entry ${entryId} has no clip ${clipId}`);
+      return sendFile(reply.headers(PRIVACY_HEADERS), file);
+    },
+  );
+
+  // A link that lost its end when it was copied.
+  app.get('/listen/*', { schema: { hide: true } }, (_request, reply) =>
+    sendProblemPage(reply, 'invalid'),
+  );
+}

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database';
 import { mediaFiles } from '../sync/schema';
+import { findFileStats } from './disk';
 
 export interface StoredMediaFile extends MediaFile {
   userId: string;
@@ -12,7 +13,7 @@ export interface StoredMediaFile extends MediaFile {
   diskPath: string;
 }
 
-export function getDiskPath(mediaDirectory: string, userId: string, file: MediaFile): string {
+function getDiskPath(mediaDirectory: string, userId: string, file: MediaFile): string {
   return path.join(mediaDirectory, getRemotePath(userId, file));
 }
 
@@ -28,4 +29,18 @@ export async function findMediaFile(
     .from(mediaFiles)
     .where(and(eq(mediaFiles.userId, userId), eq(mediaFiles.id, fileId)));
   return file && { ...file, diskPath: getDiskPath(mediaDirectory, userId, file) };
+}
+
+/** A file reaches its disk path only once verified, but a partial copy of the volume may cut it. */
+export async function isFileOnDisk(
+  mediaDirectory: string,
+  userId: string,
+  file: MediaFile,
+): Promise<boolean> {
+  const stats = await findFileStats(getDiskPath(mediaDirectory, userId, file));
+  return stats?.size === file.sizeBytes;
+}
+
+export function getUserDirectory(mediaDirectory: string, userId: string): string {
+  return path.join(mediaDirectory, 'users', userId);
 }

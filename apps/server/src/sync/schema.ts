@@ -224,12 +224,27 @@ export const tombstones = pgTable(
 /** The idempotency records: a mutation whose id is here is acknowledged and not applied again. */
 export const appliedMutations = pgTable(
   'applied_mutations',
-  { ...keyColumns, appliedAt: isoTimestamp().notNull() },
+  {
+    ...keyColumns,
+    appliedAtUs: bigint({ mode: 'number' }).notNull(),
+    /** What an update wrote, which an older update must not overwrite when it is replayed. */
+    updatedRowId: uuid(),
+    updatedFields: text().array(),
+  },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index('applied_mutations_applied_at').using('brin', table.appliedAt),
+    index('applied_mutations_time').using('brin', table.appliedAtUs),
+    index('applied_mutations_row').on(table.updatedRowId).where(isNotNull(table.updatedRowId)),
   ],
 );
+
+/** The highest `appliedAtUs` of each user. It keeps the order when processes' clocks disagree. */
+export const mutationClocks = pgTable('mutation_clocks', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  latestAppliedAtUs: bigint({ mode: 'number' }).notNull(),
+});
 
 /** Holds one row. A restore replaces its epoch, which tells phones to send their changes again. */
 export const syncEpoch = pgTable('sync_epoch', {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fields';
+import { idSchema, timestampSchema } from '../fields';
 import { MAX_PUSH_MUTATION_COUNT } from '../limits';
+import { mutationSchema } from '../mutations';
 import { userSchema } from '../rows/user';
 import { parentTableNameSchema, ROW_SCHEMAS, type Row, type TableName } from '../tables';
 
@@ -11,10 +12,28 @@ import { parentTableNameSchema, ROW_SCHEMAS, type Row, type TableName } from '..
  */
 const knownEpochSchema = idSchema.optional();
 
+/** Server time in microseconds, which rises with each mutation that an account applies. */
+const appliedAtUsSchema = z.int().nonnegative();
+
+const mutationEnvelopeSchema = z.looseObject({
+  id: idSchema,
+  /**
+   * Set on a replay after a restore, to the value that acknowledged the mutation. A replayed update
+   * leaves alone each field that a later update has written.
+   */
+  appliedAtUs: appliedAtUsSchema.optional(),
+});
+
 export const pushRequestSchema = z.object({
   epoch: knownEpochSchema,
   /** Each is validated alone with `mutationSchema`, so an invalid one does not fail the batch. */
-  mutations: z.array(z.looseObject({ id: idSchema })).max(MAX_PUSH_MUTATION_COUNT),
+  mutations: z.array(mutationEnvelopeSchema).max(MAX_PUSH_MUTATION_COUNT),
+});
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+
+/** The request with every mutation spelled out, for the OpenAPI document. */
+export const documentedPushRequestSchema = pushRequestSchema.extend({
+  mutations: z.array(mutationEnvelopeSchema.and(mutationSchema)).max(MAX_PUSH_MUTATION_COUNT),
 });
 
 export const rejectionCodeSchema = z.enum([
@@ -30,7 +49,7 @@ export const rejectionCodeSchema = z.enum([
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 
 const mutationResultSchema = z.discriminatedUnion('status', [
-  z.object({ id: idSchema, status: z.literal('applied') }),
+  z.object({ id: idSchema, status: z.literal('applied'), appliedAtUs: appliedAtUsSchema }),
   z.object({
     id: idSchema,
     status: z.literal('rejected'),
@@ -42,6 +61,8 @@ export type MutationResult = z.infer<typeof mutationResultSchema>;
 
 export const pushResponseSchema = z.object({
   epoch: idSchema,
+  /** The server's time, by which a phone ages its acknowledged mutations. */
+  receivedAt: timestampSchema,
   results: z.array(mutationResultSchema),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
@@ -49,7 +70,10 @@ export type PushResponse = z.infer<typeof pushResponseSchema>;
 export const pullQuerySchema = z.object({
   epoch: knownEpochSchema,
   cursor: z.coerce.number().int().nonnegative().default(0),
+  /** Asks for fewer rows than the server's maximum, on a slow connection. */
+  limit: z.coerce.number().int().positive().optional(),
 });
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 
 const tombstoneSchema = z.object({ table: parentTableNameSchema, id: idSchema });
 export type Tombstone = z.infer<typeof tombstoneSchema>;

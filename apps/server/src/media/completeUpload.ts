@@ -1,0 +1,101 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { rm, writeFile, type FileHandle } from 'node:fs/promises';
+import path from 'node:path';
+
+import { and, eq } from 'drizzle-orm';
+
+import { users } from '../account/schema';
+import type { ServerContext } from '../context';
+import type { Transaction } from '../database/database';
+import { HttpError } from '../http/httpError';
+import { mediaFiles } from '../sync/schema';
+import { lockUserState } from '../sync/userState';
+import { createDirectoryDurably, moveFileDurably } from './disk';
+import { findMediaFile, type StoredMediaFile } from './mediaFiles';
+import { getPartialPath } from './partialFiles';
+import { addStorageUsage, checkStorageLimit } from './storageUsage';
+
+export type UploadServices = Pick<
+  ServerContext,
+  'db' | 'getTime' | 'mediaDirectory' | 'storageLimitBytes'
+>;
+
+const COPY_BUFFER_BYTES = 512 * 1024;
+
+/** Copies `source` to a flushed file, and returns the SHA-256 of exactly the bytes copied. */
+async function copyAndHash(source: FileHandle, targetPath: string): Promise<string> {
+  const hash = createHash('sha256');
+  const buffer = Buffer.allocUnsafe(COPY_BUFFER_BYTES);
+
+  async function* readBlocks(): AsyncGenerator<Buffer> {
+    for (let position = 0; ;) {
+      const { bytesRead } = await source.read({ buffer, position });
+      if (bytesRead === 0) return;
+      position += bytesRead;
+      const block = buffer.subarray(0, bytesRead);
+      hash.update(block);
+      yield block;
+    }
+  }
+
+  await writeFile(targetPath, readBlocks(), { flush: true });
+  return hash.digest('hex');
+}
+
+/** Sets or clears `uploadedAt` under a new version, so that every phone pulls the change. */
+export async function setUploadedAt(
+  transaction: Transaction,
+  file: Pick<StoredMediaFile, 'userId' | 'id' | 'sizeBytes'>,
+  uploadedAt: string | null,
+  version: number,
+): Promise<void> {
+  await transaction
+    .update(mediaFiles)
+    .set({ uploadedAt, version })
+    .where(and(eq(mediaFiles.userId, file.userId), eq(mediaFiles.id, file.id)));
+  await transaction.update(users).set({ latestVersion: version }).where(eq(users.id, file.userId));
+  await addStorageUsage(transaction, file.userId, uploadedAt ? file.sizeBytes : -file.sizeBytes);
+}
+
+/** Holds the user's lock, so that no file appears after its entry's deletion has committed. */
+function publishFile(
+  { db, getTime, mediaDirectory, storageLimitBytes }: UploadServices,
+  { userId, id }: StoredMediaFile,
+  verifiedPath: string,
+): Promise<string> {
+  return db.transaction(async (transaction) => {
+    const { latestVersion } = await lockUserState(transaction, userId);
+    const file = await findMediaFile(transaction, mediaDirectory, userId, id);
+    if (!file) throw new HttpError('file_not_registered', `file ${id} was deleted during upload`);
+    if (file.uploadedAt) return file.uploadedAt;
+    await checkStorageLimit(transaction, storageLimitBytes, userId, file.sizeBytes);
+
+    await createDirectoryDurably(path.dirname(file.diskPath));
+    await moveFileDurably(verifiedPath, file.diskPath);
+    const uploadedAt = getTime().toISOString();
+    await setUploadedAt(transaction, file, uploadedAt, latestVersion + 1);
+    return uploadedAt;
+  });
+}
+
+/**
+ * Verifies the partial file, makes it durable at its disk path and returns `uploadedAt`. It works
+ * on a private copy, because a request in any process may still be writing to the partial file.
+ */
+export async function completeUpload(
+  services: UploadServices,
+  file: StoredMediaFile,
+  partial: FileHandle,
+): Promise<string> {
+  const copyPath = `${getPartialPath(services.mediaDirectory, file)}.${randomUUID()}`;
+  try {
+    const sha256 = await copyAndHash(partial, copyPath);
+    if (sha256 !== file.sha256) {
+      const message = `sha256 ${sha256} of the upload differs from ${file.sha256} of its row`;
+      throw new HttpError('upload_checksum_mismatch', message);
+    }
+    return await publishFile(services, file, copyPath);
+  } finally {
+    await rm(copyPath, { force: true });
+  }
+}

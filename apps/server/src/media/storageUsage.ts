@@ -1,0 +1,36 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database, Transaction } from '../database/database';
+import { HttpError } from '../http/httpError';
+import { storageUsage } from './schema';
+
+/** The caller holds the user's row lock. `sizeBytes` is negative for removed files. */
+export async function addStorageUsage(
+  transaction: Transaction,
+  userId: string,
+  sizeBytes: number,
+): Promise<void> {
+  if (sizeBytes === 0) return;
+  await transaction
+    .insert(storageUsage)
+    .values({ userId, usedBytes: sizeBytes })
+    .onConflictDoUpdate({
+      target: storageUsage.userId,
+      set: { usedBytes: sql`${storageUsage.usedBytes} + ${sizeBytes}` },
+    });
+}
+
+/** Throws unless the account has room for `sizeBytes` more. */
+export async function checkStorageLimit(
+  db: Database | Transaction,
+  storageLimitBytes: number,
+  userId: string,
+  sizeBytes: number,
+): Promise<void> {
+  const [usage] = await db.select().from(storageUsage).where(eq(storageUsage.userId, userId));
+  const totalBytes = (usage?.usedBytes ?? 0) + sizeBytes;
+  if (totalBytes > storageLimitBytes) {
+    const message = `${totalBytes} bytes would exceed storageLimitBytes ${storageLimitBytes}`;
+    throw new HttpError('storage_limit_exceeded', message);
+  }
+}

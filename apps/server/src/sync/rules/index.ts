@@ -1,0 +1,54 @@
+import {
+  MAX_CLIPS_PER_ENTRY,
+  MAX_PHOTOS_PER_ENTRY,
+  MUTATIONS,
+  TABLE_NAMES,
+  type Mutation,
+  type Row,
+  type TableName,
+} from '@sitelog/protocol';
+
+import { getNewRow, mapTables } from '../batch';
+import { audioClips, photos } from '../schema';
+import type { SyncedRow } from '../tables';
+import type { CreateRule, LoadCreateRule, RuleContext } from './createRule';
+import { limitRowsPerEntry, loadEntryRule } from './entries';
+import { loadMediaFileRule } from './mediaFiles';
+import { loadProjectRule } from './projects';
+import { loadReportRule } from './reports';
+import { loadSupportRequestRule } from './supportRequests';
+
+/** A table that is not listed accepts every valid row whose parents exist. */
+const RULE_LOADERS: { [Table in TableName]?: LoadCreateRule<Row<Table>> } = {
+  projects: loadProjectRule,
+  entries: loadEntryRule,
+  audioClips: limitRowsPerEntry(audioClips, MAX_CLIPS_PER_ENTRY),
+  photos: limitRowsPerEntry(photos, MAX_PHOTOS_PER_ENTRY),
+  reports: loadReportRule,
+  mediaFiles: loadMediaFileRule,
+  supportRequests: loadSupportRequestRule,
+};
+
+export type CreateRules = Partial<Record<TableName, CreateRule<SyncedRow>>>;
+
+/** Loads the rule of each table in which `mutations` create rows. */
+export async function loadCreateRules(
+  context: RuleContext,
+  mutations: Mutation[],
+): Promise<CreateRules> {
+  const newRows = mapTables((): SyncedRow[] => []);
+  for (const mutation of mutations) {
+    const definition = MUTATIONS[mutation.name];
+    if (definition.operation === 'create') newRows[definition.table].push(getNewRow(mutation));
+  }
+
+  const rules: CreateRules = {};
+  for (const tableName of TABLE_NAMES) {
+    // A rule receives only rows that `mutationSchema` has validated for its own table.
+    const loadRule = RULE_LOADERS[tableName] as LoadCreateRule<SyncedRow> | undefined;
+    if (loadRule && newRows[tableName].length > 0) {
+      rules[tableName] = await loadRule(context, newRows[tableName]);
+    }
+  }
+  return rules;
+}

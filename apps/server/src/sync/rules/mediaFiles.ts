@@ -1,0 +1,29 @@
+import type { MediaFile } from '@sitelog/protocol';
+
+import { isFileOnDisk } from '../../media/mediaFiles';
+import { addStorageUsage } from '../../media/storageUsage';
+import type { CreateRule, RuleContext } from './createRule';
+
+/**
+ * A new file has no `uploadedAt`, unless a restore lost its row and left its bytes. Those are
+ * adopted, because the phone that replays the row may no longer hold the file.
+ */
+export async function loadMediaFileRule(
+  { transaction, batch, mediaDirectory, receivedAt }: RuleContext,
+  newFiles: MediaFile[],
+): Promise<CreateRule<MediaFile>> {
+  const onDiskFlags = await Promise.all(
+    newFiles.map((file) => isFileOnDisk(mediaDirectory, batch.user.id, file)),
+  );
+  const onDiskIds = new Set(newFiles.filter((_, index) => onDiskFlags[index]).map(({ id }) => id));
+  let adoptedBytes = 0;
+
+  return {
+    acceptRow(file) {
+      if (!onDiskIds.has(file.id)) return { ...file, uploadedAt: null };
+      adoptedBytes += file.sizeBytes;
+      return { ...file, uploadedAt: receivedAt };
+    },
+    finish: () => addStorageUsage(transaction, batch.user.id, adoptedBytes),
+  };
+}

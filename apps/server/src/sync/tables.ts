@@ -1,0 +1,55 @@
+import { PARENT_FIELDS, type ParentTableName, type TableName } from '@sitelog/protocol';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+import type { Database, Transaction } from '../database/database';
+import * as schema from './schema';
+
+type SyncedTable = PgTable & Record<'userId' | 'id' | 'version' | 'jsonBytes', PgColumn>;
+
+/** Fails to compile until `schema.ts` exports a table under each of the protocol's names. */
+export const SYNCED_TABLES: Record<TableName, SyncedTable> = schema;
+
+type ParentIds = Partial<Record<(typeof PARENT_FIELDS)[ParentTableName], string | null>>;
+
+/** A row of any synced table, with the protocol's fields. */
+export type SyncedRow = { id: string } & ParentIds;
+
+export interface RowKey {
+  tableName: TableName;
+  id: string;
+}
+
+export const PARENT_TABLE_NAMES = Object.keys(PARENT_FIELDS) as ParentTableName[];
+
+/** Returns the ancestors that `row` refers to, its project first. */
+export function listParentKeys(row: ParentIds): RowKey[] {
+  const keys: RowKey[] = [];
+  for (const tableName of PARENT_TABLE_NAMES) {
+    const id = row[PARENT_FIELDS[tableName]];
+    if (id) keys.push({ tableName, id });
+  }
+  return keys;
+}
+
+/** Unlike `inArray`, sends one parameter however many `ids` there are. */
+export function matchIds(column: PgColumn, ids: Iterable<string>): SQL {
+  return sql`${column} = any(${sql.param([...ids])}::uuid[])`;
+}
+
+/** Returns the user's rows that meet `condition`, without the columns that only the server has. */
+export async function selectRows(
+  db: Database | Transaction,
+  tableName: TableName,
+  ownerId: string,
+  condition: SQL | undefined,
+): Promise<SyncedRow[]> {
+  const table = SYNCED_TABLES[tableName];
+  const { userId, version, jsonBytes, ...protocolColumns } = getTableColumns(table);
+  const rows = await db
+    .select(protocolColumns)
+    .from(table)
+    .where(and(eq(table.userId, ownerId), condition));
+  // The union of all tables has no column types, but every table has the columns of `SyncedRow`.
+  return rows as SyncedRow[];
+}
