@@ -53,6 +53,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       // For `get`, Drizzle expects the row itself, or undefined, although its types omit that.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // Drizzle reads `casing` only from the third argument. The second is a batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -8,7 +8,7 @@ export interface Transaction {
   /** The device time at which the transaction began. */
   timestamp: string;
   createId: CreateId;
-  /** Set by `applyChange`, so that the sync loop starts after the commit. */
+  /** Set by a write that gives the sync engine work, so that it runs after the commit. */
   hasMutations: boolean;
 }
 

@@ -1,2 +1,3 @@
+export { getProjectStorage, setProjectKept, type ProjectStorage } from './keptProjects';
 export type { MediaDownloader } from './mediaDownloader';
 export type { StoredFile } from './storedFiles';

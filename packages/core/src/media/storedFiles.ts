@@ -1,6 +1,6 @@
 import { getFileName, type MediaFile } from '@sitelog/protocol';
 
-import { localFiles } from '../database/schema';
+import { localFiles, uploads } from '../database/schema';
 import type { Transaction } from '../database/store';
 import type { FileStore } from '../ports';
 import { applyChange } from '../sync/applyChange';
@@ -29,7 +29,7 @@ export async function storeFile(
   return describeFile(files, identity);
 }
 
-/** Gives a stored file its row, which puts it in the upload queue. */
+/** Gives a stored file its row, and puts it in the upload queue. */
 export async function registerFile(
   transaction: Transaction,
   { id, ...description }: StoredFile,
@@ -38,4 +38,5 @@ export async function registerFile(
   const values = { ...description, ...owner };
   await applyChange(transaction, { name: 'createMediaFile', rowId: id, values });
   await transaction.db.insert(localFiles).values({ id });
+  await transaction.db.insert(uploads).values({ fileId: id, kind: description.kind });
 }

@@ -5,11 +5,11 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/database';
 import { outbox, SYNCED_TABLES } from '../database/schema';
 import type { Transaction } from '../database/store';
-import { deleteRowTree } from './deleteRowTree';
+import { deleteRowTrees } from './deleteRowTrees';
 
-type Scope = Pick<typeof outbox.$inferSelect, 'projectId' | 'entryId'>;
+type Scope = Pick<typeof outbox.$inferSelect, 'projectId' | 'entryId' | 'reportId'>;
 
-/** Returns the project and entry that the row of `mutation` is or belongs to. */
+/** Returns the project, entry and report that the row of `mutation` is or belongs to. */
 async function getScope(db: Database, mutation: Mutation): Promise<Scope> {
   const { table: tableName, operation } = MUTATIONS[mutation.name];
   const table = SYNCED_TABLES[tableName];
@@ -20,13 +20,17 @@ async function getScope(db: Database, mutation: Mutation): Promise<Scope> {
           Partial<Scope> | undefined);
   if (!row) throw new Error(`${mutation.name}: ${tableName} has no row ${mutation.rowId}`);
 
+  // A deletion has no scope, so that it outlives the mutations that are deleted with their rows.
+  if (operation === 'delete') return { projectId: null, entryId: null, reportId: null };
   return {
     projectId: tableName === 'projects' ? mutation.rowId : (row.projectId ?? null),
     entryId: tableName === 'entries' ? mutation.rowId : (row.entryId ?? null),
+    reportId: tableName === 'reports' ? mutation.rowId : (row.reportId ?? null),
   };
 }
 
-async function writeRow(db: Database, { name, rowId, values }: Mutation): Promise<void> {
+/** Applies `mutation` to the local tables only. */
+export async function writeRow(db: Database, { name, rowId, values }: Mutation): Promise<void> {
   const definition = MUTATIONS[name];
   const table: SQLiteTable = SYNCED_TABLES[definition.table];
   switch (definition.operation) {
@@ -37,7 +41,7 @@ async function writeRow(db: Database, { name, rowId, values }: Mutation): Promis
       await db.update(table).set(values).where(eq(SYNCED_TABLES[definition.table].id, rowId));
       break;
     case 'delete':
-      await deleteRowTree(db, definition.table, rowId);
+      await deleteRowTrees(db, definition.table, [rowId]);
       break;
   }
 }
@@ -51,6 +55,6 @@ export async function applyChange(transaction: Transaction, change: Change): Pro
   const mutation = mutationSchema.parse({ ...change, id: transaction.createId() });
   const scope = await getScope(db, mutation);
   await writeRow(db, mutation);
-  await db.insert(outbox).values({ mutation, ...scope });
+  await db.insert(outbox).values({ mutation, rowId: mutation.rowId, ...scope });
   transaction.hasMutations = true;
 }

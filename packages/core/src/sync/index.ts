@@ -1,2 +1,10 @@
-export type { SyncEngine, SyncStatus } from './syncEngine';
+export { discardRejection } from './discardRejection';
+export { listMoveTargets, moveRejection } from './moveRejection';
+export type { RejectionReason } from './problemGroups';
+export { listRejections, type Rejection, type Remedy } from './rejections';
+export { retryRejection } from './retryRejections';
+export type { SyncEngine } from './syncEngine';
+export { getFirstDownloadProgress } from './syncPosition';
 export type { SyncState } from './syncState';
+export type { SyncStatus } from './syncStatus';
+export * from './waitingItems';

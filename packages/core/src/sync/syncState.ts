@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { entries, mediaFiles, outbox, rejectedMutations } from '../database/schema';
+import { entries, mediaFiles, outbox, rejectedMutations, uploads } from '../database/schema';
 
 export type SyncState = 'local' | 'uploading' | 'synced' | 'error';
 
@@ -12,6 +12,10 @@ export type SyncState = 'local' | 'uploading' | 'synced' | 'error';
 export const entrySyncState = sql<SyncState>`${sql`case
   when exists (select 1 from ${rejectedMutations} where ${rejectedMutations.entryId} = ${entries.id})
     then 'error'
+  when exists (
+    select 1 from ${mediaFiles} cross join ${uploads} on ${uploads.fileId} = ${mediaFiles.id}
+    where ${mediaFiles.entryId} = ${entries.id} and ${uploads.errorCode} is not null
+  ) then 'error'
   when exists (select 1 from ${outbox} where ${outbox.entryId} = ${entries.id})
     then 'local'
   when exists (

@@ -6,6 +6,11 @@ export interface BackgroundTask {
   stop(): Promise<void>;
 }
 
+export interface AwaitableTask extends BackgroundTask {
+  /** Like `run`, without starting a run. */
+  waitUntilIdle(): Promise<void>;
+}
+
 const DELAY_AFTER_ERROR_MS = 30_000;
 
 /**
@@ -16,7 +21,7 @@ export function createBackgroundTask(
   work: (stopSignal: AbortSignal) => Promise<number | null>,
   clock: Clock,
   reportError: ReportError,
-): BackgroundTask {
+): AwaitableTask {
   const stopController = new AbortController();
   const stopSignal = stopController.signal;
   let currentRun: Promise<void> | null = null;
@@ -55,5 +60,5 @@ export function createBackgroundTask(
     await currentRun;
   }
 
-  return { run, stop };
+  return { run, waitUntilIdle: async () => void (await currentRun), stop };
 }

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  createHttpTranscriber,
+  systemClock,
+  type Billing,
+  type BillingAccount,
+  type CoreServices,
+} from '../src';
+import { createChromiumPrinter } from './chromiumPrinter';
+import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createFakeRecorder } from './fakeRecorder';
+import { createMemorySecureStorage, createNodeAccountStorage } from './nodeStorage';
+import { createSharpImageProcessor } from './sharpImageProcessor';
+import { createSwitchableNetwork } from './switchableNetwork';
+
+export interface NodeServiceOptions extends Partial<CoreServices> {
+  apiUrl: string;
+  /** An existing directory for the databases, media and temporary files. */
+  dataDirectory: string;
+}
+
+/** Node has no app store, so nothing is on sale and the plan is what the server last said. */
+function createStorelessBilling({ getCachedEntitlement }: BillingAccount): Billing {
+  return {
+    listPackages: async () => [],
+    getEntitlement: getCachedEntitlement,
+    purchase: async () => 'cancelled',
+    restore: getCachedEntitlement,
+    close: async () => undefined,
+  };
+}
+
+/** Returns the services that let `core` run in Node. Any of them can be replaced in `options`. */
+export function createNodeServices(options: NodeServiceOptions): CoreServices {
+  const { dataDirectory, clock = systemClock, ...overrides } = options;
+  const network = createSwitchableNetwork(fetch);
+  return {
+    fetch: network.fetch,
+    connectivity: network.connectivity,
+    clock,
+    createId: randomUUID,
+    reportError: (error) => console.error(error),
+    secureStorage: createMemorySecureStorage(),
+    accountStorage: createNodeAccountStorage(dataDirectory),
+    recorder: createFakeRecorder(dataDirectory),
+    locationProvider: createFakeLocationProvider(clock),
+    imageProcessor: createSharpImageProcessor(dataDirectory),
+    printer: createChromiumPrinter(dataDirectory),
+    createTranscriber: createHttpTranscriber,
+    createBilling: createStorelessBilling,
+    ...overrides,
+  };
+}

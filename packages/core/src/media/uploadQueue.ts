@@ -1,0 +1,133 @@
+import { MAX_UPLOAD_CHUNK_BYTES, type MediaFile } from '@sitelog/protocol';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { selectPreferences } from '../account/preferences';
+import { ApiError } from '../api/apiError';
+import { getBackoffDelayMs } from '../api/backoff';
+import { createTransferSizer } from '../api/transferSizer';
+import type { Store } from '../database/store';
+import type { Clock, Connectivity, ReportError } from '../ports';
+import type { SyncStatus } from '../sync/syncStatus';
+import { createBackgroundTask, type AwaitableTask } from '../time/backgroundTask';
+import { uploadFile, type FileTransferDependencies } from './uploadFile';
+import {
+  confirmUpload,
+  getUploadErrorCode,
+  recordUploadFailure,
+  selectNextUpload,
+  type Upload,
+} from './uploadRecords';
+
+type FileKinds = MediaFile['kind'][];
+
+const AUDIO_KINDS: FileKinds = ['audio'];
+/** In upload order: the small copies let another phone show and print an entry early. */
+const ALL_KINDS: FileKinds = ['audio', 'thumbnail', 'print', 'annotated', 'report', 'original'];
+/** One worker takes audio only, so that a new clip never waits for a photo. */
+const WORKER_KINDS = [AUDIO_KINDS, ALL_KINDS, ALL_KINDS, ALL_KINDS];
+/** After this many failures in one run, the queue assumes an outage and backs off. */
+const MAX_FAILURES_PER_RUN = 6;
+
+export interface UploadDependencies extends FileTransferDependencies {
+  store: Store;
+  clock: Clock;
+  connectivity: Connectivity;
+  reportError: ReportError;
+}
+
+/** Ends an upload between two chunks, when the phone has left Wi-Fi. */
+class UploadPausedError extends Error {}
+
+export function createUploadQueue(
+  dependencies: UploadDependencies,
+  status: StoreApi<SyncStatus>,
+): AwaitableTask {
+  const { store, files, clock, connectivity, reportError } = dependencies;
+  const sizer = createTransferSizer(clock, MAX_UPLOAD_CHUNK_BYTES);
+  /** The files that have failed since the last request to run. */
+  const failedIds = new Set<string>();
+  let failedRunCount = 0;
+  let cancelRetry: (() => void) | null = null;
+  let isWifiOnly = false;
+
+  function isKindAllowed(kind: MediaFile['kind']): boolean {
+    return kind === 'audio' || !isWifiOnly || !connectivity.getState().isMetered;
+  }
+
+  function setProgress({ id, entryId, reportId }: MediaFile, uploadedBytes: number): void {
+    const upload = { ownerId: entryId ?? reportId, uploadedBytes };
+    status.setState(({ activeUploads }) => ({ activeUploads: { ...activeUploads, [id]: upload } }));
+  }
+
+  function releaseUpload({ file }: Upload): void {
+    const { [file.id]: released, ...activeUploads } = status.getState().activeUploads;
+    status.setState({ activeUploads });
+  }
+
+  /** Selects and claims in one read, so that no two workers get the same file. */
+  function claimUpload(kinds: FileKinds): Promise<Upload | null> {
+    return store.read(async (db) => {
+      isWifiOnly = (await selectPreferences(db)).uploadsPhotosOnWifiOnly;
+      const excludedIds = [...failedIds, ...Object.keys(status.getState().activeUploads)];
+      const upload = await selectNextUpload(db, kinds.filter(isKindAllowed), excludedIds);
+      if (upload) setProgress(upload.file, 0);
+      return upload;
+    });
+  }
+
+  /** Returns false when the upload failed in a way that a later retry can overcome. */
+  async function tryUpload(upload: Upload): Promise<boolean> {
+    const { file } = upload;
+    try {
+      const uploadedAt = await uploadFile(dependencies, sizer, file, (uploadedBytes) => {
+        if (!isKindAllowed(file.kind)) throw new UploadPausedError();
+        setProgress(file, uploadedBytes);
+      });
+      await store.write(({ db }) => confirmUpload(db, upload, uploadedAt));
+      failedRunCount = 0;
+      return true;
+    } catch (error) {
+      if (error instanceof UploadPausedError) return true;
+      const errorCode = await getUploadErrorCode(files, file, error);
+      await store.write(({ db }) => recordUploadFailure(db, file.id, errorCode));
+      if (errorCode !== null) return true;
+      if (!(error instanceof ApiError)) reportError(error);
+      failedIds.add(file.id);
+      return false;
+    } finally {
+      releaseUpload(upload);
+    }
+  }
+
+  async function runWorker(kinds: FileKinds, stopSignal: AbortSignal): Promise<null> {
+    while (!stopSignal.aborted && connectivity.getState().isConnected) {
+      const upload = failedIds.size < MAX_FAILURES_PER_RUN ? await claimUpload(kinds) : null;
+      if (!upload) break;
+      if (await tryUpload(upload)) continue;
+      cancelRetry ??= clock.schedule(() => void run(), getBackoffDelayMs(++failedRunCount));
+    }
+    return null;
+  }
+
+  const workers = WORKER_KINDS.map((kinds) =>
+    createBackgroundTask((stopSignal) => runWorker(kinds, stopSignal), clock, reportError),
+  );
+
+  async function run(): Promise<void> {
+    cancelRetry?.();
+    cancelRetry = null;
+    failedIds.clear();
+    await Promise.all(workers.map((worker) => worker.run()));
+  }
+
+  return {
+    run,
+    async waitUntilIdle() {
+      await Promise.all(workers.map((worker) => worker.waitUntilIdle()));
+    },
+    async stop() {
+      await Promise.all(workers.map((worker) => worker.stop()));
+      cancelRetry?.();
+    },
+  };
+}

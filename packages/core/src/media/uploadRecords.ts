@@ -1,0 +1,99 @@
+import { getFileName, type ErrorCode, type MediaFile } from '@sitelog/protocol';
+import { and, asc, eq, isNull, not, notExists, sql } from 'drizzle-orm';
+
+import { ApiError, getErrorCode } from '../api/apiError';
+import type { Database } from '../database/database';
+import {
+  mediaFiles,
+  outbox,
+  rejectedMutations,
+  uploads,
+  type UploadErrorCode,
+} from '../database/schema';
+import type { FileStore } from '../ports';
+import { inList } from '../sync/inList';
+import { selectPosition } from '../sync/syncPosition';
+import { isFileIntact } from './uploadFile';
+
+/** `session_expired` and `forbidden` reach the queue only after one session refresh. */
+const FINAL_ERROR_CODES: Partial<Record<ErrorCode, UploadErrorCode>> = {
+  storage_limit_exceeded: 'storage_limit_exceeded',
+  session_expired: 'upload_refused',
+  forbidden: 'upload_refused',
+};
+
+export interface Upload {
+  file: MediaFile;
+  epoch: string | null;
+}
+
+/** Returns the next file, of the first of `kinds` that has one, whose row is on the server. */
+export async function selectNextUpload(
+  db: Database,
+  kinds: MediaFile['kind'][],
+  excludedIds: string[],
+): Promise<Upload | null> {
+  if (!(await db.select().from(uploads).where(isNull(uploads.errorCode)).limit(1).get()))
+    return null;
+
+  const { epoch, hasCompletedPull } = await selectPosition(db);
+  const isRowAcknowledged = [outbox, rejectedMutations].map((table) =>
+    notExists(db.select({ id: table.rowId }).from(table).where(eq(table.rowId, uploads.fileId))),
+  );
+  for (const kind of kinds) {
+    const row = await db
+      .select({ file: mediaFiles })
+      .from(uploads)
+      .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
+      .where(
+        and(
+          isNull(uploads.errorCode),
+          eq(uploads.kind, kind),
+          not(inList(uploads.fileId, excludedIds)),
+          // After a restore, the pull tells which of these files the server still has.
+          hasCompletedPull ? undefined : not(uploads.wasConfirmed),
+          ...isRowAcknowledged,
+        ),
+      )
+      .orderBy(asc(uploads.failureCount), sql`${uploads}.rowid`)
+      .limit(1)
+      .get();
+    if (row) return { file: row.file, epoch };
+  }
+  return null;
+}
+
+/** Stores the server's confirmation, unless a restore has made it void meanwhile. */
+export async function confirmUpload(
+  db: Database,
+  { file, epoch }: Upload,
+  uploadedAt: string,
+): Promise<void> {
+  if ((await selectPosition(db)).epoch !== epoch) return;
+  await db.update(mediaFiles).set({ uploadedAt }).where(eq(mediaFiles.id, file.id));
+  await db.delete(uploads).where(eq(uploads.fileId, file.id));
+}
+
+/** Returns why the upload cannot succeed as things are, or null when a retry can. */
+export async function getUploadErrorCode(
+  files: FileStore,
+  file: MediaFile,
+  error: unknown,
+): Promise<UploadErrorCode | null> {
+  const code = getErrorCode(error);
+  if (error instanceof ApiError && code !== 'upload_checksum_mismatch') {
+    return (code && FINAL_ERROR_CODES[code]) ?? null;
+  }
+  return (await isFileIntact(files, getFileName(file), file)) ? null : 'file_damaged';
+}
+
+export async function recordUploadFailure(
+  db: Database,
+  fileId: string,
+  errorCode: UploadErrorCode | null,
+): Promise<void> {
+  await db
+    .update(uploads)
+    .set({ errorCode, failureCount: sql`${uploads.failureCount} + 1` })
+    .where(and(eq(uploads.fileId, fileId), isNull(uploads.errorCode)));
+}

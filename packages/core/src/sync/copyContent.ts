@@ -1,0 +1,95 @@
+import type { Change, MediaFile, MutationName } from '@sitelog/protocol';
+import { eq, or } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import { localFiles, mediaFiles, SYNCED_TABLES, transcriptionJobs } from '../database/schema';
+import type { Transaction } from '../database/store';
+import { registerFile } from '../media/storedFiles';
+import { applyChange } from './applyChange';
+import { inList } from './inList';
+import { listOwnerIds, selectProblemGroups } from './problemGroups';
+import { listFileIds } from './rowReferences';
+
+/** Parents first. */
+const COPIED_TABLES = [
+  ['entries', 'createEntry'],
+  ['reports', 'createReport'],
+  ['audioClips', 'createAudioClip'],
+  ['photos', 'createPhoto'],
+  ['transcriptEdits', 'createTranscriptEdit'],
+  ['transcripts', 'createTranscript'],
+] as const;
+
+type AnyRow = Record<string, unknown> & { id: string };
+
+interface Content {
+  entryIds: string[];
+  reportIds: string[];
+  /** Only the files that are on this phone: the server has deleted the others. */
+  files: MediaFile[];
+  rows: { name: MutationName; row: AnyRow }[];
+}
+
+export async function selectContent(db: Database, rejectionId: string): Promise<Content> {
+  const group = (await selectProblemGroups(db)).get(rejectionId);
+  const entryIds = group ? listOwnerIds(group, 'entryId') : [];
+  const reportIds = group ? listOwnerIds(group, 'reportId') : [];
+  const fileRows = await db
+    .select({ file: mediaFiles })
+    .from(mediaFiles)
+    .innerJoin(localFiles, eq(localFiles.id, mediaFiles.id))
+    .where(or(inList(mediaFiles.entryId, entryIds), inList(mediaFiles.reportId, reportIds)));
+  const files = fileRows.map(({ file }) => file);
+  const fileIds = new Set(files.map((file) => file.id));
+
+  const rows: Content['rows'] = [];
+  for (const [tableName, name] of COPIED_TABLES) {
+    const table = SYNCED_TABLES[tableName];
+    const ownerId = 'entryId' in table ? table.entryId : table.id;
+    for (const row of await db
+      .select()
+      .from(table)
+      .where(inList(ownerId, [...entryIds, ...reportIds]))) {
+      if (listFileIds(row).every((id) => fileIds.has(id))) rows.push({ name, row });
+    }
+  }
+  return { entryIds, reportIds, files, rows };
+}
+
+/** Replaces the ids in every field of `row` whose name says that it holds ids. */
+function replaceIds<Row extends object>(row: Row, newIds: Map<unknown, string>): Row {
+  const replaceId = (id: unknown): unknown => newIds.get(id) ?? id;
+  const fields = Object.entries(row)
+    .filter(([field]) => /^id$|Ids?$/.test(field))
+    .map(([field, value]) => [
+      field,
+      Array.isArray(value) ? value.map(replaceId) : replaceId(value),
+    ]);
+  return { ...row, ...Object.fromEntries(fields) };
+}
+
+/** Creates `content` again in `projectId`. `newIds` maps each file to its copy on disk. */
+export async function writeCopies(
+  transaction: Transaction,
+  content: Content,
+  projectId: string,
+  newIds: Map<unknown, string>,
+): Promise<void> {
+  const { db, createId } = transaction;
+  for (const { row } of content.rows) newIds.set(row.id, createId());
+
+  for (const { name, row } of content.rows) {
+    // The links in a moved report's PDF lead to the old entries, so they stay off.
+    const { id, ...values } = { ...replaceIds(row, newIds), projectId, audioLinkToken: null };
+    // `applyChange` validates the values, and drops the fields that `name` does not have.
+    await applyChange(transaction, { name, rowId: id, values } as Change);
+  }
+  for (const file of content.files) {
+    const { entryId, reportId, ...copy } = replaceIds(file, newIds);
+    await registerFile(transaction, copy, { projectId, entryId, reportId });
+  }
+  const isMoved = inList(transcriptionJobs.entryId, content.entryIds);
+  for (const job of await db.select().from(transcriptionJobs).where(isMoved)) {
+    await db.insert(transcriptionJobs).values(replaceIds(job, newIds));
+  }
+}

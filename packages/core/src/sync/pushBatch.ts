@@ -1,0 +1,120 @@
+import type { PushResponse } from '@sitelog/protocol';
+import { asc, sql } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import { outbox, rejectedMutations } from '../database/schema';
+import { inList } from './inList';
+import {
+  acknowledgeMutations,
+  deleteFromOutbox,
+  isCreation,
+  isUnsyncedContent,
+  pruneAcknowledgedMutations,
+  rejectMutations,
+  type QueuedMutation,
+  type RejectedMutation,
+} from './mutationLog';
+import { listReferencedIds } from './rowReferences';
+import { updatePosition } from './syncPosition';
+
+/** The most that `appliedAtUs` and a separator add to a mutation's stored JSON. */
+const ENVELOPE_BYTES = 40;
+
+type Rejections = [sequence: number, code: RejectedMutation['code']][];
+
+export interface Batch {
+  mutations: QueuedMutation[];
+  sizeBytes: number;
+}
+
+/** Returns the oldest mutations within both limits, and at least one if the outbox has any. */
+export async function selectBatch(
+  db: Database,
+  maxCount: number,
+  maxBytes: number,
+): Promise<Batch> {
+  const rows = await db
+    .select({
+      sequence: outbox.sequence,
+      mutation: outbox.mutation,
+      appliedAtUs: outbox.appliedAtUs,
+      sizeBytes: sql<number>`length(cast(${outbox.mutation} as blob)) + ${ENVELOPE_BYTES}`,
+    })
+    .from(outbox)
+    .orderBy(asc(outbox.sequence))
+    .limit(maxCount);
+
+  const batch: Batch = { mutations: [], sizeBytes: 0 };
+  for (const row of rows) {
+    if (batch.mutations.length > 0 && batch.sizeBytes + row.sizeBytes > maxBytes) break;
+    batch.mutations.push(row);
+    batch.sizeBytes += row.sizeBytes;
+  }
+  return batch;
+}
+
+/**
+ * Returns the mutations that must wait for a rejected one, each with that one's code: those on the
+ * same row, and those that refer to a row whose creation was rejected.
+ */
+export async function findBlockedMutations(db: Database, batch: Batch): Promise<Rejections> {
+  const hasRejections = await db
+    .select({ id: rejectedMutations.sequence })
+    .from(rejectedMutations)
+    .limit(1);
+  if (hasRejections.length === 0) return [];
+
+  const ids = batch.mutations.flatMap(({ mutation }) => [
+    mutation.rowId,
+    ...listReferencedIds(mutation.values),
+  ]);
+  const blockers: (QueuedMutation & Pick<RejectedMutation, 'code'>)[] = await db
+    .select()
+    .from(rejectedMutations)
+    .where(inList(rejectedMutations.rowId, ids));
+
+  const blocked: Rejections = [];
+  for (const queued of batch.mutations) {
+    const referencedIds = listReferencedIds(queued.mutation.values);
+    const blocker = blockers.find(
+      ({ sequence, mutation }) =>
+        sequence < queued.sequence &&
+        (mutation.rowId === queued.mutation.rowId ||
+          (isCreation(mutation) && referencedIds.includes(mutation.rowId))),
+    );
+    if (!blocker) continue;
+    blocked.push([queued.sequence, blocker.code]);
+    blockers.push({ ...queued, code: blocker.code });
+  }
+  return blocked;
+}
+
+/** Takes each answered mutation out of the outbox. */
+export async function storePushResponse(
+  db: Database,
+  batch: Batch,
+  { epoch, results, receivedAt }: PushResponse,
+): Promise<void> {
+  const resultsById = new Map(results.map((result) => [result.id, result]));
+  const acknowledgements: [number, number][] = [];
+  const rejections: Rejections = [];
+  const obsoleteSequences: number[] = [];
+
+  for (const queued of batch.mutations) {
+    const result = resultsById.get(queued.mutation.id);
+    if (!result) throw new Error(`push response has no result for mutation ${queued.mutation.id}`);
+    if (result.status === 'applied') {
+      acknowledgements.push([queued.sequence, result.appliedAtUs]);
+      continue;
+    }
+    const isRowDeleted = result.code === 'row_deleted' || result.code === 'project_deleted';
+    if (isRowDeleted && !isUnsyncedContent(queued)) obsoleteSequences.push(queued.sequence);
+    else rejections.push([queued.sequence, result.code]);
+  }
+
+  await acknowledgeMutations(db, acknowledgements, receivedAt);
+  await pruneAcknowledgedMutations(db, receivedAt);
+  await rejectMutations(db, rejections);
+  await deleteFromOutbox(db, obsoleteSequences);
+  await updatePosition(db, { epoch });
+}

@@ -1,0 +1,116 @@
+import {
+  MAX_PUSH_BYTES,
+  MAX_PUSH_MUTATION_COUNT,
+  pushResponseSchema,
+  type PushResponse,
+} from '@sitelog/protocol';
+
+import { requestJson, type ApiClient } from '../api/apiClient';
+import { getErrorCode } from '../api/apiError';
+import { createTransferSizer } from '../api/transferSizer';
+import type { Store } from '../database/store';
+import type { Clock, CreateId } from '../ports';
+import { rejectMutations } from './mutationLog';
+import { findBlockedMutations, selectBatch, storePushResponse, type Batch } from './pushBatch';
+import { selectPosition } from './syncPosition';
+
+const FAILURE_COUNT_BEFORE_BISECTION = 3;
+/** Leaves room for the request's own fields. */
+const MAX_BATCH_BYTES = MAX_PUSH_BYTES - 1000;
+
+export interface PusherDependencies {
+  userId: string;
+  store: Store;
+  api: ApiClient;
+  clock: Clock;
+  createId: CreateId;
+}
+
+/** Returns whether the server itself failed in a way that a mutation in the batch can cause. */
+function isBatchFailure(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'internal_error' || code === 'invalid_request' || code === 'request_too_large';
+}
+
+/** Returns a function that empties the outbox, and calls `onBatchStored` after each answer. */
+export function createPusher(
+  { userId, store, api, clock, createId }: PusherDependencies,
+  onBatchStored: () => void,
+): () => Promise<void> {
+  const sizer = createTransferSizer(clock, MAX_BATCH_BYTES);
+  let failureCount = 0;
+
+  async function sendMutations(mutations: object[]): Promise<PushResponse> {
+    const { epoch } = await store.read(selectPosition);
+    const json = { epoch: epoch ?? undefined, mutations };
+    return requestJson(api, { method: 'POST', path: '/sync/push', json }, pushResponseSchema);
+  }
+
+  /** Returns the next batch to send, after setting aside what waits for a rejected mutation. */
+  async function takeBatch(maxCount: number): Promise<Batch> {
+    for (;;) {
+      const batch = await store.read((db) => selectBatch(db, maxCount, sizer.getSizeBytes()));
+      const blocked = await store.read((db) => findBlockedMutations(db, batch));
+      if (blocked.length === 0) return batch;
+      await store.write(({ db }) => rejectMutations(db, blocked));
+    }
+  }
+
+  async function pushBatch(batch: Batch): Promise<void> {
+    const mutations = batch.mutations.map(({ mutation, appliedAtUs }) =>
+      appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
+    );
+    const response = await sizer.measureTransfer(batch.sizeBytes, () => sendMutations(mutations));
+    await store.write(({ db }) => storePushResponse(db, batch, response));
+    onBatchStored();
+  }
+
+  /** Returns false when the server fails on the batch. */
+  async function tryPushBatch(batch: Batch): Promise<boolean> {
+    try {
+      await pushBatch(batch);
+      return true;
+    } catch (error) {
+      if (!isBatchFailure(error)) throw error;
+      return false;
+    }
+  }
+
+  /** Sends a write that changes nothing. It rejects during an outage, also one of writes only. */
+  async function probeServer(): Promise<void> {
+    await sendMutations([{ id: createId(), name: 'updateUser', rowId: userId, values: {} }]);
+  }
+
+  /** Pushes the mutations before the one that fails the oldest `count`, and rejects that one. */
+  async function bisectBatch(count: number): Promise<void> {
+    await probeServer();
+    let suspectCount = count;
+    while (suspectCount > 1) {
+      const half = await takeBatch(Math.floor(suspectCount / 2));
+      const halfCount = half.mutations.length;
+      if (halfCount === 0) return;
+      suspectCount = (await tryPushBatch(half)) ? suspectCount - halfCount : halfCount;
+    }
+
+    const batch = await takeBatch(1);
+    const [suspect] = batch.mutations;
+    if (!suspect || (await tryPushBatch(batch))) return;
+    // An outage may have begun during the bisection.
+    await probeServer();
+    await store.write(({ db }) => rejectMutations(db, [[suspect.sequence, 'server_failed']]));
+  }
+
+  return async function pushOutbox() {
+    for (;;) {
+      const batch = await takeBatch(MAX_PUSH_MUTATION_COUNT);
+      if (batch.mutations.length === 0) return;
+      try {
+        await pushBatch(batch);
+        failureCount = 0;
+      } catch (error) {
+        if (!isBatchFailure(error) || ++failureCount < FAILURE_COUNT_BEFORE_BISECTION) throw error;
+        await bisectBatch(batch.mutations.length);
+      }
+    }
+  };
+}

@@ -1,0 +1,80 @@
+import type { Entry, Report } from '@sitelog/protocol';
+import { asc, eq } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import { drafts, entries, projects, reports } from '../database/schema';
+import type { Store } from '../database/store';
+import { inList } from './inList';
+import {
+  listOwnerIds,
+  selectProblemGroups,
+  type ProblemGroup,
+  type RejectionReason,
+} from './problemGroups';
+
+/** `move` is `moveRejection`, and so on. */
+export type Remedy = 'retry' | 'move' | 'discard';
+
+const REMEDIES: Record<RejectionReason, Remedy[]> = {
+  project_limit_exceeded: ['move', 'discard'],
+  project_deleted: ['move', 'discard'],
+  row_deleted: ['move', 'discard'],
+  row_missing: ['retry', 'discard'],
+  entry_limit_exceeded: ['retry', 'discard'],
+  invalid_mutation: ['retry', 'discard'],
+  server_failed: ['retry', 'discard'],
+  upload_refused: ['retry'],
+  file_damaged: ['retry'],
+};
+
+/** Everything that did not sync for one cause, under the thing that the user knows it by. */
+export interface Rejection extends Omit<ProblemGroup, 'problems'> {
+  remedies: Remedy[];
+  projectName: string | null;
+  /** The affected entries and reports, oldest first. */
+  entries: Pick<Entry, 'id' | 'title' | 'recordedAt' | 'tzOffsetMin'>[];
+  reports: Pick<Report, 'id' | 'title'>[];
+  /** A deleted project stays until its draft is saved or discarded in Capture. */
+  hasDraft: boolean;
+}
+
+async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejection> {
+  const { problems, ...summary } = group;
+  const projectId = group.projectId ?? '';
+  const project = await db.select().from(projects).where(eq(projects.id, projectId)).get();
+  const { id, title, recordedAt, tzOffsetMin } = entries;
+  const affected = {
+    entries: await db
+      .select({ id, title, recordedAt, tzOffsetMin })
+      .from(entries)
+      .where(inList(id, listOwnerIds(group, 'entryId')))
+      .orderBy(asc(recordedAt)),
+    reports: await db
+      .select({ id: reports.id, title: reports.title })
+      .from(reports)
+      .where(inList(reports.id, listOwnerIds(group, 'reportId')))
+      .orderBy(asc(reports.createdAt)),
+  };
+  const isEmpty = affected.entries.length + affected.reports.length === 0;
+  return {
+    ...summary,
+    ...affected,
+    remedies: REMEDIES[group.reason].filter(
+      (remedy) => !isEmpty || (remedy !== 'move' && group.reason !== 'project_deleted'),
+    ),
+    projectName: project?.name ?? null,
+    hasDraft:
+      group.subject === 'project' && (await db.$count(drafts, eq(drafts.projectId, projectId))) > 0,
+  };
+}
+
+/** Lists what needs the user's attention, oldest first. */
+export function listRejections(store: Store): Promise<Rejection[]> {
+  return store.read(async (db) => {
+    const rejections = [];
+    for (const group of (await selectProblemGroups(db)).values()) {
+      rejections.push(await describeGroup(db, group));
+    }
+    return rejections;
+  });
+}

@@ -1,0 +1,173 @@
+import {
+  parentTableNameSchema,
+  type Mutation,
+  type ParentTableName,
+  type Tombstone,
+} from '@sitelog/protocol';
+import { and, inArray, not } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import {
+  acknowledgedMutations,
+  deferredTombstones,
+  drafts,
+  mediaFiles,
+  outbox,
+  rejectedMutations,
+  SYNCED_TABLES,
+  uploads,
+} from '../database/schema';
+import type { Transaction } from '../database/store';
+import { deleteRowTrees, matchParents } from './deleteRowTrees';
+import { inList } from './inList';
+import { acknowledgeMutations, isUnsyncedContent } from './mutationLog';
+
+export const DELETE_MUTATION_NAMES = {
+  projects: 'deleteProject',
+  entries: 'deleteEntry',
+  reports: 'deleteReport',
+} as const;
+
+/**
+ * Returns the ids of the projects, entries and reports, at or below the rows `rowIds`, that hold a
+ * draft, an unconfirmed file or unsynced content.
+ */
+async function selectProtectedIds(
+  db: Database,
+  tableName: ParentTableName,
+  rowIds: string[],
+): Promise<Set<string>> {
+  const mutations = [];
+  for (const table of [outbox, rejectedMutations]) {
+    mutations.push(
+      ...(await db
+        .select()
+        .from(table)
+        .where(matchParents(table, tableName, rowIds))),
+    );
+  }
+  const unconfirmedFileIds = db
+    .select({ id: uploads.fileId })
+    .from(uploads)
+    .where(not(uploads.wasConfirmed));
+  const files = await db
+    .select()
+    .from(mediaFiles)
+    .where(
+      and(inArray(mediaFiles.id, unconfirmedFileIds), matchParents(mediaFiles, tableName, rowIds)),
+    );
+  const projectDrafts = await db
+    .select({ projectId: drafts.projectId })
+    .from(drafts)
+    .where(inList(drafts.projectId, rowIds));
+
+  const ids = [...mutations.filter(isUnsyncedContent), ...files].flatMap((row) => [
+    row.projectId,
+    row.entryId,
+    row.reportId,
+  ]);
+  return new Set([
+    ...ids.filter((id) => id !== null),
+    ...projectDrafts.map((row) => row.projectId),
+  ]);
+}
+
+/** Deletes the entries and reports of the projects that hold nothing protected. */
+async function deleteUnprotectedChildren(
+  db: Database,
+  projectIds: string[],
+  protectedIds: Set<string>,
+): Promise<void> {
+  for (const tableName of ['entries', 'reports'] as const) {
+    const table = SYNCED_TABLES[tableName];
+    const rows = await db
+      .select({ id: table.id })
+      .from(table)
+      .where(inList(table.projectId, projectIds));
+    const rowIds = rows.map(({ id }) => id).filter((id) => !protectedIds.has(id));
+    await deleteRowTrees(db, tableName, rowIds);
+  }
+}
+
+/** Deletes the rows, except what is protected, which waits for the user's decision. */
+async function deleteOrDeferRows(
+  db: Database,
+  tableName: ParentTableName,
+  rowIds: string[],
+): Promise<void> {
+  const protectedIds = await selectProtectedIds(db, tableName, rowIds);
+  const deletedIds = rowIds.filter((id) => !protectedIds.has(id));
+  await deleteRowTrees(db, tableName, deletedIds);
+
+  const deferredIds = rowIds.filter((id) => protectedIds.has(id));
+  if (deferredIds.length === 0) return;
+  if (tableName === 'projects') await deleteUnprotectedChildren(db, deferredIds, protectedIds);
+  await db
+    .insert(deferredTombstones)
+    .values(deferredIds.map((id) => ({ id, tableName })))
+    .onConflictDoNothing();
+  await db
+    .delete(acknowledgedMutations)
+    .where(matchParents(acknowledgedMutations, tableName, deferredIds));
+  const fileIds = db
+    .select({ id: mediaFiles.id })
+    .from(mediaFiles)
+    .where(matchParents(mediaFiles, tableName, deferredIds));
+  await db
+    .update(uploads)
+    .set({ errorCode: 'row_deleted' })
+    .where(inArray(uploads.fileId, fileIds));
+}
+
+/**
+ * Logs other phones' deletions of this phone's rows like its own, so that a restore does not bring
+ * the rows back here even if the deleting phone never syncs again.
+ */
+async function logDeletions(
+  { db, createId }: Transaction,
+  tableName: ParentTableName,
+  rowIds: string[],
+): Promise<void> {
+  const table = SYNCED_TABLES[tableName];
+  const rows = await db.select({ id: table.id }).from(table).where(inList(table.id, rowIds));
+  if (rows.length === 0) return;
+
+  const name = DELETE_MUTATION_NAMES[tableName];
+  // The outbox assigns the sequences.
+  const queued = await db
+    .insert(outbox)
+    .values(
+      rows.map(({ id }) => ({
+        rowId: id,
+        mutation: { id: createId(), name, rowId: id, values: {} } as Mutation,
+      })),
+    )
+    .returning({ sequence: outbox.sequence });
+  await acknowledgeMutations(
+    db,
+    queued.map(({ sequence }) => [sequence, null]),
+    null,
+  );
+}
+
+export async function applyTombstones(
+  transaction: Transaction,
+  tombstones: Tombstone[],
+): Promise<void> {
+  for (const tableName of parentTableNameSchema.options) {
+    const rowIds = tombstones.filter(({ table }) => table === tableName).map(({ id }) => id);
+    if (rowIds.length === 0) continue;
+    await logDeletions(transaction, tableName, rowIds);
+    await deleteOrDeferRows(transaction.db, tableName, rowIds);
+  }
+}
+
+/** Returns the deferred tombstones that protect nothing any more, as when a draft is discarded. */
+export async function selectDueTombstones(db: Database): Promise<Tombstone[]> {
+  const tombstones: Tombstone[] = [];
+  for (const { id, tableName } of await db.select().from(deferredTombstones)) {
+    const protectedIds = await selectProtectedIds(db, tableName, [id]);
+    if (!protectedIds.has(id)) tombstones.push({ table: tableName, id });
+  }
+  return tombstones;
+}
