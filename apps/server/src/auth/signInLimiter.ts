@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Database } from '../database/database';
@@ -16,6 +17,13 @@ export interface SignInLimiter {
   countCodeRequest(email: string): Promise<void>;
   /** Called after a correct code, which only the owner of the mailbox can enter. */
   resetCodeRequests(email: string): Promise<void>;
+}
+
+/** An IPv6 client chooses freely among the addresses of its /64 network. */
+function getClientKey(clientIp: string): string {
+  if (!ipaddr.isValid(clientIp)) return clientIp;
+  const address = ipaddr.process(clientIp);
+  return address.toByteArray().slice(0, 8).join('.');
 }
 
 /** The counts are in PostgreSQL, so they hold across processes. Past a limit: `rate_limited`. */
@@ -58,7 +66,7 @@ export function createSignInLimiter(
   ];
 
   return {
-    countClientRequest: (clientIp) => consumePoint(clientLimiter, clientIp),
+    countClientRequest: (clientIp) => consumePoint(clientLimiter, getClientKey(clientIp)),
 
     async countCodeRequest(email) {
       for (const limiter of emailLimiters) await consumePoint(limiter, email);

@@ -1,5 +1,7 @@
 import { PRO_PRODUCT_IDS, type Receipt } from '@sitelog/protocol';
 
+export const STORE_TIMEOUT_MS = 20_000;
+
 /** A subscription as its store reports it now. */
 export interface SubscriptionState {
   /** The end of the paid period or grace period. Null when expired, refunded, paused or unpaid. */

@@ -30,7 +30,7 @@ export type App = FastifyInstance<
 
 export interface TransportOptions {
   /** A PEM certificate chain and key. Without them the app serves plain HTTP. */
-  tls?: { cert: string; key: string };
+  tls?: { cert: Buffer; key: string };
   /** Addresses or CIDR ranges whose `X-Forwarded-*` headers are believed. */
   trustedProxies?: string[];
 }
@@ -39,6 +39,9 @@ export interface TransportOptions {
 const KEEP_ALIVE_TIMEOUT_MS = 72_000;
 /** Ends a stalled upload. A slow one continues for as long as bytes arrive. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+
+/** A load balancer probes these directly, without TLS. */
+const PROBE_ROUTES = ['/health', '/ready'];
 
 const DEFAULT_HEADERS = {
   [API_HEADER_NAME]: '1',
@@ -67,7 +70,11 @@ export async function createApp(
 
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(DEFAULT_HEADERS);
-    if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=31536000');
+    if (request.protocol === 'https') {
+      reply.header('strict-transport-security', 'max-age=31536000');
+    } else if (trustedProxies && !PROBE_ROUTES.includes(request.routeOptions.url ?? '')) {
+      throw new HttpError('forbidden', 'X-Forwarded-Proto from a trusted proxy must be https');
+    }
   });
   // A connection kept alive after its last response would hold up the shutdown.
   app.addHook('onResponse', async () => {

@@ -1,3 +1,4 @@
+import { registerDeletionPageRoutes } from '../account/deletionRoutes';
 import { registerAccountRoutes } from '../account/routes';
 import { registerAudioLinkRoutes } from '../audioLinks/routes';
 import { registerAuthRoutes } from '../auth/routes';
@@ -14,6 +15,7 @@ export function registerRoutes(app: App, context: ServerContext): void {
   registerHealthRoutes(app, context);
   registerAuthRoutes(app, context);
   registerAudioLinkRoutes(app, context);
+  registerDeletionPageRoutes(app, context);
   registerStoreNotificationRoutes(app, context);
 
   void app.register(async (signedInApp: App) => {
