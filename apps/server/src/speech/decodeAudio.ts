@@ -1,3 +1,4 @@
+import { access } from 'node:fs/promises';
 import path from 'node:path';
 
 import { MAX_CLIP_DURATION_SEC } from '@sitelog/protocol';
@@ -33,6 +34,8 @@ function getFfmpegArguments(audioFile: string): string[] {
 
 /** Decodes an M4A or WAV file in memory, so that a crash leaves no copy of it on disk. */
 export async function decodeAudio(audioFile: string, signal: AbortSignal): Promise<DecodedAudio> {
+  // ffmpeg's exit code does not tell a corrupt file from a missing one, which may come back.
+  await access(audioFile);
   const result = await execa('ffmpeg', getFfmpegArguments(audioFile), {
     encoding: 'buffer',
     stripFinalNewline: false,

@@ -55,7 +55,7 @@ async function postForm(
   url: string,
   form: FormData,
   signal: AbortSignal,
-): Promise<{ status: number | undefined; body: string }> {
+): Promise<{ status: number; body: string }> {
   const encodedForm = new Response(form);
   const headers = Object.fromEntries(encodedForm.headers.entries());
   const requestBody = Buffer.from(await encodedForm.arrayBuffer());
@@ -65,7 +65,28 @@ async function postForm(
       .on('error', reject)
       .end(requestBody);
   });
-  return { status: response.statusCode, body: await readText(response) };
+  return { status: response.statusCode ?? 0, body: await readText(response) };
+}
+
+function checkStatus(status: number, body: string, engineUrl: string): void {
+  // Some versions report an error with status 200.
+  if (status === 200 && !body.startsWith('{"error"')) return;
+  const excerpt = body.slice(0, MAX_QUOTED_BODY_LENGTH);
+  const message = `the speech engine at ${engineUrl} answered ${status}: ${excerpt}`;
+  const isRefusal = status >= 400 && status < 500 && status !== 429;
+  throw isRefusal ? new PermanentSpeechError('refused', message) : new Error(message);
+}
+
+function parseSegments(body: string, engineUrl: string): z.infer<typeof segmentSchema>[] {
+  try {
+    return inferenceSchema.parse(JSON.parse(body)).segments;
+  } catch {
+    // The parser's message can quote the transcript, which must stay out of the log.
+    throw new PermanentSpeechError(
+      'invalid_response',
+      `the speech engine at ${engineUrl} did not answer with verbose_json`,
+    );
+  }
 }
 
 /** A client of whisper.cpp's `whisper-server` at `engineUrl`, which has no trailing slash. */
@@ -94,28 +115,11 @@ export function createWhisperRecognizer(engineUrl: string): SpeechRecognizer {
         throw new Error(`the speech engine at ${engineUrl} ${reason}`, { cause: error });
       });
 
-      // Some versions report an error with status 200.
-      const isSuccess = status === 200 && !body.startsWith('{"error"');
-      if (!isSuccess) {
-        const excerpt = body.slice(0, MAX_QUOTED_BODY_LENGTH);
-        throw new Error(`the speech engine at ${engineUrl} answered ${status}: ${excerpt}`);
-      }
+      checkStatus(status, body, engineUrl);
       return parseSegments(body, engineUrl)
         .filter(containsSpeech)
         .map((segment) => segment.text)
         .join('');
     },
   };
-}
-
-function parseSegments(body: string, engineUrl: string): z.infer<typeof segmentSchema>[] {
-  try {
-    return inferenceSchema.parse(JSON.parse(body)).segments;
-  } catch {
-    // The parser's message can quote the transcript, which must stay out of the log.
-    throw new PermanentSpeechError(
-      'invalid_response',
-      `the speech engine at ${engineUrl} did not answer with verbose_json`,
-    );
-  }
 }

@@ -72,7 +72,7 @@ export function enqueueJob(
 
     // Every account's first clip runs before any account's second.
     const options = { id: job.id, priority: -backlogCount, db: getJobDatabase(transaction) };
-    await jobQueue.send(TRANSCRIPTION_QUEUE, {}, options);
+    await jobQueue.send(TRANSCRIPTION_QUEUE, { userId }, options);
     await sendNotification(transaction, JOB_QUEUED_CHANNEL, job.id);
     return job.id;
   });

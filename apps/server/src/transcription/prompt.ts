@@ -1,6 +1,7 @@
-/** Lists the project's name and vocabulary as a sentence, a style that Whisper then continues. */
-export function createPrompt(projectName: string, vocabulary: string | null): string {
-  const terms = [projectName, ...(vocabulary ?? '').split(/[,;\r\n，、；،]/)]
+/** Joins lists of terms into one sentence, so that Whisper continues with punctuation. */
+export function createPrompt(termLists: string[]): string {
+  const terms = termLists
+    .flatMap((list) => list.split(/[,;，、；،](?!\d)|[\r\n]/))
     .map((term) => term.trim().replace(/\s+/g, ' '))
     .filter(Boolean);
   return terms.length > 0 ? `${[...new Set(terms)].join(', ')}.` : '';

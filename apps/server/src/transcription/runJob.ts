@@ -30,7 +30,7 @@ async function findClip(
     .select({ name: projects.name, vocabulary: projects.vocabulary })
     .from(projects)
     .where(and(eq(projects.userId, userId), eq(projects.id, file.projectId)));
-  const prompt = project ? createPrompt(project.name, project.vocabulary) : '';
+  const prompt = createPrompt([project?.name ?? '', project?.vocabulary ?? '']);
   return { audioFile: file.diskPath, spokenLang, transcriptLang, prompt };
 }
 
