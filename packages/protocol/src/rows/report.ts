@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { idSchema, lineSchema, localDateSchema, timestampSchema } from '../fields';
 
+/** The ids of this many entries take 2 MB, which fits in one push batch. */
+export const MAX_REPORT_ENTRY_COUNT = 50_000;
+
 export const audioLinkTokenSchema = z.string().regex(/^[0-9a-f]{32}$/);
 
 export const reportSchema = z.object({
@@ -11,7 +14,7 @@ export const reportSchema = z.object({
   inspectorName: lineSchema,
   fromDate: localDateSchema,
   toDate: localDateSchema,
-  entryIds: z.array(idSchema),
+  entryIds: z.array(idSchema).max(MAX_REPORT_ENTRY_COUNT),
   includePhotos: z.boolean(),
   includeGps: z.boolean(),
   includeAudioLinks: z.boolean(),

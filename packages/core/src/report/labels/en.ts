@@ -1,0 +1,42 @@
+import { LANGUAGES } from '@sitelog/protocol';
+
+import type { ReportLabels } from './reportLabels';
+
+export const en: ReportLabels = {
+  defaultLocale: 'en-GB',
+  dailyTitle: 'Daily site report',
+  periodTitle: 'Site report',
+  reference: (code) => `Report ${code}`,
+  volume: (volumeNumber, volumeCount) => `Volume ${volumeNumber} of ${volumeCount}`,
+  client: 'Client',
+  site: 'Site',
+  period: 'Period',
+  inspector: 'Inspector',
+  issued: 'Issued',
+  thisVolume: 'This volume',
+  entryRange: (firstNumber, lastNumber) => `No. ${firstNumber} to ${lastNumber}`,
+  entries: { one: 'entry', other: 'entries' },
+  days: { one: 'day', other: 'days' },
+  photos: { one: 'photo', other: 'photos' },
+  recordings: { one: 'voice note', other: 'voice notes' },
+  omittedEntries: {
+    one: '{count} other entry from this period is not included in this report.',
+    other: '{count} other entries from this period are not included in this report.',
+  },
+  continued: 'continued',
+  timeZone: (utcOffset) => `times in ${utcOffset}`,
+  entryNumber: (entryNumber) => `No. ${entryNumber}`,
+  locationNotRecorded: 'Location not recorded',
+  transcriptEdited: (time) => `Transcript edited ${time}`,
+  transcriptNotEdited: 'Transcript not edited',
+  transcriptPending: 'The transcript was still pending when this report was issued.',
+  transcriptFailed: 'The recording could not be transcribed.',
+  noSpeech: 'No speech detected.',
+  photosNotIncluded: 'This entry has only photos, which are not included in this report.',
+  asSpoken: (language) => `As spoken, in ${LANGUAGES[language].englishName}`,
+  audioLink: (duration, expiryDate) => `Listen to the recording (${duration}) until ${expiryDate}`,
+  photoNumber: (photoNumber) => `Photo ${photoNumber}`,
+  imported: 'imported',
+  markedUp: 'marked up',
+  photoUnavailable: 'This photo was not available when the report was issued.',
+};

@@ -1,0 +1,84 @@
+import { findLanguage } from '@sitelog/protocol';
+
+import type { PageLayout } from '../ports';
+import { formatLocalDate } from '../time/localTime';
+import { REPORT_LABELS, type ReportLanguage } from './labels';
+import type { PluralForms, ReportLabels } from './labels/reportLabels';
+
+const LETTER_REGIONS = 'US CA MX BZ CL CO CR DO GT NI PA PH PR SV VE'.split(' ');
+const MARGINS_PT = { top: 46, right: 44, bottom: 58, left: 44 };
+const A4_LAYOUT: PageLayout = { widthPt: 595, heightPt: 842, marginsPt: MARGINS_PT };
+const LETTER_LAYOUT: PageLayout = { widthPt: 612, heightPt: 792, marginsPt: MARGINS_PT };
+
+export const LONG_DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' } as const;
+
+export interface DateRange {
+  fromDate: string;
+  toDate: string;
+}
+
+/** The words, number and date formats and paper of one report. */
+export interface ReportLocale {
+  tag: string;
+  labels: ReportLabels;
+  layout: PageLayout;
+  formatCount(count: number): string;
+  /** Returns the form for `count`, with `{count}` replaced. */
+  selectPlural(forms: PluralForms, count: number): string;
+}
+
+function findRegion(localeTag: string): string | undefined {
+  return /-([A-Z]{2})\b/.exec(localeTag)?.[1];
+}
+
+export function createReportLocale(
+  language: ReportLanguage,
+  deviceLocales: string[],
+): ReportLocale {
+  const labels = REPORT_LABELS[language];
+  const [deviceLocale = ''] = deviceLocales;
+  const region = findRegion(deviceLocale);
+  const tag =
+    region && findLanguage(deviceLocale) === language
+      ? `${language}-${region}`
+      : labels.defaultLocale;
+  const pluralRules = new Intl.PluralRules(language);
+  const numberFormat = new Intl.NumberFormat(tag);
+
+  return {
+    tag,
+    labels,
+    layout: region && LETTER_REGIONS.includes(region) ? LETTER_LAYOUT : A4_LAYOUT,
+    formatCount: (count) => numberFormat.format(count),
+    selectPlural: (forms, count) =>
+      (forms[pluralRules.select(count)] ?? forms.other).replace(
+        '{count}',
+        numberFormat.format(count),
+      ),
+  };
+}
+
+/** Returns `5 – 11 January 2027`. Hermes has no `Intl.DateTimeFormat.formatRange`. */
+export function formatDateRange({ fromDate, toDate }: DateRange, locale: string): string {
+  const end = formatLocalDate(toDate, locale, LONG_DATE_FORMAT);
+  if (fromDate === toDate) return end;
+
+  const isSameYear = fromDate.slice(0, 4) === toDate.slice(0, 4);
+  const isSameMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
+  const isDayFirst = /^\d{1,2}\D/.test(end);
+  const start = formatLocalDate(fromDate, locale, {
+    day: 'numeric',
+    month: isSameMonth && isDayFirst ? undefined : 'long',
+    year: isSameYear ? undefined : 'numeric',
+  });
+  return `${start} – ${end}`;
+}
+
+/** Returns `UTC`, `UTC+1` or `UTC−3:30`. */
+export function formatUtcOffset(tzOffsetMin: number): string {
+  if (tzOffsetMin === 0) return 'UTC';
+  const hours = Math.floor(Math.abs(tzOffsetMin) / 60);
+  const minutes = Math.abs(tzOffsetMin) % 60;
+  const minuteSuffix = minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`;
+  return `UTC${tzOffsetMin > 0 ? '+' : '−'}${hours}${minuteSuffix}`;
+}

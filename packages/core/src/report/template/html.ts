@@ -1,0 +1,26 @@
+import escapeHtml from 'escape-html';
+
+/** Markup that is already escaped. */
+export interface Html {
+  readonly markup: string;
+}
+
+export type HtmlValue = Html | string | number | false | null | HtmlValue[];
+
+function toMarkup(value: HtmlValue): string {
+  if (value === null || value === false) return '';
+  if (Array.isArray(value)) return value.map(toMarkup).join('');
+  return typeof value === 'object' ? value.markup : escapeHtml(String(value));
+}
+
+/** A template tag that escapes every string, so that a user's text always prints as text. */
+export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return {
+    markup: literals.map((literal, index) => literal + toMarkup(values[index] ?? null)).join(''),
+  };
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
