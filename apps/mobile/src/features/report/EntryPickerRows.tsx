@@ -1,0 +1,111 @@
+import type { DailyLog, EntryView } from '@sitelog/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { Divider } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { OptionRow } from '../../ui/ListRow';
+import { createStyles } from '../../ui/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+
+const MAX_EXCERPT_LENGTH = 56;
+
+interface DayRowProps {
+  day: DailyLog;
+  includedCount: number;
+  isExpanded: boolean;
+  onToggle(): void;
+  onToggleExpanded(): void;
+}
+
+export function DayRow({
+  day,
+  includedCount,
+  isExpanded,
+  onToggle,
+  onToggleExpanded,
+}: DayRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const date = useFormatters().formatDate(day.date);
+  const count = day.entryCount;
+  const isAllIncluded = includedCount === count;
+  return (
+    <View style={[styles.day, !isExpanded && styles.cardEnd]}>
+      <IconButton
+        label={t(isExpanded ? 'report.entries.hideDay' : 'report.entries.showDay', { date })}
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        fill="fill"
+        onPress={onToggleExpanded}
+      />
+      <View style={styles.option}>
+        <OptionRow
+          role="checkbox"
+          isStrong
+          title={date}
+          subtitle={
+            isAllIncluded
+              ? t('common.entryCount', { count })
+              : t('report.entries.some', { count, includedCount })
+          }
+          isChecked={isAllIncluded}
+          onPress={onToggle}
+        />
+      </View>
+    </View>
+  );
+}
+
+function getExcerpt(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd() + ellipsis;
+}
+
+interface EntryRowProps {
+  entry: EntryView;
+  isIncluded: boolean;
+  isLast: boolean;
+  onToggle(): void;
+}
+
+export function EntryRow({ entry, isIncluded, isLast, onToggle }: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const time = useFormatters().formatTime(entry.recordedAt, entry.tzOffsetMin);
+  const text = getExcerpt(entry.title ?? entry.transcript?.text ?? '');
+  const photos =
+    entry.photos.length > 0 ? t('common.photoCount', { count: entry.photos.length }) : null;
+  return (
+    <View style={[styles.entry, isLast && styles.cardEnd]}>
+      <Divider />
+      <OptionRow
+        role="checkbox"
+        title={text || (photos ?? t('report.entries.voiceNote'))}
+        subtitle={text && photos ? `${time} · ${photos}` : time}
+        isChecked={isIncluded}
+        onPress={onToggle}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  day: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: SPACING.sm,
+    paddingStart: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderTopStartRadius: RADIUS.card,
+    borderTopEndRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  option: { flex: 1 },
+  entry: { paddingStart: SPACING.md + TOUCH_TARGET_SIZE, backgroundColor: colors.surface },
+  cardEnd: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+}));
