@@ -9,6 +9,7 @@ import { writeTemporaryFile } from '../dev/temporaryFiles';
 import { createCaptureManager } from '../src/capture/captureManager';
 import { getDraftContent } from '../src/capture/draft';
 import { getEntry } from '../src/entries/entries';
+import { deleteQueuedFiles } from '../src/media/fileDeletions';
 import { createTestJpeg, createTestProject } from './factories';
 import { openTestStore } from './testStore';
 
@@ -42,7 +43,12 @@ export async function openTestCapture(options = {}) {
     reportedErrors,
     launch,
     getDraft: () => getDraftContent(store, projectId),
-    listFileNames: () => readdir(path.join(directory, userId, 'media')),
+
+    /** Lists the files that remain after the sync engine has run the queued deletions. */
+    async listFileNames() {
+      await deleteQueuedFiles(store, account.files);
+      return readdir(path.join(directory, userId, 'media'));
+    },
 
     async recordClip(durationSec) {
       await capture.startRecording(projectId);

@@ -1,4 +1,5 @@
 import type { Annotation, Point, Shape } from '@sitelog/protocol';
+import escapeHtml from 'escape-html';
 
 import { getOutputSize } from './crop';
 import {
@@ -40,12 +41,6 @@ function formatElement(
     ([key, value]) => `${key}="${typeof value === 'number' ? formatNumber(value) : value}"`,
   );
   return `<${name} ${attributes.join(' ')}>${content}</${name}>`;
-}
-
-/** react-native-svg's parser reads CDATA but does not decode entities. */
-function escapeText(text: string): string {
-  const content = text.replace(NON_XML_CHARACTERS, '').replaceAll(']]>', ']]]]><![CDATA[>');
-  return `<![CDATA[${content}]]>`;
 }
 
 function formatPolyline(points: Point[]): string {
@@ -99,13 +94,13 @@ function formatLabel(label: Label): string {
   const paddingX = LABEL_PADDING_X_EM * size;
   // On a phone, only text with an inline size is shaped, and such text is positioned by its left edge.
   const alignment: Record<string, string | number> = COMPLEX_SCRIPT_PATTERN.test(label.text)
-    ? { x: box.x + paddingX, 'data-inline-size': box.width - paddingX * 1.5 }
+    ? { x: box.x + paddingX, 'inline-size': box.width - paddingX * 1.5 }
     : { x: center.x, 'text-anchor': 'middle' };
   const texts = lines.map((line, index) => {
     const y = box.y + size * (LABEL_PADDING_Y_EM + index * LINE_HEIGHT_EM + BASELINE_OFFSET_EM);
     const font = { 'font-family': 'Inter_700Bold, sans-serif', 'font-size': size };
     const attributes = { ...alignment, y, ...font, fill: SHAPE_COLORS[color] };
-    return formatElement('text', attributes, escapeText(line));
+    return formatElement('text', attributes, escapeHtml(line.replace(NON_XML_CHARACTERS, '')));
   });
   return formatElement('rect', backdrop) + texts.join('');
 }

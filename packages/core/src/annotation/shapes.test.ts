@@ -83,13 +83,16 @@ describe('buildOverlaySvg', () => {
     expect(await getPixel([{ type, ...style, ...geometry }], point)).toEqual([255, 59, 48, 255]);
   });
 
-  it.each(['A & B < 5', ']]><rect width="900" height="900"/>', 'bell\u0007', 'شرخ 50', 'दरार 🚧'])(
-    'draws the label %j as text',
-    async (text) => {
-      const shapes = [createLabel(text)];
+  it.each([
+    'A & B < 5',
+    '</text><rect width="900" height="900"/>',
+    'bell\u0007',
+    'شرخ 50',
+    'दरार 🚧',
+  ])('draws the label %j as text', async (text) => {
+    const shapes = [createLabel(text)];
 
-      expect((await getPixel(shapes, { x: 300, y: 250 }))[3]).toBeGreaterThan(0);
-      expect((await getPixel(shapes, { x: 101, y: 101 }))[3]).toBe(0);
-    },
-  );
+    expect((await getPixel(shapes, { x: 300, y: 250 }))[3]).toBeGreaterThan(0);
+    expect((await getPixel(shapes, { x: 101, y: 101 }))[3]).toBe(0);
+  });
 });

@@ -1,11 +1,16 @@
 import { Mutex } from 'async-mutex';
 
-import { deleteQueuedFiles } from '../media/fileDeletions';
 import type { ImageProcessor, PickedPhoto } from '../ports';
 import { createCaptureState, type CaptureStateStore } from './captureState';
 import { createClipRecorder, type ClipRecorderDependencies } from './clipRecorder';
 import { commitDraft, deleteDraft } from './closeDraft';
-import { getDrafts, type DraftLanguages } from './draft';
+import {
+  getDraftContent,
+  getDrafts,
+  hasDraftMedia,
+  selectDraft,
+  type DraftLanguages,
+} from './draft';
 import {
   addDraftPhotos,
   finishDraftPhotos,
@@ -27,7 +32,7 @@ export interface CaptureManager {
   addPhotos(projectId: string, photos: PickedPhoto[]): Promise<AddedPhotos>;
   /** Adds what `pick` returns, and remembers the project in case the app is destroyed meanwhile. */
   pickPhotos(projectId: string, pick: () => Promise<PickedPhoto[]>): Promise<AddedPhotos>;
-  /** Completes a `pickPhotos` of an earlier launch. Returns its project id, or null if none ran. */
+  /** Completes a `pickPhotos` of an earlier launch. Returns the project id if its draft has media. */
   resumePickPhotos(takePendingPhotos: () => Promise<PickedPhoto[]>): Promise<string | null>;
   removePhoto(projectId: string, photoId: string): Promise<void>;
   /** Works on a photo of a draft or of a saved entry. Null restores the original. */
@@ -36,6 +41,8 @@ export interface CaptureManager {
   /** Includes a running clip. Returns the entry's id, or null when there is nothing to save. */
   saveDraft(projectId: string): Promise<string | null>;
   discardDraft(projectId: string): Promise<void>;
+  /** Ends a running recording, and deletes the draft only if it has no clip and no photo. */
+  releaseDraft(projectId: string): Promise<void>;
   /** Ends a running recording, keeping its clip in the draft. */
   close(): Promise<void>;
 }
@@ -45,7 +52,7 @@ interface CaptureDependencies extends ClipRecorderDependencies, DraftWriterDepen
 }
 
 export function createCaptureManager(dependencies: CaptureDependencies): CaptureManager {
-  const { store, files, reportError } = dependencies;
+  const { store, reportError } = dependencies;
   const state = createCaptureState();
   const writer = createDraftWriter(dependencies, state);
   const photoDependencies = { ...dependencies, writer };
@@ -130,7 +137,7 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
       if (!draft) return null;
       const { errors } = await pickPhotos(draft.projectId, takePendingPhotos);
       for (const error of errors) reportError(error);
-      return draft.projectId;
+      return hasDraftMedia(await getDraftContent(store, draft.projectId)) ? draft.projectId : null;
     },
 
     removePhoto: (projectId, photoId) =>
@@ -149,10 +156,17 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
       }),
 
     discardDraft: (projectId) =>
-      closeDraft(projectId, async () => {
-        await store.write((transaction) => deleteDraft(transaction, projectId));
-        await deleteQueuedFiles(store, files).catch(reportError);
-      }),
+      closeDraft(projectId, () =>
+        store.write((transaction) => deleteDraft(transaction, projectId)),
+      ),
+
+    releaseDraft: (projectId) =>
+      closeDraft(projectId, () =>
+        store.write(async (transaction) => {
+          const draft = await selectDraft(transaction.db, projectId);
+          if (draft && !hasDraftMedia(draft.content)) await deleteDraft(transaction, projectId);
+        }),
+      ),
 
     async close() {
       writer.close();

@@ -140,3 +140,22 @@ describe('discardDraft', () => {
     expect(await phone.listFileNames()).toEqual([]);
   });
 });
+
+describe('releaseDraft', () => {
+  it('forgets the languages of a draft without media', async () => {
+    const phone = await openTestCapture();
+    await phone.capture.setLanguages(phone.projectId, { spokenLang: 'pl' });
+
+    await phone.capture.releaseDraft(phone.projectId);
+
+    expect((await phone.getDraft()).spokenLang).toBe('en');
+  });
+
+  it('ends a recording that is still starting', async () => {
+    const { capture, recorder, projectId } = await openTestCapture();
+
+    await Promise.all([capture.startRecording(projectId), capture.releaseDraft(projectId)]);
+
+    expect(recorder.isRecording()).toBe(false);
+  });
+});

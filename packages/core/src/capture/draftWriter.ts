@@ -1,6 +1,6 @@
 import type { Store } from '../database/store';
-import { deleteQueuedFiles, queueFileDeletions } from '../media/fileDeletions';
-import type { Clock, FileStore, LocationProvider, ReportError } from '../ports';
+import { queueFileDeletions } from '../media/fileDeletions';
+import type { Clock, LocationProvider, ReportError } from '../ports';
 import type { CaptureStateStore } from './captureState';
 import {
   getDraftFileNames,
@@ -29,14 +29,13 @@ export interface DraftWriter {
 
 export interface DraftWriterDependencies {
   store: Store;
-  files: FileStore;
   clock: Clock;
   locationProvider: LocationProvider;
   reportError: ReportError;
 }
 
 export function createDraftWriter(
-  { store, files, clock, locationProvider, reportError }: DraftWriterDependencies,
+  { store, clock, locationProvider, reportError }: DraftWriterDependencies,
   state: CaptureStateStore,
 ): DraftWriter {
   const closeController = new AbortController();
@@ -69,7 +68,6 @@ export function createDraftWriter(
       const unusedFileNames = previousFileNames.filter((name) => !fileNames.has(name));
       await queueFileDeletions(transaction.db, unusedFileNames);
     });
-    await deleteQueuedFiles(store, files).catch(reportError);
   }
 
   async function searchLocation(projectId: string, draftId: string): Promise<void> {

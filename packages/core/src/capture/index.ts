@@ -12,4 +12,5 @@ export {
   type EntryLocation,
 } from './draft';
 export { getAnnotatablePhoto, type AnnotatablePhoto } from './photoAnnotation';
+export type { AddedPhotos } from './draftPhotos';
 export { getStorageLevel, type StorageLevel } from './storageLevel';

@@ -1,1 +1,40 @@
-export const annotate = {} as const;
+export const annotate = {
+  canvas: 'Photo',
+  undo: 'Undo',
+  redo: 'Redo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  zoomLevel: '{{zoom}}× · crops to view',
+  recording: 'Recording {{duration}}',
+  tools: { zoom: 'Zoom', arrow: 'Arrow', freehand: 'Draw', circle: 'Circle', text: 'Text' },
+  hints: {
+    zoom: 'Pinch and drag to crop',
+    arrow: 'Drag to point at something',
+    freehand: 'Draw with one finger',
+    circle: 'Drag across what matters',
+    text: 'Tap to add a label, drag to move it',
+    shapeLimit: 'No room for more marks on this photo',
+  },
+  colors: { red: 'Red', yellow: 'Yellow', white: 'White' },
+  label: {
+    addTitle: 'Add a label',
+    editTitle: 'Edit label',
+    field: 'Label',
+    placeholder: 'Toe board missing',
+    add: 'Add label',
+    update: 'Update label',
+    remove: 'Remove label',
+  },
+  leave: {
+    title: 'Discard your marks?',
+    message: 'The photo stays as it was before these changes.',
+  },
+  saveFailed: {
+    title: 'The photo wasn’t updated',
+    message: 'Your marks are still here. Tap Done to try again.',
+  },
+  notDownloaded: {
+    title: 'The original isn’t on this phone yet',
+    message: 'It downloads as soon as you have a signal, and then you can annotate it.',
+  },
+} as const;

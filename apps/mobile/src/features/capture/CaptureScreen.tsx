@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '../../shell/NotFoundScreen';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ForcedDarkTheme } from '../../ui/theme';
+import { useProjectQuery } from '../projects/queries';
+import { usePreferencesQuery } from '../settings/queries';
+import { DraftEditor, type OpeningAction } from './DraftEditor';
+import { useDraftQuery, useMicrophoneStatusQuery } from './queries';
+
+interface CaptureScreenProps {
+  projectId: string;
+  startsWithCamera: boolean;
+}
+
+export function CaptureScreen({ projectId, startsWithCamera }: CaptureScreenProps): ReactNode {
+  const project = useProjectQuery(projectId).data;
+  const draft = useDraftQuery(projectId).data;
+  const preferences = usePreferencesQuery().data;
+  const microphoneStatus = useMicrophoneStatusQuery().data;
+  const isLoaded = project && draft && preferences && microphoneStatus;
+
+  if (project === null) return <NotFoundScreen />;
+
+  function getOpeningAction(): OpeningAction {
+    if (startsWithCamera) return 'camera';
+    return preferences?.recordsOnOpen && microphoneStatus === 'granted' ? 'record' : 'none';
+  }
+
+  return (
+    <ForcedDarkTheme>
+      <Screen>
+        <ScreenHeader exit="close" title={project?.name} />
+        {isLoaded && (
+          <DraftEditor projectId={projectId} draft={draft} openingAction={getOpeningAction()} />
+        )}
+      </Screen>
+    </ForcedDarkTheme>
+  );
+}

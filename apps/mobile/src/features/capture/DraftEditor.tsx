@@ -1,0 +1,88 @@
+import { hasDraftMedia, type DraftContent } from '@sitelog/core';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+import { CaptureControls } from './CaptureControls';
+import { CameraDeniedDialog, LeaveDialog } from './CaptureDialogs';
+import { CaptureNotice } from './CaptureNotice';
+import { ClipStrip } from './ClipStrip';
+import { LanguageSelectors } from './LanguageSelectors';
+import { LevelMeter } from './LevelMeter';
+import { LocationStatus } from './LocationStatus';
+import { PhotoStrip } from './PhotoStrip';
+import { RecordingTimer } from './RecordingTimer';
+import { useCaptureProblem } from './useCaptureProblem';
+import { useDraftClosing } from './useDraftClosing';
+import { usePhotoPicking } from './usePhotoPicking';
+import { useRecording } from './useRecording';
+
+export type OpeningAction = 'record' | 'camera' | 'none';
+
+interface DraftEditorProps {
+  projectId: string;
+  draft: DraftContent;
+  openingAction: OpeningAction;
+}
+
+export function DraftEditor({ projectId, draft, openingAction }: DraftEditorProps): ReactNode {
+  const problems = useCaptureProblem();
+  const recording = useRecording(projectId, problems);
+  const picking = usePhotoPicking(projectId, draft.photos.length, problems);
+  const hasMedia = recording.isRecording || hasDraftMedia(draft);
+  const closing = useDraftClosing(projectId, hasMedia, problems);
+  const [recoveredDraftTime] = useState(hasMedia ? draft.recordedAt : null);
+  const isRecovered = hasMedia && recoveredDraftTime === draft.recordedAt;
+
+  // A recovered draft may be days old, so nothing is added to it unasked.
+  const runOpeningAction = useEffectEvent(() => {
+    if (isRecovered) return;
+    if (openingAction === 'record') recording.start();
+    if (openingAction === 'camera') picking.addPhotos('camera');
+  });
+  useEffect(() => runOpeningAction(), []);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.body}>
+        <LanguageSelectors projectId={projectId} languages={draft} />
+        <CaptureNotice
+          problem={problems.problem}
+          recording={recording}
+          recoveredDraft={isRecovered ? draft : null}
+        />
+        <View style={styles.status}>
+          <RecordingTimer recording={recording} clips={draft.clips} />
+          <LocationStatus projectId={projectId} location={hasMedia ? draft.location : null} />
+          <LevelMeter isRecording={recording.isRecording} lastClip={draft.clips.at(-1)} />
+        </View>
+        {draft.clips.length > 0 && (
+          <ClipStrip projectId={projectId} clips={draft.clips} canPlay={!recording.isRecording} />
+        )}
+        <PhotoStrip
+          projectId={projectId}
+          photos={draft.photos}
+          isAdding={picking.isAdding}
+          onOpenLibrary={() => picking.addPhotos('library')}
+        />
+      </ScrollView>
+      <CaptureControls
+        recording={recording}
+        hasClips={draft.clips.length > 0}
+        canSave={hasMedia}
+        isSaving={closing.isSaving}
+        onTakePhoto={() => picking.addPhotos('camera')}
+        onSave={closing.save}
+      />
+      {picking.isCameraDenied && <CameraDeniedDialog onClose={picking.dismissCameraDenial} />}
+      {closing.isConfirming && (
+        <LeaveDialog onSave={closing.save} onDiscard={closing.discard} onCancel={closing.stay} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  status: { flexGrow: 1, justifyContent: 'center' },
+});

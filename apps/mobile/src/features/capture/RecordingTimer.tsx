@@ -1,0 +1,77 @@
+import { formatDuration, type DraftContent } from '@sitelog/core';
+import { MAX_CLIP_DURATION_SEC } from '@sitelog/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { FIXED_COLORS, FONTS, RADIUS, SPACING } from '../../ui/tokens';
+import { useCaptureState } from './useCaptureState';
+import type { Recording } from './useRecording';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+export function RecordingDot(): ReactNode {
+  return <View style={styles.dot} />;
+}
+
+interface RecordingTimerProps {
+  recording: Recording;
+  clips: DraftContent['clips'];
+}
+
+/** Shows the running clip's time or, between clips, their total. */
+export function RecordingTimer({ recording, clips }: RecordingTimerProps): ReactNode {
+  const { isRecording, isEnding } = recording;
+  const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const elapsedSec = useCaptureState((state) => state.elapsedSec);
+  const totalSec = clips.reduce((sum, clip) => sum + clip.durationSec, 0);
+  const color = isEnding ? 'warning' : 'text';
+
+  function getStatusText(): string {
+    if (isEnding) return t('capture.status.ending', { count: MAX_CLIP_DURATION_SEC - elapsedSec });
+    if (isRecording) return t('capture.status.recording');
+    if (clips.length > 0) return t('capture.status.recorded', { count: clips.length });
+    return t('capture.status.ready');
+  }
+
+  return (
+    <View accessible role="timer" style={styles.timer}>
+      <View style={styles.status}>
+        {isRecording && <RecordingDot />}
+        <Text
+          variant="secondaryStrong"
+          color={color}
+          isCentered
+          isTabular
+          style={styles.statusText}
+        >
+          {getStatusText()}
+        </Text>
+      </View>
+      <Text
+        color={color}
+        isTabular
+        maxFontSizeMultiplier={1.2}
+        style={[styles.time, isCompact && styles.compactTime]}
+      >
+        {formatDuration(isRecording ? elapsedSec : totalSec)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timer: { alignItems: 'center' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  statusText: { flexShrink: 1 },
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.full,
+    backgroundColor: FIXED_COLORS.recording,
+  },
+  time: { fontFamily: FONTS.semibold, fontSize: 76, lineHeight: 88, letterSpacing: -2.5 },
+  compactTime: { fontSize: 52, lineHeight: 60, letterSpacing: -1.5 },
+});

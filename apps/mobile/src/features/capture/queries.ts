@@ -1,0 +1,75 @@
+import {
+  getDraftContent,
+  getStorageLevel,
+  type DraftContent,
+  type DraftLanguages,
+  type StorageLevel,
+} from '@sitelog/core';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import type { PermissionStatus } from '../../services';
+import { useAccount, useServices } from '../../shell/servicesContext';
+
+/** Permissions and free space change while the user is away in the system's settings. */
+function useRefetchOnForeground<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
+  const { refetch } = query;
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void refetch();
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+  return query;
+}
+
+export function useMicrophoneStatusQuery(): UseQueryResult<PermissionStatus> {
+  const { permissions } = useServices();
+  return useRefetchOnForeground(
+    useQuery({
+      queryKey: ['microphoneStatus'],
+      queryFn: () => permissions.getStatus('microphone'),
+    }),
+  );
+}
+
+export function useStorageLevelQuery(): UseQueryResult<StorageLevel> {
+  const { files } = useAccount();
+  return useRefetchOnForeground(
+    useQuery({ queryKey: ['storageLevel'], queryFn: () => getStorageLevel(files) }),
+  );
+}
+
+export function useDraftQuery(projectId: string): UseQueryResult<DraftContent> {
+  const { store, capture } = useAccount();
+  return useQuery({
+    queryKey: ['draft', projectId],
+    async queryFn() {
+      await capture.waitForRecovery();
+      return getDraftContent(store, projectId);
+    },
+  });
+}
+
+export function useSetLanguagesMutation(
+  projectId: string,
+): UseMutationResult<void, Error, Partial<DraftLanguages>> {
+  const { capture } = useAccount();
+  return useMutation({ mutationFn: (languages) => capture.setLanguages(projectId, languages) });
+}
+
+export function useRemoveClipMutation(projectId: string): UseMutationResult<void, Error, string> {
+  const { capture } = useAccount();
+  return useMutation({ mutationFn: (clipId) => capture.removeClip(projectId, clipId) });
+}
+
+export function useRemovePhotoMutation(projectId: string): UseMutationResult<void, Error, string> {
+  const { capture } = useAccount();
+  return useMutation({ mutationFn: (photoId) => capture.removePhoto(projectId, photoId) });
+}

@@ -1,0 +1,63 @@
+import type { PickedPhoto } from '@sitelog/core';
+import { MAX_PHOTOS_PER_ENTRY } from '@sitelog/protocol';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useAccount, useServices } from '../../shell/servicesContext';
+import type { ProblemTracker } from './useCaptureProblem';
+
+type PhotoSource = 'camera' | 'library';
+
+export interface PhotoPicking {
+  isAdding: boolean;
+  isCameraDenied: boolean;
+  dismissCameraDenial(): void;
+  addPhotos(source: PhotoSource): void;
+}
+
+export function openAnnotate(photoId: string): void {
+  router.push({ pathname: '/annotate', params: { photoId } });
+}
+
+export function usePhotoPicking(
+  projectId: string,
+  photoCount: number,
+  { trackMutation, setProblem }: ProblemTracker,
+): PhotoPicking {
+  const { capture } = useAccount();
+  const { permissions, photoPicker } = useServices();
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const remainingCount = MAX_PHOTOS_PER_ENTRY - photoCount;
+
+  async function pickPhotos(source: PhotoSource): Promise<PickedPhoto[]> {
+    if (source === 'library') return photoPicker.pickPhotos(remainingCount);
+    if ((await permissions.request('camera')) === 'granted') return photoPicker.takePhoto();
+    setIsCameraDenied(true);
+    return [];
+  }
+
+  const mutation = useMutation({
+    ...trackMutation('photoFailed'),
+    mutationFn: (source: PhotoSource) => capture.pickPhotos(projectId, () => pickPhotos(source)),
+  });
+
+  function addPhotos(source: PhotoSource): void {
+    if (remainingCount <= 0) return setProblem('photo_limit_reached');
+    if (mutation.isPending) return;
+    // Unlike the hook's own, this callback is skipped once the screen has closed.
+    mutation.mutate(source, {
+      onSuccess({ photoIds: [photoId], errors: [error] }) {
+        if (error) setProblem(error.code);
+        else if (source === 'camera' && photoId) openAnnotate(photoId);
+      },
+    });
+  }
+
+  return {
+    isAdding: mutation.isPending,
+    isCameraDenied,
+    dismissCameraDenial: () => setIsCameraDenied(false),
+    addPhotos,
+  };
+}
