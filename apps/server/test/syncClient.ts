@@ -66,3 +66,16 @@ export async function uploadRecording(account, bytes?, fileValues?) {
   await uploadFile(account, recording.file, recording.bytes);
   return recording;
 }
+
+/** Pushes `mutations`, and returns them as a phone would replay them after a restore. */
+export async function acknowledgeMutations(account, mutations) {
+  const body = getSuccessBody(await account.sendRequest('POST', '/sync/push', { mutations }));
+  return mutations.map((mutation, index) => ({
+    ...mutation,
+    appliedAtUs: body.results[index].appliedAtUs,
+  }));
+}
+
+export async function pullRows(account, cursor = 0) {
+  return (await pullPage(account, cursor)).rows;
+}

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { idSchema } from '@sitelog/protocol';
 
 import type { Database, Transaction } from '../database/database';
-import { getJobDatabase, type JobQueue } from '../jobs/jobQueue';
+import { getJobDatabase, PERSISTENT_RETRY_OPTIONS, type JobQueue } from '../jobs/jobQueue';
 import type { DeletedRow } from '../sync/batch';
 import { listDirectory } from './disk';
 import { findMediaFile, getUserDirectory } from './mediaFiles';
@@ -25,7 +25,10 @@ export async function queueFileRemoval(
   deletedRows: DeletedRow[],
 ): Promise<void> {
   const job: FileRemovalJob = { userId, deletedRows };
-  await jobQueue.send(FILE_REMOVAL_QUEUE, job, { db: getJobDatabase(transaction) });
+  await jobQueue.send(FILE_REMOVAL_QUEUE, job, {
+    ...PERSISTENT_RETRY_OPTIONS,
+    db: getJobDatabase(transaction),
+  });
 }
 
 async function listRowDirectories(projectsDirectory: string, row: DeletedRow): Promise<string[]> {

@@ -86,7 +86,8 @@ export async function pushMutations(
     const records = await loadIdempotencyRecords(transaction, userId, mutations, time);
     const newMutations = mutations.filter(({ id }) => records.getAppliedAtUs(id) === undefined);
     const batch = await loadBatch(transaction, user, newMutations);
-    const context = { ...services, transaction, batch, receivedAt };
+    const hasReplays = newMutations.some((mutation) => mutation.appliedAtUs !== undefined);
+    const context = { ...services, transaction, batch, receivedAt, hasReplays };
     const rules = await loadCreateRules(context, newMutations);
 
     for (const mutation of newMutations) {

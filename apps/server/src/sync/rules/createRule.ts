@@ -12,6 +12,8 @@ export interface RuleContext extends RuleServices {
   transaction: Transaction;
   batch: Batch;
   receivedAt: string;
+  /** True when the push repeats mutations that a restore may have undone. */
+  hasReplays: boolean;
 }
 
 /** What is particular to creating rows in one table. It lasts for one push. */

@@ -9,13 +9,13 @@ import type { CreateRule, RuleContext } from './createRule';
  * adopted, because the phone that replays the row may no longer hold the file.
  */
 export async function loadMediaFileRule(
-  { transaction, batch, mediaDirectory, receivedAt }: RuleContext,
+  { transaction, batch, mediaDirectory, receivedAt, hasReplays }: RuleContext,
   newFiles: MediaFile[],
 ): Promise<CreateRule<MediaFile>> {
-  const onDiskFlags = await Promise.all(
-    newFiles.map((file) => isFileOnDisk(mediaDirectory, batch.user.id, file)),
-  );
-  const onDiskIds = new Set(newFiles.filter((_, index) => onDiskFlags[index]).map(({ id }) => id));
+  const onDiskIds = new Set<string>();
+  for (const file of hasReplays ? newFiles : []) {
+    if (await isFileOnDisk(mediaDirectory, batch.user.id, file)) onDiskIds.add(file.id);
+  }
   let adoptedBytes = 0;
 
   return {
