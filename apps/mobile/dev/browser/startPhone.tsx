@@ -1,0 +1,54 @@
+import './phone.css';
+
+import { registerRootComponent } from 'expo';
+import { router, type Href } from 'expo-router';
+import { useEffect } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { createApp } from '../../src/shell/createApp';
+import { useAccountManager, useServices } from '../../src/shell/servicesContext';
+import { setUpAccount } from '../demo/accountSetup';
+import { createBrowserServices } from './browserServices';
+import { SystemBars } from './components/SystemBars';
+import { fetchSignInCode } from './devApi';
+import { createDevControls, type DevControls } from './devControls';
+import { PHONE_READY_EVENT } from './phoneRemote';
+import { createRecorder, type BrowserRecorder } from './recorder';
+
+interface RemoteBridgeProps {
+  controls: DevControls;
+  recorder: BrowserRecorder;
+}
+
+/** Publishes `window.phone` once the app has started. */
+function RemoteBridge({ controls, recorder }: RemoteBridgeProps): null {
+  const services = useServices();
+  const accountManager = useAccountManager();
+  useEffect(() => {
+    window.phone = {
+      controls,
+      setUpAccount: (request) => setUpAccount(services, accountManager, request),
+      fetchSignInCode,
+      interruptRecording: recorder.interrupt,
+      openRoute: (path) => router.push(path as Href),
+    };
+    window.frameElement?.dispatchEvent(new Event(PHONE_READY_EVENT));
+  }, [accountManager, controls, recorder, services]);
+  return null;
+}
+
+export function startPhone(): void {
+  const controls = createDevControls();
+  const recorder = createRecorder(controls.device);
+
+  // The app reads permissions again when it returns to the foreground, as from the settings.
+  controls.device.subscribe(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  document.documentElement.classList.add('phone');
+  const barsContainer = document.body.appendChild(document.createElement('div'));
+  createRoot(barsContainer).render(<SystemBars device={controls.device} />);
+
+  const services = createBrowserServices(controls, recorder);
+  const bridge = <RemoteBridge controls={controls} recorder={recorder} />;
+  registerRootComponent(createApp(async () => services, bridge));
+}

@@ -1,0 +1,68 @@
+import { fileURLToPath } from 'node:url';
+
+import { Command } from 'commander';
+import { z } from 'zod';
+
+import { getDatabaseUrl } from '../apps/server/dev/databases';
+import { startDevServer } from '../apps/server/dev/devServer';
+import { parseSettings, portSchema } from '../apps/server/src/config/parseSettings';
+import { exitWithError, StartupError } from '../apps/server/src/config/startupError';
+import { findChromium } from '../packages/core/dev/chromium';
+import { checkPreviewPort, startMetro, waitForBundle } from './dev/metro';
+import { registerPreviewRoutes } from './dev/previewRoutes';
+
+const settingsSchema = z.object({
+  PORT: portSchema.default(3000),
+  PREVIEW_PORT: portSchema.min(1).default(8081),
+  DATA_DIRECTORY: z.string().default(fileURLToPath(new URL('../.data', import.meta.url))),
+});
+
+interface DevOptions {
+  lan?: boolean;
+  fakeSpeech?: boolean;
+}
+
+function checkChromium(): void {
+  try {
+    findChromium();
+  } catch (error) {
+    throw error instanceof Error ? new StartupError(error.message) : error;
+  }
+}
+
+async function runDev({ lan: isOnLan = false, fakeSpeech }: DevOptions): Promise<void> {
+  const settings = parseSettings(settingsSchema, process.env);
+  checkChromium();
+  await checkPreviewPort(settings.PREVIEW_PORT);
+
+  const server = await startDevServer({
+    port: settings.PORT,
+    host: isOnLan ? '0.0.0.0' : '127.0.0.1',
+    databaseUrl: getDatabaseUrl(),
+    dataDirectory: settings.DATA_DIRECTORY,
+    speech: fakeSpeech ? 'fake' : 'detect',
+    extendApp: registerPreviewRoutes,
+  });
+  console.log('Bundling the app. The first time takes a minute or two.');
+  const apiPort = new URL(server.url).port;
+  const metro = startMetro({ port: settings.PREVIEW_PORT, apiPort, isOnLan });
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, metro.stop);
+
+  const previewUrl = `http://localhost:${settings.PREVIEW_PORT}`;
+  void waitForBundle(previewUrl).then(() => {
+    console.log(`\nAPI:     ${server.url}\nSpeech:  ${server.speechDescription}`);
+    console.log(`Preview: ${previewUrl}\n\nPress Ctrl-C to stop.`);
+  }, console.error);
+
+  const hasMetroFailed = await metro.exited;
+  await server.close();
+  process.exit(hasMetroFailed ? 1 : 0);
+}
+
+new Command('npm run dev --')
+  .description('Starts the API, its workers and the browser preview.')
+  .option('--lan', "listen on the local network too, for a phone's development build")
+  .option('--fake-speech', 'answer with sample text even if speech programs are installed')
+  .action(runDev)
+  .parseAsync()
+  .catch(exitWithError);
