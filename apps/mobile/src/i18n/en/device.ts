@@ -4,8 +4,5 @@ export const device = {
     text: 'Tap to return to your entry.',
     stop: 'Stop',
   },
-  datePicker: {
-    cancel: 'Cancel',
-    done: 'Done',
-  },
+  useDate: 'Use this date',
 } as const;
