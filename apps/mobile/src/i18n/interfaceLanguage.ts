@@ -1,4 +1,3 @@
-import type { SecureStorage } from '@sitelog/core';
 import { findLanguage, type Language } from '@sitelog/protocol';
 import type { i18n } from 'i18next';
 
@@ -7,6 +6,10 @@ import type { Services } from '../services';
 const STORAGE_KEY = 'interfaceLanguage';
 
 export const INTERFACE_LANGUAGES: Language[] = ['en'];
+
+export function getInterfaceLanguage(i18n: i18n): Language {
+  return findLanguage(i18n.language) ?? 'en';
+}
 
 /** Selects the stored language, or else the first of the phone's that the app has. */
 export async function restoreInterfaceLanguage(
@@ -22,7 +25,7 @@ export async function restoreInterfaceLanguage(
 
 export async function changeInterfaceLanguage(
   i18n: i18n,
-  secureStorage: SecureStorage,
+  { secureStorage }: Pick<Services, 'secureStorage'>,
   language: Language,
 ): Promise<void> {
   await secureStorage.setItem(STORAGE_KEY, language);

@@ -51,7 +51,7 @@ export function useFormatters(): Formatters {
       return localDate === addDays(today, -1) ? t('common.yesterday') : null;
     },
     formatSize(sizeBytes) {
-      const megabytes = Math.max(0.1, sizeBytes / 1e6);
+      const megabytes = sizeBytes === 0 ? 0 : Math.max(0.1, sizeBytes / 1e6);
       return megabytes >= 1000
         ? t('common.gigabytes', { size: formatNumber(megabytes / 1000, 1) })
         : t('common.megabytes', { size: formatNumber(megabytes, megabytes < 10 ? 1 : 0) });

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useResumePhotoPicker } from '../features/capture/useResumePhotoPicker';
 import { QueryProvider } from './QueryProvider';
 import { AccountContext, useAccountState } from './servicesContext';
 import { useAccountLifecycle } from './useAccountLifecycle';
@@ -8,6 +9,7 @@ import { useStackOptions } from './useStackOptions';
 
 function AccountStack(): ReactNode {
   useAccountLifecycle();
+  useResumePhotoPicker();
   return <Stack screenOptions={useStackOptions()} />;
 }
 

@@ -20,27 +20,22 @@ interface AppProvidersProps {
 
 /** Starts the app behind the splash screen, and then renders `children` with its services. */
 export function AppProviders({ createServices, children }: AppProvidersProps): ReactNode {
-  const [i18n] = useState(createI18n);
+  const [fallbackI18n] = useState(createI18n);
   const [state, setState] = useState<StartState>({ status: 'starting' });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const startedState = startApp(createServices, i18n).then(
-      (runtime): StartState => ({ status: 'ready', runtime }),
-      (error: unknown): StartState => {
+    startApp(createServices)
+      .then((runtime) => setState({ status: 'ready', runtime }))
+      .catch((error: unknown) => {
         console.error(error);
-        return { status: 'failed' };
-      },
-    );
-    void startedState.then(setState).then(SplashScreen.hide);
-    return () =>
-      void startedState.then((result) =>
-        result.status === 'ready' ? result.runtime.accountManager.close() : undefined,
-      );
-  }, [createServices, i18n, attemptCount]);
+        setState({ status: 'failed' });
+      })
+      .finally(SplashScreen.hide);
+  }, [createServices, attemptCount]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={state.status === 'ready' ? state.runtime.i18n : fallbackI18n}>
       <GestureHandlerRootView>
         <KeyboardProvider>
           {state.status === 'failed' && (

@@ -2,23 +2,18 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useAccount, useServices } from './servicesContext';
+import { runQueues } from './startApp';
 
-/** Runs the account's queues whenever the system gives the app time, and checks its purchases. */
+/** Checks the store's purchases at launch, and runs the queues on each return to the app. */
 export function useAccountLifecycle(): void {
-  const { sync, transcription, billing } = useAccount();
-  const { registerBackgroundTask, reportError } = useServices();
+  const account = useAccount();
+  const { reportError } = useServices();
 
   useEffect(() => {
-    async function runQueues(): Promise<void> {
-      await sync.syncNow();
-      await transcription.run();
-    }
-
-    registerBackgroundTask(runQueues).catch(reportError);
-    billing.getEntitlement().catch(reportError);
+    account.billing.getEntitlement().catch(reportError);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void runQueues();
+      if (appState === 'active') void runQueues(account);
     });
     return () => subscription.remove();
-  }, [sync, transcription, billing, registerBackgroundTask, reportError]);
+  }, [account, reportError]);
 }

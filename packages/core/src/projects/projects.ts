@@ -1,9 +1,10 @@
 import { FREE_PROJECT_LIMIT, type MutationValues, type Project } from '@sitelog/protocol';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, notInArray } from 'drizzle-orm';
 
 import { selectUser } from '../account/user';
+import { hasDraftMedia } from '../capture/draft';
 import type { Database } from '../database/database';
-import { drafts, entries, projects } from '../database/schema';
+import { deferredTombstones, drafts, entries, projects } from '../database/schema';
 import type { Store } from '../database/store';
 import { applyChange } from '../sync/applyChange';
 import { entrySyncState } from '../sync/syncState';
@@ -14,10 +15,12 @@ export class ProjectLimitError extends Error {
   override readonly name = 'ProjectLimitError';
 }
 
-/** Archived projects count towards the limit. */
+/** Archived projects count. One that another phone deleted, and that awaits a remedy, does not. */
 async function isBelowProjectLimit(db: Database): Promise<boolean> {
   const { plan } = await selectUser(db);
-  return plan === 'pro' || (await db.$count(projects)) < FREE_PROJECT_LIMIT;
+  const deletedIds = db.select({ id: deferredTombstones.id }).from(deferredTombstones);
+  const projectCount = await db.$count(projects, notInArray(projects.id, deletedIds));
+  return plan === 'pro' || projectCount < FREE_PROJECT_LIMIT;
 }
 
 export function canCreateProject(store: Store): Promise<boolean> {
@@ -71,11 +74,14 @@ export interface ProjectContents {
 
 export function getProjectContents(store: Store, projectId: string): Promise<ProjectContents> {
   const isInProject = eq(entries.projectId, projectId);
-  return store.read(async (db) => ({
-    entryCount: await db.$count(entries, isInProject),
-    unsyncedEntryCount: await db.$count(entries, and(isInProject, ne(entrySyncState, 'synced'))),
-    hasDraft: (await db.$count(drafts, eq(drafts.projectId, projectId))) > 0,
-  }));
+  return store.read(async (db) => {
+    const draft = await db.select().from(drafts).where(eq(drafts.projectId, projectId)).get();
+    return {
+      entryCount: await db.$count(entries, isInProject),
+      unsyncedEntryCount: await db.$count(entries, and(isInProject, ne(entrySyncState, 'synced'))),
+      hasDraft: draft !== undefined && hasDraftMedia(draft.content),
+    };
+  });
 }
 
 export function deleteProject(store: Store, projectId: string): Promise<void> {

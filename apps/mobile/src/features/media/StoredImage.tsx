@@ -10,20 +10,24 @@ import { useFileUriQuery, type FileSource } from './queries';
 
 interface StoredImageProps {
   source: FileSource;
+  /** A smaller copy to show until `source` is on this phone. */
+  placeholderSource?: FileSource;
   /** Gives the size and corners. The image covers it. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function StoredImage({ source, style }: StoredImageProps): ReactNode {
+export function StoredImage({ source, placeholderSource, style }: StoredImageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: uri, errorUpdateCount } = useFileUriQuery(source);
+  const { data: sourceUri, errorUpdateCount } = useFileUriQuery(source);
+  const placeholderUri = useFileUriQuery(placeholderSource ?? null).data;
+  const uri = sourceUri ?? placeholderUri;
   return (
     <View style={[styles.frame, style]}>
       {uri && (
         <Image
           source={{ uri }}
-          recyclingKey={uri}
+          recyclingKey={JSON.stringify(source)}
           accessibilityLabel=""
           cachePolicy="memory"
           contentFit="cover"

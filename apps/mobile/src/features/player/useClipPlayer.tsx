@@ -29,11 +29,11 @@ export interface ClipPlayer {
   playback: ReactNode;
 }
 
-function sumDurations(clips: PlayableClip[]): number {
+export function sumDurations(clips: { durationSec: number }[]): number {
   return clips.reduce((totalSec, clip) => totalSec + clip.durationSec, 0);
 }
 
-function findCursor(clips: PlayableClip[], positionSec: number): Cursor {
+export function findCursor(clips: { durationSec: number }[], positionSec: number): Cursor {
   let offsetSec = Math.max(0, positionSec);
   for (const [clipIndex, { durationSec }] of clips.entries()) {
     if (offsetSec < durationSec) return { clipIndex, offsetSec };

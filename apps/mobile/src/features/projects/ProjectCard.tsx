@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { IconButton } from '../../ui/IconButton';
+import { DrawnCover } from '../../ui/illustrations/DrawnCover';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { SwipeRow } from '../../ui/SwipeRow';
 import { Text } from '../../ui/Text';
@@ -14,7 +15,6 @@ import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { StoredImage } from '../media/StoredImage';
-import { DrawnCover } from './DrawnCover';
 import { useProjectActions } from './useProjectActions';
 
 const COVER_HEIGHT = 112;
@@ -49,7 +49,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
           onLongPress={openMenu}
         >
           <View style={styles.cover}>
-            {coverFileIds.length === 0 && <DrawnCover projectId={id} />}
+            {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(0, 6), 16)} />}
             {coverFileIds.map((fileId, index) => (
               <StoredImage key={fileId} source={{ fileId }} style={{ flex: index === 0 ? 2 : 1 }} />
             ))}

@@ -13,6 +13,11 @@ import { ListRow } from '../../ui/ListRow';
 import { BottomBar, Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenList } from '../../ui/ScreenList';
+import { DraftNotice } from '../diary/DraftNotice';
+import { useDraftSummariesQuery } from '../diary/queries';
+import { FirstDownloadCard } from '../sync/FirstDownloadCard';
+import { useFirstDownloadQuery } from '../sync/queries';
+import { SyncBanner } from '../sync/SyncBanner';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { NewProjectButton } from './NewProjectButton';
 import { ProjectCard, ProjectCardSkeleton } from './ProjectCard';
@@ -22,10 +27,27 @@ export function ProjectsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { data: projects = [], isPending } = useProjectsQuery();
+  const downloadProgress = useFirstDownloadQuery().data;
+  const drafts = useDraftSummariesQuery().data ?? [];
   const pullToRefresh = usePullToRefresh();
   const activeProjects = projects.filter((project) => project.status === 'active');
   const archivedCount = projects.length - activeProjects.length;
 
+  const isDownloading = typeof downloadProgress === 'number';
+  const isLoading = isPending || downloadProgress === undefined || isDownloading;
+
+  const header = (
+    <>
+      <SyncBanner />
+      {isDownloading && <FirstDownloadCard progress={downloadProgress} />}
+      {drafts.map((draft) => {
+        const name = projects.find(({ id }) => id === draft.projectId)?.name ?? '';
+        return (
+          <DraftNotice key={draft.projectId} draft={draft} title={t('diary.draftIn', { name })} />
+        );
+      })}
+    </>
+  );
   const emptyState = (
     <EmptyState
       illustration={<CraneIllustration />}
@@ -57,7 +79,8 @@ export function ProjectsScreen(): ReactNode {
         data={activeProjects}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectCard key={item.id} project={item} />}
-        placeholder={isPending ? <ProjectCardSkeleton /> : emptyState}
+        header={header}
+        placeholder={isLoading ? <ProjectCardSkeleton /> : emptyState}
         footer={archivedCount > 0 && archiveLink}
         {...pullToRefresh}
       />

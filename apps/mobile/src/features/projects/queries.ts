@@ -86,10 +86,13 @@ export function useDeleteProjectMutation(
   onDeleted: () => void,
 ): UseMutationResult<void, Error, string> {
   const { t } = useTranslation();
-  const { store } = useAccount();
+  const { store, capture } = useAccount();
   const showToast = useShowToast();
   return useMutation({
-    mutationFn: (projectId) => deleteProject(store, projectId),
+    async mutationFn(projectId) {
+      await capture.discardDraft(projectId);
+      await deleteProject(store, projectId);
+    },
     onSuccess() {
       showToast({ kind: 'success', message: t('projects.deletedToast') });
       onDeleted();

@@ -3,11 +3,12 @@ import { findLanguage } from '@sitelog/protocol';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { getInterfaceLanguage } from '../../i18n/interfaceLanguage';
 import { useAccountManager, useServices } from '../../shell/servicesContext';
 
 export function useRequestCodeMutation(): UseMutationResult<void, Error, string> {
   const accountManager = useAccountManager();
-  const language = findLanguage(useTranslation().i18n.language) ?? 'en';
+  const language = getInterfaceLanguage(useTranslation().i18n);
   return useMutation({
     mutationFn: (email) => accountManager.requestCode(email, language),
     meta: { showsOwnError: true },

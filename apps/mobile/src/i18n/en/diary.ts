@@ -1,1 +1,15 @@
-export const diary = {} as const;
+export const diary = {
+  startLog: 'Start log',
+  takePhoto: 'Start with a photo',
+  report: 'Report',
+  pastReports: 'Past reports',
+  relativeDate: '{{day}}, {{date}}',
+  emptyTitle: 'Your diary starts here',
+  emptyMessage: 'Tap Start log and say what you see. It works without a signal.',
+  morePhotos: '+{{count, number}}',
+  archivedTitle: 'This project is archived',
+  draftTitle: 'You have an unsaved log',
+  draftMessage: 'Started {{dateTime}}. Everything you captured is still here.',
+  draftIn: 'Unsaved log in {{name}}',
+  draftAction: 'Continue log',
+} as const;

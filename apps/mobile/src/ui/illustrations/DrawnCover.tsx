@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { LIGHT_COLORS } from '../../ui/tokens';
+import { LIGHT_COLORS } from '../tokens';
 
 const SKY_COLORS = ['#FFF0C7', '#E2EDFB', '#DFF3E4', '#FDE7E4'];
 
@@ -27,13 +27,12 @@ const SKYLINES = [
   },
 ] as const;
 
-/** A skyline for a project without photos. The same project always gets the same one. */
-export function DrawnCover({ projectId }: { projectId: string }): ReactNode {
-  const seed = parseInt(projectId.slice(0, 6), 16);
-  const { sunX, volumes, lines } = SKYLINES[seed % SKYLINES.length] ?? SKYLINES[0];
+/** A skyline that fills its parent. `variant` is any whole number, and picks the scene and sky. */
+export function DrawnCover({ variant }: { variant: number }): ReactNode {
+  const { sunX, volumes, lines } = SKYLINES[variant % SKYLINES.length] ?? SKYLINES[0];
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 112" preserveAspectRatio="xMidYMax slice">
-      <Rect width={360} height={112} fill={SKY_COLORS[seed % SKY_COLORS.length]} />
+      <Rect width={360} height={112} fill={SKY_COLORS[variant % SKY_COLORS.length]} />
       <Circle cx={sunX} cy={74} r={54} fill={LIGHT_COLORS.accent} />
       <G stroke={LIGHT_COLORS.text} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
         <Path d={volumes} fill={LIGHT_COLORS.surface} />

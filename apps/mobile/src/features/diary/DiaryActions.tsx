@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '../../ui/Button';
+import { BottomBar } from '../../ui/Screen';
+
+/** Below this width, in points at normal text size, three labelled buttons do not fit one row. */
+const MIN_LABELLED_WIDTH = 360;
+
+export function DiaryActions({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
+  return (
+    <BottomBar isRow>
+      <Button
+        label={t('diary.report')}
+        variant="outline"
+        icon={isNarrow ? FileText : undefined}
+        isIconOnly={isNarrow}
+        onPress={() => router.navigate(`/projects/${projectId}/reports/new`)}
+      />
+      <Button
+        label={t('diary.takePhoto')}
+        variant="outline"
+        icon={Camera}
+        isIconOnly
+        onPress={() => router.navigate(`/projects/${projectId}/capture?start=camera`)}
+      />
+      <Button
+        label={t('diary.startLog')}
+        icon={Mic}
+        onPress={() => router.navigate(`/projects/${projectId}/capture`)}
+        style={styles.main}
+      />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flex: 1 } });

@@ -1,0 +1,111 @@
+import type { EntryView } from '@sitelog/core';
+import { useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Type from 'lucide-react-native/icons/type';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { LoadingScreen } from '../../shell/LoadingScreen';
+import { NotFoundScreen } from '../../shell/NotFoundScreen';
+import { ActionSheet } from '../../ui/ActionSheet';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { Screen, ScreenBody } from '../../ui/Screen';
+import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
+import { Touchable } from '../../ui/Touchable';
+import { EntryPlayer } from '../player/EntryPlayer';
+import { EntryFacts } from './EntryFacts';
+import { EntryPhotos } from './EntryPhotos';
+import { DeleteEntryDialog, TitleSheet, TranscriptSheet } from './EntrySheets';
+import { useEntryQuery } from './queries';
+import { RetrySheet } from './RetrySheet';
+import { TranscriptSection } from './TranscriptSection';
+
+type Overlay = 'menu' | 'title' | 'transcript' | 'retry' | 'delete';
+
+function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime, formatTime } = useFormatters();
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const overlayProps = { entry, onClose: () => setOverlay(null) };
+  const { recordedAt, tzOffsetMin, transcript } = entry;
+  const title = entry.title ?? t('entry.untitled', { time: formatTime(recordedAt, tzOffsetMin) });
+  const dateTime = formatDateTime(recordedAt, tzOffsetMin);
+
+  const titleAction = {
+    title: t(entry.title === null ? 'entry.addTitle' : 'entry.editTitle'),
+    icon: Type,
+    onPress: () => setOverlay('title'),
+  };
+  const retryAction = {
+    title: t('entry.retry.again'),
+    subtitle: t('entry.retry.againDetail'),
+    icon: RotateCw,
+    onPress: () => setOverlay('retry'),
+  };
+  const deleteAction = {
+    title: t('entry.deleteEntry'),
+    icon: Trash2,
+    isDanger: true,
+    onPress: () => setOverlay('delete'),
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader>
+        <IconButton
+          label={t('common.moreActions')}
+          icon={Ellipsis}
+          onPress={() => setOverlay('menu')}
+        />
+      </ScreenHeader>
+      <ScreenBody>
+        <Touchable
+          label={`${title}, ${dateTime}`}
+          accessibilityHint={titleAction.title}
+          onPress={titleAction.onPress}
+        >
+          <ScreenTitle title={title} subtitle={dateTime} />
+        </Touchable>
+        {entry.photos.length > 0 && <EntryPhotos entry={entry} />}
+        {transcript && (
+          <Card>
+            <EntryPlayer clips={entry.clips} />
+            <TranscriptSection
+              entry={entry}
+              transcript={transcript}
+              onEdit={() => setOverlay('transcript')}
+              onRetry={retryAction.onPress}
+            />
+          </Card>
+        )}
+        <EntryFacts entry={entry} />
+      </ScreenBody>
+
+      {overlay === 'menu' && (
+        <ActionSheet
+          title={title}
+          actions={
+            transcript ? [titleAction, retryAction, deleteAction] : [titleAction, deleteAction]
+          }
+          onClose={overlayProps.onClose}
+        />
+      )}
+      {overlay === 'title' && <TitleSheet {...overlayProps} />}
+      {overlay === 'transcript' && <TranscriptSheet {...overlayProps} />}
+      {overlay === 'retry' && <RetrySheet {...overlayProps} />}
+      {overlay === 'delete' && <DeleteEntryDialog {...overlayProps} />}
+    </Screen>
+  );
+}
+
+export function EntryScreen(): ReactNode {
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const entry = useEntryQuery(entryId).data;
+  if (entry === undefined) return <LoadingScreen cardHeights={[180, 190, 130]} />;
+  if (entry === null) return <NotFoundScreen />;
+  return <EntryDetail entry={entry} />;
+}

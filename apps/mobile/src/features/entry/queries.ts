@@ -1,0 +1,63 @@
+import {
+  deleteEntry,
+  editTranscript,
+  getEntry,
+  retryTranscription,
+  updateEntryTitle,
+  type EntryView,
+  type RetryRequest,
+} from '@sitelog/core';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../shell/servicesContext';
+import { goBack } from '../../ui/ScreenHeader';
+import { useShowToast } from '../../ui/Toast';
+
+/** The data is null once the entry has been deleted. */
+export function useEntryQuery(entryId: string): UseQueryResult<EntryView | null> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['entry', entryId], queryFn: () => getEntry(store, entryId) });
+}
+
+export function useUpdateTitleMutation(entryId: string): UseMutationResult<void, Error, string> {
+  const { store } = useAccount();
+  return useMutation({
+    mutationFn: (title) => updateEntryTitle(store, entryId, title),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useEditTranscriptMutation(entryId: string): UseMutationResult<void, Error, string> {
+  const { store } = useAccount();
+  return useMutation({
+    mutationFn: (text) => editTranscript(store, entryId, text),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useRetryTranscriptionMutation(): UseMutationResult<void, Error, RetryRequest> {
+  const { store } = useAccount();
+  return useMutation({
+    mutationFn: (request) => retryTranscription(store, request),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useDeleteEntryMutation(): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: (entryId) => deleteEntry(store, entryId),
+    onSuccess() {
+      showToast({ kind: 'success', message: t('entry.deletedToast') });
+      goBack();
+    },
+  });
+}

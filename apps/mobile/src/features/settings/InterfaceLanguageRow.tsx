@@ -1,0 +1,52 @@
+import { LANGUAGES, type Language } from '@sitelog/protocol';
+import { useMutation } from '@tanstack/react-query';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  changeInterfaceLanguage,
+  getInterfaceLanguage,
+  INTERFACE_LANGUAGES,
+} from '../../i18n/interfaceLanguage';
+import { useServices } from '../../shell/servicesContext';
+import { ListGroup } from '../../ui/Card';
+import { ListRow, OptionRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+
+export function InterfaceLanguageRow(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const services = useServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const currentLanguage = getInterfaceLanguage(i18n);
+  const changeLanguage = useMutation({
+    mutationFn: (language: Language) => changeInterfaceLanguage(i18n, services, language),
+    onSettled: () => setIsSheetOpen(false),
+  });
+
+  return (
+    <>
+      <ListRow
+        icon={Languages}
+        title={t('settings.interfaceLanguage')}
+        value={LANGUAGES[currentLanguage].nativeName}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={t('settings.interfaceLanguage')} onClose={() => setIsSheetOpen(false)}>
+          <ListGroup>
+            {INTERFACE_LANGUAGES.map((language) => (
+              <OptionRow
+                key={language}
+                role="radio"
+                title={LANGUAGES[language].nativeName}
+                isChecked={language === currentLanguage}
+                onPress={() => changeLanguage.mutate(language)}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import type { WaitingList } from '@sitelog/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadingScreen } from '../../shell/LoadingScreen';
+import { Button } from '../../ui/Button';
+import { ListGroup } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { BottomBar, Screen, ScreenBody } from '../../ui/Screen';
+import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
+import { useRejectionsQuery, useSyncActivity, useWaitingListQuery } from './queries';
+import { RejectionCard } from './RejectionCard';
+import { usePullToRefresh } from './usePullToRefresh';
+import { WaitingEntryRow } from './WaitingEntryRow';
+
+function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
+  const { t } = useTranslation();
+  const { entries, entryCount, otherChangeCount } = waiting;
+  const hiddenCount = entryCount - entries.length;
+  return (
+    <>
+      {entries.some((entry) => entry.isOverStorageLimit) && (
+        <Notice
+          tone="danger"
+          icon={HardDrive}
+          title={t('sync.storageLimitTitle')}
+          message={t('sync.storageLimitMessage')}
+        />
+      )}
+      {entryCount > 0 && (
+        <ListGroup
+          title={t('sync.waiting', { count: entryCount })}
+          footer={hiddenCount > 0 ? t('sync.moreEntries', { count: hiddenCount }) : undefined}
+        >
+          {entries.map((entry) => (
+            <WaitingEntryRow key={entry.id} entry={entry} />
+          ))}
+        </ListGroup>
+      )}
+      {otherChangeCount > 0 && (
+        <ListGroup>
+          <ListRow
+            title={t('sync.otherChanges', { count: otherChangeCount })}
+            subtitle={t('sync.otherChangesDetail')}
+            isStrong
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+export function SyncScreen(): ReactNode {
+  const { t } = useTranslation();
+  const activity = useSyncActivity();
+  const waiting = useWaitingListQuery().data;
+  const rejections = useRejectionsQuery().data;
+  const { refreshing, onRefresh } = usePullToRefresh();
+  if (!waiting || !rejections) return <LoadingScreen cardHeights={[96, 96]} />;
+
+  const isDone = waiting.entryCount + waiting.otherChangeCount + rejections.length === 0;
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenBody>
+        <ScreenTitle title={t('sync.title')} subtitle={isDone ? undefined : t('sync.subtitle')} />
+        {(activity === 'offline' || activity === 'failing') && (
+          <Notice
+            tone="warning"
+            icon={CloudOff}
+            title={t(`sync.${activity}Title`)}
+            message={t(`sync.${activity}Message`)}
+          />
+        )}
+        {rejections.map((rejection) => (
+          <RejectionCard key={rejection.id} rejection={rejection} />
+        ))}
+        <WaitingGroups waiting={waiting} />
+        {isDone && (
+          <EmptyState
+            icon={ShieldCheck}
+            title={t('sync.doneTitle')}
+            message={t('sync.doneMessage')}
+          />
+        )}
+      </ScreenBody>
+      <BottomBar>
+        <Button
+          label={t('sync.syncNow')}
+          icon={RefreshCw}
+          isLoading={refreshing}
+          onPress={onRefresh}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

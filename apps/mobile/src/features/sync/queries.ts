@@ -1,0 +1,95 @@
+import {
+  countWaitingEntries,
+  discardRejection,
+  getFirstDownloadProgress,
+  getProjectStorage,
+  getWaitingList,
+  listMoveTargets,
+  listRejections,
+  moveRejection,
+  retryRejection,
+  setProjectKept,
+  type ProjectStorage,
+  type Rejection,
+  type SyncStatus,
+  type WaitingList,
+} from '@sitelog/core';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useAccount } from '../../shell/servicesContext';
+import { useShowToast } from '../../ui/Toast';
+
+export function useSyncActivity(): SyncStatus['activity'] {
+  return useStore(useAccount().sync.status, (status) => status.activity);
+}
+
+export function useWaitingCountQuery(): UseQueryResult<number> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['waitingCount'], queryFn: () => countWaitingEntries(store) });
+}
+
+export function useWaitingListQuery(): UseQueryResult<WaitingList> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['waitingList'], queryFn: () => getWaitingList(store) });
+}
+
+export function useFirstDownloadQuery(): UseQueryResult<number | null> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['firstDownload'], queryFn: () => getFirstDownloadProgress(store) });
+}
+
+export function useRejectionsQuery(): UseQueryResult<Rejection[]> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['rejections'], queryFn: () => listRejections(store) });
+}
+
+export function useMoveTargetsQuery(): UseQueryResult<{ id: string; name: string }[]> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: ['moveTargets'], queryFn: () => listMoveTargets(store) });
+}
+
+export function useRetryRejectionMutation(): UseMutationResult<void, Error, string> {
+  const { store } = useAccount();
+  return useMutation({ mutationFn: (rejectionId) => retryRejection(store, rejectionId) });
+}
+
+export function useDiscardRejectionMutation(): UseMutationResult<void, Error, string> {
+  const { store } = useAccount();
+  return useMutation({ mutationFn: (rejectionId) => discardRejection(store, rejectionId) });
+}
+
+export function useMoveRejectionMutation(
+  rejectionId: string,
+): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: (projectId) => moveRejection(account, rejectionId, projectId),
+    onSuccess: () => showToast({ kind: 'success', message: t('sync.rejection.movedToast') }),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useProjectStorageQuery(projectId: string): UseQueryResult<ProjectStorage> {
+  const account = useAccount();
+  return useQuery({
+    queryKey: ['projectStorage', projectId],
+    queryFn: () => getProjectStorage(account, projectId),
+  });
+}
+
+export function useKeepProjectMutation(projectId: string): UseMutationResult<void, Error, boolean> {
+  const { store } = useAccount();
+  return useMutation({
+    mutationFn: (isKept) => setProjectKept(store, projectId, isKept),
+    meta: { showsOwnError: true },
+  });
+}

@@ -1,0 +1,15 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader say `message` whenever it changes while this screen is in front. */
+export function useAnnouncement(message: string | null): void {
+  const isFocused = useIsFocused();
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    const isChange = previousMessage.current !== null && previousMessage.current !== message;
+    if (message !== null && isChange && isFocused)
+      AccessibilityInfo.announceForAccessibility(message);
+    previousMessage.current = message;
+  }, [message, isFocused]);
+}
