@@ -47,12 +47,13 @@ CREATE TABLE `local_files` (
 CREATE TABLE `uploads` (
 	`file_id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
+	`priority` integer GENERATED ALWAYS AS (case kind when 'audio' then 0 when 'thumbnail' then 1 when 'print' then 2 else 3 end) VIRTUAL,
 	`was_confirmed` integer DEFAULT false NOT NULL,
 	`failure_count` integer DEFAULT 0 NOT NULL,
 	`error_code` text
 );
 --> statement-breakpoint
-CREATE INDEX `uploads_order` ON `uploads` (`error_code`,`kind`,`failure_count`);--> statement-breakpoint
+CREATE INDEX `uploads_order` ON `uploads` (`error_code`,`failure_count`,`priority`);--> statement-breakpoint
 CREATE TABLE `acknowledged_mutations` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`mutation` text NOT NULL,
