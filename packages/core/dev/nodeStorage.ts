@@ -7,18 +7,35 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import Libsql from 'libsql';
 
-import type { AccountStorage, FileStore, SecureStorage, SqliteConnection } from '../src';
+import type { AccountStorage, FileStore, SecureStorage, SqliteConnection, SqlValue } from '../src';
 
 function openSqliteConnection(filePath: string): SqliteConnection {
   const database = new Libsql(filePath);
-  return {
-    async query(sql, parameters) {
-      const statement = database.prepare(sql);
-      if (statement.columns().length > 0) return statement.raw().all(parameters) as unknown[][];
+  const runners = new Map<string, (parameters: SqlValue[]) => unknown[][]>();
+  let isOpen = true;
+
+  function prepareRunner(sql: string): (parameters: SqlValue[]) => unknown[][] {
+    const statement = database.prepare(sql);
+    if (statement.columns().length > 0) {
+      return (parameters) => statement.raw().all(parameters) as unknown[][];
+    }
+    return (parameters) => {
       statement.run(parameters);
       return [];
+    };
+  }
+
+  return {
+    async query(sql, parameters) {
+      // A prepared statement would outlive the connection, unlike on a phone.
+      if (!isOpen) throw new Error(`database ${filePath} is closed`);
+      const runStatement = runners.get(sql) ?? prepareRunner(sql);
+      runners.set(sql, runStatement);
+      return runStatement(parameters);
     },
     async close() {
+      isOpen = false;
+      runners.clear();
       database.close();
     },
   };

@@ -1,7 +1,7 @@
 import { MAX_UPLOAD_CHUNK_BYTES, type MediaFile } from '@sitelog/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { selectPreferences } from '../account/preferences';
+import { getPreferences } from '../account/preferences';
 import { ApiError } from '../api/apiError';
 import { getBackoffDelayMs } from '../api/backoff';
 import { createTransferSizer } from '../api/transferSizer';
@@ -13,18 +13,16 @@ import { uploadFile, type FileTransferDependencies } from './uploadFile';
 import {
   confirmUpload,
   getUploadErrorCode,
+  hasQueuedUploads,
   recordUploadFailure,
   selectNextUpload,
   type Upload,
 } from './uploadRecords';
 
-type FileKinds = MediaFile['kind'][];
-
-const AUDIO_KINDS: FileKinds = ['audio'];
-/** In upload order: the small copies let another phone show and print an entry early. */
-const ALL_KINDS: FileKinds = ['audio', 'thumbnail', 'print', 'annotated', 'report', 'original'];
 /** One worker takes audio only, so that a new clip never waits for a photo. */
-const WORKER_KINDS = [AUDIO_KINDS, ALL_KINDS, ALL_KINDS, ALL_KINDS];
+const WORKER_LANES = ['audio', 'any', 'any', 'any'] as const;
+type Lane = (typeof WORKER_LANES)[number];
+
 /** After this many failures in one run, the queue assumes an outage and backs off. */
 const MAX_FAILURES_PER_RUN = 6;
 
@@ -50,8 +48,8 @@ export function createUploadQueue(
   let cancelRetry: (() => void) | null = null;
   let isWifiOnly = false;
 
-  function isKindAllowed(kind: MediaFile['kind']): boolean {
-    return kind === 'audio' || !isWifiOnly || !connectivity.getState().isMetered;
+  function isWaitingForWifi(): boolean {
+    return isWifiOnly && connectivity.getState().isMetered;
   }
 
   function setProgress({ id, entryId, reportId }: MediaFile, uploadedBytes: number): void {
@@ -65,11 +63,14 @@ export function createUploadQueue(
   }
 
   /** Selects and claims in one read, so that no two workers get the same file. */
-  function claimUpload(kinds: FileKinds): Promise<Upload | null> {
+  function claimUpload(lane: Lane): Promise<Upload | null> {
     return store.read(async (db) => {
-      isWifiOnly = (await selectPreferences(db)).uploadsPhotosOnWifiOnly;
       const excludedIds = [...failedIds, ...Object.keys(status.getState().activeUploads)];
-      const upload = await selectNextUpload(db, kinds.filter(isKindAllowed), excludedIds);
+      const upload = await selectNextUpload(
+        db,
+        lane === 'audio' || isWaitingForWifi(),
+        excludedIds,
+      );
       if (upload) setProgress(upload.file, 0);
       return upload;
     });
@@ -80,7 +81,7 @@ export function createUploadQueue(
     const { file } = upload;
     try {
       const uploadedAt = await uploadFile(dependencies, sizer, file, (uploadedBytes) => {
-        if (!isKindAllowed(file.kind)) throw new UploadPausedError();
+        if (file.kind !== 'audio' && isWaitingForWifi()) throw new UploadPausedError();
         setProgress(file, uploadedBytes);
       });
       await store.write(({ db }) => confirmUpload(db, upload, uploadedAt));
@@ -99,34 +100,45 @@ export function createUploadQueue(
     }
   }
 
-  async function runWorker(kinds: FileKinds, stopSignal: AbortSignal): Promise<null> {
+  async function runWorker(lane: Lane, stopSignal: AbortSignal): Promise<null> {
     while (!stopSignal.aborted && connectivity.getState().isConnected) {
-      const upload = failedIds.size < MAX_FAILURES_PER_RUN ? await claimUpload(kinds) : null;
+      const upload = failedIds.size < MAX_FAILURES_PER_RUN ? await claimUpload(lane) : null;
       if (!upload) break;
       if (await tryUpload(upload)) continue;
-      cancelRetry ??= clock.schedule(() => void run(), getBackoffDelayMs(++failedRunCount));
+      cancelRetry ??= clock.schedule(
+        () => void dispatcher.run(),
+        getBackoffDelayMs(++failedRunCount),
+      );
     }
     return null;
   }
 
-  const workers = WORKER_KINDS.map((kinds) =>
-    createBackgroundTask((stopSignal) => runWorker(kinds, stopSignal), clock, reportError),
+  const workers = WORKER_LANES.map((lane) =>
+    createBackgroundTask((stopSignal) => runWorker(lane, stopSignal), clock, reportError),
   );
 
-  async function run(): Promise<void> {
+  async function startWorkers(): Promise<null> {
     cancelRetry?.();
     cancelRetry = null;
     failedIds.clear();
-    await Promise.all(workers.map((worker) => worker.run()));
+    if (!(await store.read(hasQueuedUploads))) return null;
+    isWifiOnly = (await getPreferences(store)).uploadsPhotosOnWifiOnly;
+    for (const worker of workers) void worker.run();
+    return null;
+  }
+
+  const dispatcher = createBackgroundTask(startWorkers, clock, reportError);
+
+  async function waitUntilIdle(): Promise<void> {
+    await dispatcher.waitUntilIdle();
+    await Promise.all(workers.map((worker) => worker.waitUntilIdle()));
   }
 
   return {
-    run,
-    async waitUntilIdle() {
-      await Promise.all(workers.map((worker) => worker.waitUntilIdle()));
-    },
+    run: () => dispatcher.run().then(waitUntilIdle),
+    waitUntilIdle,
     async stop() {
-      await Promise.all(workers.map((worker) => worker.stop()));
+      await Promise.all([dispatcher, ...workers].map((task) => task.stop()));
       cancelRetry?.();
     },
   };

@@ -1,5 +1,5 @@
 import { getFileName, type ErrorCode, type MediaFile } from '@sitelog/protocol';
-import { and, asc, eq, isNull, not, notExists, sql } from 'drizzle-orm';
+import { and, asc, eq, isNull, not, sql } from 'drizzle-orm';
 
 import { ApiError, getErrorCode } from '../api/apiError';
 import type { Database } from '../database/database';
@@ -27,40 +27,39 @@ export interface Upload {
   epoch: string | null;
 }
 
-/** Returns the next file, of the first of `kinds` that has one, whose row is on the server. */
+export async function hasQueuedUploads(db: Database): Promise<boolean> {
+  const query = db.select({ id: uploads.fileId }).from(uploads).where(isNull(uploads.errorCode));
+  return (await query.limit(1)).length > 0;
+}
+
+/** Returns the next file whose row is on the server. Files that have failed go last. */
 export async function selectNextUpload(
   db: Database,
-  kinds: MediaFile['kind'][],
+  isAudioOnly: boolean,
   excludedIds: string[],
 ): Promise<Upload | null> {
-  if (!(await db.select().from(uploads).where(isNull(uploads.errorCode)).limit(1).get()))
-    return null;
-
   const { epoch, hasCompletedPull } = await selectPosition(db);
-  const isRowAcknowledged = [outbox, rejectedMutations].map((table) =>
-    notExists(db.select({ id: table.rowId }).from(table).where(eq(table.rowId, uploads.fileId))),
+  const isRowAcknowledged = [outbox, rejectedMutations].map(
+    (table) => sql`not exists (select 1 from ${table} where ${table.rowId} = ${uploads.fileId})`,
   );
-  for (const kind of kinds) {
-    const row = await db
-      .select({ file: mediaFiles })
-      .from(uploads)
-      .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
-      .where(
-        and(
-          isNull(uploads.errorCode),
-          eq(uploads.kind, kind),
-          not(inList(uploads.fileId, excludedIds)),
-          // After a restore, the pull tells which of these files the server still has.
-          hasCompletedPull ? undefined : not(uploads.wasConfirmed),
-          ...isRowAcknowledged,
-        ),
-      )
-      .orderBy(asc(uploads.failureCount), sql`${uploads}.rowid`)
-      .limit(1)
-      .get();
-    if (row) return { file: row.file, epoch };
-  }
-  return null;
+  const row = await db
+    .select({ file: mediaFiles })
+    .from(uploads)
+    .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
+    .where(
+      and(
+        isNull(uploads.errorCode),
+        isAudioOnly ? eq(uploads.kind, 'audio') : undefined,
+        not(inList(uploads.fileId, excludedIds)),
+        // After a restore, the pull tells which of these files the server still has.
+        hasCompletedPull ? undefined : not(uploads.wasConfirmed),
+        ...isRowAcknowledged,
+      ),
+    )
+    .orderBy(asc(uploads.failureCount), asc(uploads.priority), sql`${uploads}.rowid`)
+    .limit(1)
+    .get();
+  return row ? { file: row.file, epoch } : null;
 }
 
 /** Stores the server's confirmation, unless a restore has made it void meanwhile. */

@@ -1,4 +1,4 @@
-import type { PushResponse } from '@sitelog/protocol';
+import { MUTATIONS, type PushResponse } from '@sitelog/protocol';
 import { asc, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
@@ -55,7 +55,7 @@ export async function selectBatch(
 
 /**
  * Returns the mutations that must wait for a rejected one, each with that one's code: those on the
- * same row, and those that refer to a row whose creation was rejected.
+ * same row, and those that refer to a row whose creation was rejected. A deletion never waits.
  */
 export async function findBlockedMutations(db: Database, batch: Batch): Promise<Rejections> {
   const hasRejections = await db
@@ -75,6 +75,7 @@ export async function findBlockedMutations(db: Database, batch: Batch): Promise<
 
   const blocked: Rejections = [];
   for (const queued of batch.mutations) {
+    if (MUTATIONS[queued.mutation.name].operation === 'delete') continue;
     const referencedIds = listReferencedIds(queued.mutation.values);
     const blocker = blockers.find(
       ({ sequence, mutation }) =>

@@ -50,6 +50,7 @@ export function createPusher(
   async function takeBatch(maxCount: number): Promise<Batch> {
     for (;;) {
       const batch = await store.read((db) => selectBatch(db, maxCount, sizer.getSizeBytes()));
+      if (batch.mutations.length === 0) return batch;
       const blocked = await store.read((db) => findBlockedMutations(db, batch));
       if (blocked.length === 0) return batch;
       await store.write(({ db }) => rejectMutations(db, blocked));

@@ -80,7 +80,9 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
     const { plan } = await store.read(selectUser);
     const { uploadsPhotosOnWifiOnly } = await store.read(selectPreferences);
     if (settings?.plan === 'free' && plan === 'pro') void rowTask.run();
-    if (settings?.uploadsPhotosOnWifiOnly && !uploadsPhotosOnWifiOnly) void uploadQueue.run();
+    if (settings && settings.uploadsPhotosOnWifiOnly !== uploadsPhotosOnWifiOnly) {
+      void uploadQueue.run();
+    }
     settings = { plan, uploadsPhotosOnWifiOnly };
 
     await deleteQueuedFiles(store, files);
@@ -109,7 +111,7 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
     async syncNow() {
       await rowTask.run();
       await Promise.all([uploadQueue.waitUntilIdle(), downloadQueue.waitUntilIdle()]);
-      await commitTask.run();
+      await commitTask.waitUntilIdle();
     },
     async stop() {
       for (const unsubscribe of subscriptions) unsubscribe();

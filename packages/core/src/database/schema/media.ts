@@ -1,4 +1,5 @@
 import type { MediaFile } from '@sitelog/protocol';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** The media files whose bytes are on this phone. */
@@ -22,13 +23,17 @@ export const uploads = sqliteTable(
   {
     fileId: text().primaryKey(),
     kind: text().$type<MediaFile['kind']>().notNull(),
+    /** Lowest first. The small copies let another phone show and print an entry early. */
+    priority: integer().generatedAlwaysAs(
+      sql`case kind when 'audio' then 0 when 'thumbnail' then 1 when 'print' then 2 else 3 end`,
+    ),
     /** True when the server had confirmed the file before it was restored from a backup. */
     wasConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
     failureCount: integer().notNull().default(0),
     /** While it is set, the queue skips the file. */
     errorCode: text().$type<UploadErrorCode>(),
   },
-  (table) => [index('uploads_order').on(table.errorCode, table.kind, table.failureCount)],
+  (table) => [index('uploads_order').on(table.errorCode, table.failureCount, table.priority)],
 );
 
 /** The projects marked "Keep on this phone". */

@@ -1,0 +1,69 @@
+/**
+ * What the users did, and what the network saw the server accept. The invariants compare the phones
+ * and the server with this, so it never reads the sync engine's own tables.
+ */
+export function createModel() {
+  let step = 0;
+  let valueCount = 0;
+  /** By id. */
+  const projects = new Map();
+  const entries = new Map();
+  /** By value, which is unique. */
+  const edits = new Map();
+  /** The phones that deleted each row id. */
+  const deletions = new Map();
+  const confirmedFileIds = new Set();
+
+  function listDeleters({ id, projectId }) {
+    return [...(deletions.get(id) ?? []), ...(deletions.get(projectId) ?? [])];
+  }
+
+  return {
+    projects,
+    entries,
+    edits,
+    confirmedFileIds,
+    listDeleters,
+    isDeleted: (row) => listDeleters(row).length > 0,
+    createNumber: () => ++valueCount,
+
+    recordDeletion(phone, rowId) {
+      deletions.set(rowId, [...(deletions.get(rowId) ?? []), phone]);
+    },
+
+    /** Returns the value that `phone` is to write to `field` of `row`. */
+    recordEdit(phone, row, field, prefix = 'edit') {
+      const value = `${prefix} ${++valueCount}`;
+      edits.set(value, { phone, row, field, value, madeStep: ++step, appliedStep: null });
+      return value;
+    },
+
+    recordAppliedMutation({ values }, isResponseDelivered) {
+      for (const edit of Object.values(values).flatMap((value) => edits.get(value) ?? [])) {
+        edit.appliedStep ??= ++step;
+        edit.wasApplied = true;
+        edit.isAcknowledged ||= isResponseDelivered;
+      }
+    },
+
+    /** An edit whose phone never got the answer is sent again as a new one. */
+    recordRestore() {
+      for (const edit of edits.values()) if (!edit.isAcknowledged) edit.appliedStep = null;
+    },
+
+    /**
+     * Lists the values that `field` may end with: those that no edit followed, either on the same
+     * phone or after the server had applied them.
+     */
+    listFinalValues(row, field) {
+      const rivals = [...edits.values()].filter((edit) => edit.row === row && edit.field === field);
+      const isFollowedBy = (edit, later) =>
+        later.madeStep >
+        (later.phone === edit.phone ? edit.madeStep : (edit.appliedStep ?? Infinity));
+      const finalEdits = rivals.filter(
+        (edit) => !rivals.some((later) => isFollowedBy(edit, later)),
+      );
+      return rivals.length === 0 ? [row[field]] : finalEdits.map((edit) => edit.value);
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { expect } from 'vitest';
+
+import { listRejections, moveRejection, retryRejection } from '../../src';
+import { addEntry } from './actions/entries';
+import { addProject } from './actions/projects';
+import {
+  checkConvergence,
+  checkMediaIsIdentical,
+  checkNoEditIsLost,
+  checkNothingIsLostOrResurrected,
+  checkSyncedIsNotEarly,
+  checkUnsyncedContentIsKept,
+} from './invariants';
+import { createWorld } from './world';
+
+const MAX_ROUND_COUNT = 12;
+
+/** Syncs the phones in turn until a round in which each only asked for changes and got none. */
+async function syncUntilStable({ phones, syncPhone }) {
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const previousPaths = phones.map((phone) => phone.requests.at(-1).path);
+    for (const phone of phones) phone.requests.length = 0;
+    for (const phone of phones) await syncPhone(phone);
+    const paths = phones.map((phone) => phone.requests.map(({ path }) => path).join());
+    if (
+      paths.every((path, index) => path.startsWith('/sync/pull') && path === previousPaths[index])
+    )
+      return;
+  }
+  expect.fail(`the phones still exchange changes after ${MAX_ROUND_COUNT} rounds`);
+}
+
+/** Does what the sync screen offers, and returns the moves: `{ phone, entry }` for each entry. */
+async function applyRemedies(world) {
+  const moves = [];
+  for (const phone of world.phones) {
+    for (const { id, reason, remedies, entries } of await listRejections(phone.store)) {
+      expect(['server_failed', 'row_deleted', 'project_deleted']).toContain(reason);
+      if (remedies.includes('retry')) await retryRejection(phone.store, id);
+      if (!remedies.includes('move')) continue;
+      await moveRejection(phone, id, await addProject(world, phone));
+      moves.push(...entries.map((entry) => ({ phone, entry: world.model.entries.get(entry.id) })));
+    }
+    await world.syncPhone(phone);
+  }
+  return moves;
+}
+
+/** Every phone starts with one project and one entry, so that short schedules have conflicts. */
+async function seedDiary(world) {
+  const [phone] = world.phones;
+  await addEntry(world, phone, await addProject(world, phone), { hasPhoto: false, sizeBytes: 500 });
+  for (const seededPhone of world.phones) await world.syncPhone(seededPhone);
+}
+
+/** Runs `actions`, ends the faults, and checks every invariant. */
+export async function runSchedule(server, plan, actions) {
+  const world = await createWorld(server, plan);
+  try {
+    await seedDiary(world);
+    for (const action of actions) {
+      const phone = world.phones[action.phoneIndex];
+      await action.run(world, phone);
+      await world.syncPhone(phone);
+      await checkSyncedIsNotEarly(world, phone);
+    }
+
+    await world.upgradeAccount();
+    for (const phone of world.phones) {
+      phone.faults = [];
+      phone.setOffline(false);
+      await world.syncPhone(phone);
+    }
+    // The defect is still there, so this proves that a mutation that always fails blocks no other.
+    await syncUntilStable(world);
+    for (const phone of world.phones) await checkUnsyncedContentIsKept(world, phone);
+
+    await world.repairServer();
+    const moves = await applyRemedies(world);
+    await syncUntilStable(world);
+
+    await checkConvergence(world);
+    await checkNothingIsLostOrResurrected(world, moves);
+    await checkNoEditIsLost(world);
+    await checkMediaIsIdentical(world, moves);
+  } finally {
+    await world.close();
+  }
+}

@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import { it } from 'vitest';
+
+import { useTestServer } from '../../../../apps/server/test/testServer';
+import { entryActions } from './actions/entries';
+import { phoneActions } from './actions/phones';
+import { projectActions } from './actions/projects';
+import { serverActions } from './actions/server';
+import { runSchedule } from './runSchedule';
+
+const seed = Number(process.env.SIMULATION_SEED ?? 1);
+const runCount = Number(process.env.SIMULATION_RUN_COUNT ?? 15);
+const TIMEOUT_PER_RUN_MS = 60_000;
+
+const server = useTestServer({ runsWorkers: false });
+
+const action = fc.oneof(...projectActions, ...entryActions, ...phoneActions, ...serverActions);
+const schedule = fc.array(action, { maxLength: 40, size: 'max' });
+
+it(
+  `loses nothing in ${runCount} schedules from seed ${seed}`,
+  { timeout: (runCount + 100) * TIMEOUT_PER_RUN_MS },
+  async () => {
+    const property = fc.asyncProperty(fc.constantFrom('pro', 'free'), schedule, (plan, actions) =>
+      runSchedule(server, plan, actions),
+    );
+
+    await fc.assert(property, {
+      seed,
+      numRuns: runCount,
+      unbiased: true,
+      endOnFailure: !!process.env.NOSHRINK,
+    });
+  },
+);
