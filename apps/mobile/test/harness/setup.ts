@@ -27,10 +27,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 // FlashList's own set-up replaces the component with an export that does not exist.
-jest.unmock('@shopify/flash-list');
+jest.dontMock('@shopify/flash-list');
 
 // These are large or native, and none of them runs on a phone.
-for (const specifier of ['libsql', 'playwright-core', 'sharp', 'which']) {
+for (const specifier of ['libsql', 'playwright-core', 'sharp']) {
   jest.doMock(specifier, () => nodeHost.requireModule(specifier));
 }
 

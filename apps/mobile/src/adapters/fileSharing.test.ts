@@ -1,0 +1,82 @@
+import { shareAsync } from 'expo-sharing';
+
+import {
+  createCacheFile,
+  createContainer,
+  Directory,
+  File,
+  Paths,
+  readText,
+} from '../../test/libraries/expoFileSystem';
+import { setPlatform } from '../../test/libraries/platform';
+import { createFileSharing } from './fileSharing';
+
+jest.mock('expo-crypto', () => jest.requireActual('../../test/libraries/expoCrypto'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/libraries/expoFileSystem'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const FILE_NAME = 'Łódź #2 100%.pdf';
+
+beforeEach(() => {
+  createContainer();
+  shareAsync.mockReset().mockResolvedValue(undefined);
+});
+
+function createReport() {
+  const { uri } = createCacheFile('6f1c.pdf', '%PDF');
+  return { uri, fileName: FILE_NAME, contentType: 'application/pdf' };
+}
+
+it('shares a copy under the name that the recipient sees', async () => {
+  await createFileSharing().shareFile(createReport());
+
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect(decodeURIComponent(uri).endsWith(`/${FILE_NAME}`)).toBe(true);
+  expect([readText(uri), mimeType]).toEqual(['%PDF', 'application/pdf']);
+});
+
+it('shares the same report again', async () => {
+  const fileSharing = createFileSharing();
+  await fileSharing.shareFile(createReport());
+
+  await fileSharing.shareFile(createReport());
+
+  expect(shareAsync).toHaveBeenCalledTimes(2);
+});
+
+it('opens one sheet for a double tap', async () => {
+  const fileSharing = createFileSharing();
+
+  await Promise.all([createReport(), createReport()].map(fileSharing.shareFile));
+
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('deletes the copies at the next launch', async () => {
+  await createFileSharing().shareFile(createReport());
+
+  createFileSharing();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+it('saves through the share sheet on iOS, with an unknown outcome', async () => {
+  expect(await createFileSharing().saveFile(createReport())).toBe('unknown');
+  expect(shareAsync).toHaveBeenCalled();
+});
+
+it('saves to the picked directory on Android', async () => {
+  setPlatform('android');
+  Directory.pickDirectoryAsync.mockResolvedValue(Paths.document);
+
+  expect(await createFileSharing().saveFile(createReport())).toBe('saved');
+  expect(readText(new File(Paths.document, FILE_NAME).uri)).toBe('%PDF');
+});
+
+it("treats closing Android's picker as a cancellation", async () => {
+  setPlatform('android');
+  const error = Object.assign(new Error('cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+  Directory.pickDirectoryAsync.mockRejectedValue(error);
+
+  expect(await createFileSharing().saveFile(createReport())).toBe('cancelled');
+});
