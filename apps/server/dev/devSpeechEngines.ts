@@ -1,6 +1,6 @@
 import which from 'which';
-import { z } from 'zod';
 
+import { parseSettings } from '../src/config/parseSettings';
 import { decodeAudio } from '../src/speech/decodeAudio';
 import { createSpeechEngines, speechSettingsSchema } from '../src/speech/speechEngines';
 import type { SpeechEngines, SpeechRecognizer, Translator } from '../src/transcription/engines';
@@ -29,8 +29,7 @@ export function createDevSpeechEngines(environment = process.env): {
   description: string;
 } {
   if (environment.SPEECH_ENGINE_URL) {
-    const { data: settings, error } = speechSettingsSchema.safeParse(environment);
-    if (error) throw new Error(z.prettifyError(error));
+    const settings = parseSettings(speechSettingsSchema, environment);
     return {
       engines: createSpeechEngines(settings),
       description: `whisper.cpp at ${settings.SPEECH_ENGINE_URL.join(', ')} and Mozilla's translation models`,

@@ -7,6 +7,12 @@ import which from 'which';
 
 import { createWhisperRecognizer } from '../src/speech/whisperRecognizer';
 
+/**
+ * The server reads a whole clip but recognizes only its first seconds. Random weights fill every
+ * window with tokens, which takes minutes for a long clip.
+ */
+const WHISPER_SPEED_OPTIONS = ['--duration', '4000', '--best-of', '1'];
+
 export function requirePrograms(...programs) {
   const missingPrograms = programs.filter((program) => !which.sync(program, { nothrow: true }));
   if (missingPrograms.length > 0) {
@@ -47,7 +53,10 @@ export function useWhisperServer() {
     async start() {
       const { port } = new URL(whisperServer.url);
       const options = ['--model', modelFile, '--port', port, '--threads', '1'];
-      subprocess = execa('whisper-server', options, { stdio: 'ignore', reject: false });
+      subprocess = execa('whisper-server', [...options, ...WHISPER_SPEED_OPTIONS], {
+        stdio: 'ignore',
+        reject: false,
+      });
       const recognizer = createWhisperRecognizer(whisperServer.url);
       await vi.waitUntil(recognizer.checkHealth, { timeout: 100_000 });
     },

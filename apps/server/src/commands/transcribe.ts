@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 
 import type { Language } from '@sitelog/protocol';
 import { Command } from 'commander';
-import { z } from 'zod';
 
+import { parseSettings } from '../config/parseSettings';
 import { getErrorMessage, parseLanguageArgument } from '../speech/commandArguments';
 import { createSpeechEngines, speechSettingsSchema } from '../speech/speechEngines';
 import { createPrompt } from '../transcription/prompt';
@@ -15,10 +15,7 @@ async function transcribeFile(
   options: { spokenLanguage: Language; transcriptLanguage?: Language; vocabulary?: string },
 ): Promise<void> {
   if (!existsSync(audioFile)) throw new Error(`${audioFile} does not exist`);
-  const { data: settings, error: settingsError } = speechSettingsSchema.safeParse(process.env);
-  if (settingsError) throw new Error(`invalid settings\n${z.prettifyError(settingsError)}`);
-
-  const engines = createSpeechEngines(settings);
+  const engines = createSpeechEngines(parseSettings(speechSettingsSchema, process.env));
   const { spokenLanguage: spokenLang, transcriptLanguage: transcriptLang = spokenLang } = options;
   const prompt = createPrompt([options.vocabulary ?? '']);
   const clip = { audioFile, spokenLang, transcriptLang, prompt };

@@ -9,19 +9,18 @@ import { decodeAudio } from './decodeAudio';
 import { findMissingPairs, getPairName, getRequiredPairs } from './translationModels';
 import { createWhisperRecognizer } from './whisperRecognizer';
 
+const ENGINE_URL_MESSAGE = 'must be URLs such as http://127.0.0.1:8080, separated by commas';
+
 const engineUrlSchema = z
-  .url({ protocol: /^https?$/, error: 'expected http(s) URLs separated by commas' })
+  .url({ protocol: /^https?$/, error: ENGINE_URL_MESSAGE })
   .transform((url) => new URL(url).href.replace(/\/+$/, ''));
 
 export const speechSettingsSchema = z.object({
   SPEECH_ENGINE_URL: z
-    .string({ error: 'expected the URL of whisper-server' })
+    .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(engineUrlSchema).min(1, 'expected the URL of whisper-server')),
-  TRANSLATION_MODELS_DIRECTORY: z
-    .string({ error: 'expected the directory of the translation models' })
-    .trim()
-    .min(1, 'expected the directory of the translation models'),
+    .pipe(z.array(engineUrlSchema).min(1, ENGINE_URL_MESSAGE)),
+  TRANSLATION_MODELS_DIRECTORY: z.string(),
 });
 export type SpeechSettings = z.infer<typeof speechSettingsSchema>;
 
