@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createI18n } from '../i18n/i18n';
 import type { CreateServices } from '../services';
+import { ThemeProvider } from '../ui/theme';
 import { ErrorScreen } from './ErrorScreen';
 import { AccountManagerContext, ServicesContext } from './servicesContext';
 import { startApp, type Runtime } from './startApp';
@@ -38,18 +39,20 @@ export function AppProviders({ createServices, children }: AppProvidersProps): R
     <I18nextProvider i18n={state.status === 'ready' ? state.runtime.i18n : fallbackI18n}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          {state.status === 'failed' && (
-            <SafeAreaProvider>
-              <ErrorScreen onRetry={() => setAttemptCount(attemptCount + 1)} />
-            </SafeAreaProvider>
-          )}
-          {state.status === 'ready' && (
-            <ServicesContext value={state.runtime.services}>
-              <AccountManagerContext value={state.runtime.accountManager}>
-                {children}
-              </AccountManagerContext>
-            </ServicesContext>
-          )}
+          <ThemeProvider>
+            {state.status === 'failed' && (
+              <SafeAreaProvider>
+                <ErrorScreen onRetry={() => setAttemptCount(attemptCount + 1)} />
+              </SafeAreaProvider>
+            )}
+            {state.status === 'ready' && (
+              <ServicesContext value={state.runtime.services}>
+                <AccountManagerContext value={state.runtime.accountManager}>
+                  {children}
+                </AccountManagerContext>
+              </ServicesContext>
+            )}
+          </ThemeProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </I18nextProvider>

@@ -103,8 +103,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingTop: SPACING.lg,
-    paddingStart: SCREEN_MARGIN + SPACING.xs,
-    paddingEnd: SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
   },
   handle: {
     position: 'absolute',

@@ -3,16 +3,20 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens';
 
-const IsForcedDarkContext = createContext(false);
+const IsDarkContext = createContext(false);
+
+/** Follows the system's setting. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  return <IsDarkContext value={useColorScheme() === 'dark'}>{children}</IsDarkContext>;
+}
 
 /** Keeps its children dark whatever the system's setting, for screens that are led by a photo. */
 export function ForcedDarkTheme({ children }: { children: ReactNode }): ReactNode {
-  return <IsForcedDarkContext value>{children}</IsForcedDarkContext>;
+  return <IsDarkContext value>{children}</IsDarkContext>;
 }
 
 export function useIsDark(): boolean {
-  const colorScheme = useColorScheme();
-  return use(IsForcedDarkContext) || colorScheme === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {

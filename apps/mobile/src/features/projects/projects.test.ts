@@ -1,0 +1,115 @@
+import { getProject } from '@sitelog/core';
+import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, typeText } from '../../../test/controls';
+import { renderApp } from '../../../test/renderApp';
+
+async function seedDiary(account) {
+  const projectId = await createTestProject(account, { name: 'Dock Street', siteLabel: 'Leeds' });
+  await createTestEntry(account, projectId, { recordedAt: '2027-01-10T16:00:00.000Z' });
+  await createTestEntry(account, projectId, { recordedAt: '2027-01-11T07:50:00.000Z' });
+  await createTestEntry(account, projectId, { recordedAt: '2027-01-11T09:15:00.000Z' });
+  return projectId;
+}
+
+it('shows a project with its address, entry count and last activity', async () => {
+  await renderApp({ seed: seedDiary });
+
+  const name = 'Dock Street, Leeds, 3 entries · Today 09:15';
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('groups the diary by day, newest first, with each day’s count', async () => {
+  await renderApp({ seed: seedDiary, url: (projectId) => `/projects/${projectId}` });
+
+  const headings = await screen.findAllByText(/^(Today|Yesterday), |^\d entr(y|ies)$/);
+
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    'Today, Mon 11 Jan',
+    '2 entries',
+    'Yesterday, Sun 10 Jan',
+    '1 entry',
+  ]);
+});
+
+it('requires a name for a new project', async () => {
+  await renderApp();
+  await pressControl('New project');
+
+  await typeText('Project name', '   ');
+  await pressControl('Create project');
+
+  expect(await screen.findByText(/Give the project a name/)).toBeOnTheScreen();
+});
+
+it('asks before closing a form with typed text', async () => {
+  await renderApp();
+  await pressControl('New project');
+  await typeText('Client', 'Northgate Estates');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('saves the site words from the project sheet', async () => {
+  const app = await renderApp({ seed: seedDiary });
+  await pressControl('Actions for Dock Street');
+  await pressControl('Edit project');
+
+  await typeText('Site words', 'Harlow Concrete, grid B2');
+  await typeText('Project name', 'Dock Street B');
+  await pressControl('Save');
+
+  await screen.findByText('Dock Street B');
+  expect(await getProject(app.getAccount().store, app.data)).toMatchObject({
+    vocabulary: 'Harlow Concrete, grid B2',
+  });
+});
+
+it('archives a project without a swipe', async () => {
+  await renderApp({ seed: seedDiary });
+
+  await pressControl('Actions for Dock Street');
+  await pressControl('Archive');
+
+  expect(await screen.findByRole('button', { name: 'Archived, 1' })).toBeOnTheScreen();
+});
+
+it('restores a project from the archive', async () => {
+  await renderApp({ seed: seedDiary });
+  await pressControl('Actions for Dock Street');
+  await pressControl('Archive');
+  await pressControl('Archived, 1');
+
+  await pressControl('Actions for Dock Street');
+  await pressControl('Restore');
+
+  expect(await screen.findByText('Nothing in the archive')).toBeOnTheScreen();
+});
+
+it('states how many entries a deletion removes, and how many have not synced', async () => {
+  const app = await renderApp({ seed: seedDiary, isSynced: true });
+  await screen.findByText('Dock Street');
+  await app.getAccount().transcription.run();
+  await app.getAccount().sync.syncNow();
+  app.setAirplaneMode(true);
+  await createTestEntry(app.getAccount(), app.data);
+
+  await pressControl('Actions for Dock Street');
+  await pressControl('Delete');
+
+  expect(await screen.findByText(/^Its 4 entries/)).toBeOnTheScreen();
+  expect(screen.getByText('1 entry has not synced yet')).toBeOnTheScreen();
+});
+
+it('returns to Projects after a project is deleted from its diary', async () => {
+  await renderApp({ seed: seedDiary, url: (projectId) => `/projects/${projectId}` });
+
+  await pressControl('More actions');
+  await pressControl('Delete');
+  await pressControl('Delete project');
+
+  expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
+});

@@ -1,0 +1,98 @@
+import { deleteProject, getDiaryPage, updatePreferences } from '@sitelog/core';
+import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../test/controls';
+import { seedTwoProjects } from '../../../test/diaryDriver';
+import { setUpAccount } from '../../../test/harness/testAccount';
+import { createTestPhone } from '../../../test/harness/testPhone';
+import { renderApp } from '../../../test/renderApp';
+
+function changeOnOtherPhone(email, seed) {
+  return setUpAccount(createTestPhone(), { email, seed, isSynced: true });
+}
+
+async function seedPhotoEntry(account) {
+  const projectId = await createTestProject(account, { name: 'Canal Wharf' });
+  await createTestEntry(account, projectId, {
+    clips: [],
+    photos: [await createTestPhoto(account)],
+  });
+  return projectId;
+}
+
+/** Shows an entry that was saved offline in a project that another phone has deleted. */
+async function openDeletedProjectRejection() {
+  const seed = async (account) => [
+    await createTestProject(account, { name: 'Dock Street' }),
+    await createTestProject(account, { name: 'Mill Lane' }),
+  ];
+  const app = await renderApp({ seed, isSynced: true, isOffline: true });
+  const [deletedId, otherId] = app.data;
+  await createTestEntry(app.getAccount(), deletedId, { title: 'Slab pour' });
+  await changeOnOtherPhone(app.email, ({ store }) => deleteProject(store, deletedId));
+  app.setAirplaneMode(false);
+  await pressControl('1 item needs your attention');
+  return { ...app, otherId };
+}
+
+it('opens from the banner a list that says why an entry is waiting', async () => {
+  await renderApp({ seed: seedPhotoEntry, isOffline: true });
+
+  await pressControl('1 entry waiting to sync');
+
+  expect(await screen.findByText('Waiting for a signal')).toBeOnTheScreen();
+});
+
+it('says that photos wait for Wi-Fi', async () => {
+  const app = await renderApp({ seed: seedPhotoEntry, isOffline: true, url: '/sync' });
+  await updatePreferences(app.getAccount().store, { uploadsPhotosOnWifiOnly: true });
+
+  app.network.setState({ isConnected: true, isMetered: true });
+
+  expect(await screen.findByText('Photos wait for Wi-Fi')).toBeOnTheScreen();
+});
+
+it('moves an entry out of a project that another phone deleted', async () => {
+  const app = await openDeletedProjectRejection();
+
+  await pressControl('Move to another project');
+  await pressControl('Mill Lane');
+
+  await screen.findByText('Everything is backed up');
+  const { entries } = await getDiaryPage(app.getAccount().store, app.otherId, null);
+  expect(entries).toMatchObject([{ title: 'Slab pour' }]);
+});
+
+it('discards a rejected entry after a confirmation', async () => {
+  await openDeletedProjectRejection();
+
+  await pressControl('Discard');
+  await screen.findByText('Discard this for good?');
+  await pressControl('Discard');
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+it('syncs a project over the free limit by itself after an upgrade', async () => {
+  const app = await renderApp({ seed: seedPhotoEntry, isOffline: true, url: '/sync' });
+  await changeOnOtherPhone(app.email, seedTwoProjects);
+  app.setAirplaneMode(false);
+
+  await pressControl('Upgrade to Pro');
+  await pressControl('Subscribe');
+  await pressControl('Done');
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+it('downloads a whole project with Keep on this phone', async () => {
+  const { email, data: projectId } = await changeOnOtherPhone(undefined, seedPhotoEntry);
+  await renderApp({ email, url: `/projects/${projectId}` });
+  await pressControl('More actions');
+  await pressControl('Keep on this phone');
+
+  await pressControl('Keep on this phone', 'switch');
+
+  expect(await screen.findByText('Everything is on this phone')).toBeOnTheScreen();
+});
