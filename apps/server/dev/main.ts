@@ -1,10 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
-import closeWithGrace from 'close-with-grace';
 import { z } from 'zod';
 
 import { parseSettings, portSchema } from '../src/config/parseSettings';
 import { exitWithError } from '../src/config/startupError';
+import { createLogger } from '../src/operations/logger';
+import { closeOnSignal } from '../src/operations/shutdown';
 import { getDatabaseUrl } from './databases';
 import { startDevServer } from './devServer';
 
@@ -23,10 +24,7 @@ async function runDevServer(): Promise<void> {
     dataDirectory: settings.DATA_DIRECTORY,
     speech: 'detect',
   });
-  closeWithGrace(async ({ err }) => {
-    if (err) console.error(err);
-    await server.close();
-  });
+  closeOnSignal(createLogger('warn'), server.close);
   console.log(`API: ${server.url}\nSpeech: ${server.speechDescription}`);
 }
 

@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 
-import closeWithGrace from 'close-with-grace';
 import { program } from 'commander';
 
 import { finishRestore } from './backup/finishRestore';
@@ -10,11 +9,9 @@ import { settingsSchema, type Settings } from './config/settings';
 import { exitWithError } from './config/startupError';
 import { listenOnPort } from './http/listen';
 import { createMetricsApp } from './operations/metrics';
+import { closeOnSignal } from './operations/shutdown';
 import { createServer, type ServerOptions } from './server';
 import { logSpeechProblems } from './speech/speechEngines';
-
-/** Covers a `/transcribe` request, which waits up to 25 s, and then the 30 s given to jobs. */
-const SHUTDOWN_TIMEOUT_MS = 60_000;
 
 function loadConfiguration(): { settings: Settings; options: ServerOptions } {
   const settings = parseSettings(settingsSchema, process.env);
@@ -30,9 +27,7 @@ async function runServer(): Promise<void> {
   const server = await createServer(options);
   const metricsApp = await createMetricsApp(server.app, server.context);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
-    if (err) logger.fatal({ err }, 'stopping after an uncaught error');
-    else logger.info({ signal }, 'stopping');
+  closeOnSignal(logger, async () => {
     await metricsApp.close();
     await server.close();
   });
@@ -53,9 +48,13 @@ async function runServer(): Promise<void> {
 
 async function runFinishRestore(): Promise<void> {
   const server = await createServer({ ...loadConfiguration().options, runsWorkers: false });
-  await finishRestore(server.context);
+  const summary = await finishRestore(server.context);
   await server.close();
-  console.log('The restore is finished. Start the servers.');
+  console.log(`Deleted accounts removed again: ${summary.deletedAccountCount}
+Newer accounts recreated: ${summary.recreatedAccountCount}
+Files found on disk and marked as uploaded: ${summary.adoptedFileCount}
+Files missing from disk, which phones will upload again: ${summary.missingFileCount}
+The restore is finished. Start the servers.`);
 }
 
 program.name('npm start --').description('The SiteLog server. Its settings are in .env.example.');

@@ -1,37 +1,29 @@
-import { once } from 'node:events';
-import { fork } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
 
-const ENTRY_PATH = fileURLToPath(new URL('serverProcessEntry.ts', import.meta.url));
-
-/** Starts a second server, in its own process, on the database and volume of a test server. */
-export async function startServerProcess({ databaseUrl, dataDirectory }) {
-  const child = fork(ENTRY_PATH, [databaseUrl, dataDirectory], { execArgv: ['--import', 'tsx'] });
-  const exit = once(child, 'exit');
-  const [url] = await Promise.race([once(child, 'message'), exit]);
-  if (typeof url !== 'string') throw new Error('the server process exited before listening');
+/** Starts Node, and resolves with the first match of `readyPattern` in its output. */
+export async function startNodeProcess(nodeArguments, environment, readyPattern) {
+  const subprocess = execa(process.execPath, nodeArguments, {
+    env: environment,
+    reject: false,
+    forceKillAfterDelay: false,
+  });
+  const match = await new Promise((resolve, reject) => {
+    let output = '';
+    subprocess.stdout.on('data', (bytes) => {
+      output += bytes;
+      if (readyPattern.test(output)) resolve(output.match(readyPattern));
+    });
+    subprocess.then(({ stderr }) =>
+      reject(new Error(`process ended before it was ready: ${stderr}`)),
+    );
+  });
 
   return {
-    url,
-    /** Returns `account` with its requests directed to this process. */
-    connectAccount: (account) => ({
-      ...account,
-      async sendRequest(method, requestPath, body) {
-        const isBytes = body instanceof Uint8Array;
-        const response = await fetch(url + requestPath, {
-          method,
-          headers: {
-            authorization: `Bearer ${account.session.sessionToken}`,
-            'content-type': isBytes ? 'application/octet-stream' : 'application/json',
-          },
-          body: isBytes ? body : JSON.stringify(body),
-        });
-        return { status: response.status, body: await response.json() };
-      },
-    }),
-    async kill() {
-      child.kill('SIGKILL');
-      await exit;
+    match,
+    /** Sends SIGTERM and resolves with the result of the process. */
+    async stop() {
+      subprocess.kill();
+      return await subprocess;
     },
   };
 }

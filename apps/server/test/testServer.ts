@@ -14,6 +14,24 @@ import { createSession } from '../src/auth/sessions';
 import { createMailer } from '../src/mail/mailer';
 import { createLogger } from '../src/operations/logger';
 import { createServer } from '../src/server';
+import { authorizeRequests } from './signIn';
+
+/** Returns a function that sends a `Uint8Array` body as bytes, and any other as JSON. */
+export function createRequestSender(url) {
+  return async function sendRequest(method, requestPath, body?, headers = {}) {
+    const isBytes = body instanceof Uint8Array;
+    const contentType = isBytes ? 'application/octet-stream' : 'application/json';
+    const response = await fetch(url + requestPath, {
+      method,
+      headers: { ...(body !== undefined && { 'content-type': contentType }), ...headers },
+      body: isBytes ? body : JSON.stringify(body),
+    });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isJson = response.headers.get('content-type')?.includes('json');
+    const responseBody = isJson ? JSON.parse(bytes.toString()) : bytes;
+    return { status: response.status, headers: response.headers, body: responseBody };
+  };
+}
 
 /** Starts the API and its workers on a free port, with their own database and media directory. */
 export async function startTestServer(overrides = {}) {
@@ -42,20 +60,7 @@ export async function startTestServer(overrides = {}) {
   });
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
 
-  /** Sends a request. A `Uint8Array` body goes as bytes, and any other as JSON. */
-  async function sendRequest(method, requestPath, body?, headers = {}) {
-    const isBytes = body instanceof Uint8Array;
-    const contentType = isBytes ? 'application/octet-stream' : 'application/json';
-    const response = await fetch(url + requestPath, {
-      method,
-      headers: { ...(body !== undefined && { 'content-type': contentType }), ...headers },
-      body: isBytes ? body : JSON.stringify(body),
-    });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    const isJson = response.headers.get('content-type')?.includes('json');
-    const responseBody = isJson ? JSON.parse(bytes.toString()) : bytes;
-    return { status: response.status, headers: response.headers, body: responseBody };
-  }
+  const sendRequest = createRequestSender(url);
 
   /** Creates a signed-in account, whose `sendRequest` carries its session token. */
   async function createAccount({ plan = 'free', email = `${randomUUID()}@example.com` } = {}) {
@@ -71,12 +76,10 @@ export async function startTestServer(overrides = {}) {
       })
       .returning();
     const session = await createSession(server.context.db, user.id, getTime());
-    const authorization = `Bearer ${session.sessionToken}`;
     return {
       user,
       session,
-      sendRequest: (method, requestPath, body?, headers = {}) =>
-        sendRequest(method, requestPath, body, { authorization, ...headers }),
+      sendRequest: authorizeRequests(sendRequest, session.sessionToken),
     };
   }
 

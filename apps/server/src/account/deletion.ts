@@ -1,14 +1,14 @@
 import { rm } from 'node:fs/promises';
-import path from 'node:path';
 
 import { eq, sql } from 'drizzle-orm';
 
 import { recordAccountDeletion } from '../backup/accountLog';
 import type { ServerContext } from '../context';
 import { getJobDatabase, PERSISTENT_RETRY_OPTIONS, startJobWorker } from '../jobs/jobQueue';
+import { getUserDirectory } from '../media/mediaFiles';
 import { users } from './schema';
 
-const PURGE_QUEUE = 'account-purge';
+export const PURGE_QUEUE = 'account-purge';
 /** Lets requests that passed the session check before the deletion finish writing their files. */
 const PURGE_DELAY_SEC = 60;
 
@@ -41,7 +41,7 @@ async function purgeAccount(
   userId: string,
 ): Promise<void> {
   const { db, mediaDirectory, accountLogDirectory } = context;
-  await rm(path.join(mediaDirectory, 'users', userId), { recursive: true, force: true });
+  await rm(getUserDirectory(mediaDirectory, userId), { recursive: true, force: true });
   // Repeated here in case the process stopped right after the deletion committed.
   await recordAccountDeletion(accountLogDirectory, userId);
   // pg-boss deletes jobs only by id. This job goes last, so that a failure before it is retried.

@@ -12,7 +12,7 @@ import { consumeCode, sendCode } from '../auth/signInCodes';
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { prepareErrorReply, toHttpError } from '../http/errorHandler';
-import { sendHtmlPage, type HtmlPage } from '../http/htmlPage';
+import type { HtmlPage } from '../http/htmlPage';
 import { findAccount } from './accounts';
 import { deleteAccount } from './deletion';
 import {
@@ -22,6 +22,7 @@ import {
   renderDeletedPage,
   renderEmailPage,
   renderNoAccountPage,
+  sendDeletionPage,
 } from './deletionPages';
 
 const typedFormSchema = z.object({ email: z.string() });
@@ -43,14 +44,14 @@ function showErrorsInForm(
     const httpError = toHttpError(error, request);
     const email = typedFormSchema.safeParse(request.body).data?.email ?? '';
     const page = renderForm(email, messages[httpError.code] ?? DEFAULT_ERROR_MESSAGE);
-    return sendHtmlPage(prepareErrorReply(httpError, reply), page);
+    return sendDeletionPage(prepareErrorReply(httpError, reply), page);
   });
 }
 
 /** Deletion without the app, which Google Play requires. */
 export function registerDeletionPageRoutes(app: App, context: ServerContext): void {
   app.get(DELETION_PATH, { schema: { hide: true } }, (_request, reply) =>
-    sendHtmlPage(reply, renderEmailPage('')),
+    sendDeletionPage(reply, renderEmailPage('')),
   );
 
   void app.register(async (emailForm: App) => {
@@ -63,7 +64,7 @@ export function registerDeletionPageRoutes(app: App, context: ServerContext): vo
     const schema = { hide: true, body: z.object({ email: emailSchema }) };
     emailForm.post(DELETION_PATH, { schema }, async ({ body: { email }, ip }, reply) => {
       await sendCode(context, { email, purpose: 'deleteAccount', clientIp: ip });
-      return sendHtmlPage(reply, renderCodePage(email));
+      return sendDeletionPage(reply, renderCodePage(email));
     });
   });
 
@@ -78,9 +79,9 @@ export function registerDeletionPageRoutes(app: App, context: ServerContext): vo
     codeForm.post(CONFIRMATION_PATH, { schema }, async ({ body, ip }, reply) => {
       await consumeCode(context, { ...body, purpose: 'deleteAccount', clientIp: ip });
       const user = await findAccount(context.db, body.email);
-      if (!user) return sendHtmlPage(reply, renderNoAccountPage(body.email));
+      if (!user) return sendDeletionPage(reply, renderNoAccountPage(body.email));
       await deleteAccount(context, user.id);
-      return sendHtmlPage(reply, renderDeletedPage());
+      return sendDeletionPage(reply, renderDeletedPage());
     });
   });
 }

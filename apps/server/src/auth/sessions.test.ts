@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { findTablesContaining } from '../../test/databaseContent';
+import { findTablesContaining } from '../../test/storedData';
 import { authorizeRequests, requestCode, signIn, createTestEmail } from '../../test/signIn';
 import { useTestServer } from '../../test/testServer';
 import { deleteExpiredCredentials } from './expiry';

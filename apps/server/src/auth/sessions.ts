@@ -99,6 +99,9 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
 /** Makes every route of `app` refuse a request without a valid session, before reading its body. */
 export function requireSession(app: App, db: Database, getTime: GetTime): void {
   app.decorateRequest('userId', '');
+  app.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ sessionToken: [] }] };
+  });
   app.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const [session] = await db

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { findTablesContaining } from '../../test/databaseContent';
+import { findTablesContaining } from '../../test/storedData';
 import { createTestEmail, getWrongCode, requestCode, signIn, verifyCode } from '../../test/signIn';
 import { useTestServer } from '../../test/testServer';
 import { signInCodes } from './schema';

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createAppStoreMock } from '../../test/appStoreMock';
 import { createSubscriber, pullPlan, sendReceipt } from '../../test/billing';
-import { JOB_POLL_OPTIONS } from '../../test/databaseContent';
+import { JOB_POLL_OPTIONS } from '../../test/storedData';
 import { useTestServer } from '../../test/testServer';
 import { findAccount } from '../account/accounts';
 import { MAINTENANCE_QUEUE } from '../jobs/maintenance';

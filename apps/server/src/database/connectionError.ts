@@ -15,7 +15,10 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Star
   const code = getErrorCode(cause) ?? '';
   // The AggregateError for a name with several addresses has a code and no message.
   const reason = (cause instanceof Error && cause.message) || code;
-  const advice = ADVICE_BY_CODE[code] ?? DEFAULT_ADVICE;
+  // node-postgres reports a missing password as a SASL error without a code.
+  const advice = reason.startsWith('SASL')
+    ? CREDENTIALS_ADVICE
+    : (ADVICE_BY_CODE[code] ?? DEFAULT_ADVICE);
   return new StartupError(`Cannot connect to PostgreSQL at ${host} (${reason}).\n${advice}`, {
     cause,
   });

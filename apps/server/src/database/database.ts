@@ -7,6 +7,7 @@ import { createConnectionError } from './connectionError';
 
 const SCHEMA_LOCK_KEY = 1;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -20,7 +21,19 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never releases a pooled connection whose BEGIN fails, so each restart of PostgreSQL
+  // could shrink the pool for good.
+  db.transaction = async (runStatements, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** Opens one connection outside the pool, or throws a `StartupError` that says what to do. */

@@ -4,6 +4,8 @@ import https from 'node:https';
 import swagger from '@fastify/swagger';
 import { API_HEADER_NAME } from '@sitelog/protocol';
 import Fastify, {
+  LogController,
+  type FastifyRequest,
   type FastifyBaseLogger,
   type FastifyInstance,
   type RawReplyDefaultExpression,
@@ -40,14 +42,21 @@ const KEEP_ALIVE_TIMEOUT_MS = 72_000;
 /** Ends a stalled upload. A slow one continues for as long as bytes arrive. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
-/** A load balancer probes these directly, without TLS. */
-const PROBE_ROUTES = ['/health', '/ready'];
+/** For every route that sets no limit of its own. Apple's notifications are the largest. */
+export const MAX_BODY_BYTES = 100_000;
+
+/** Monitoring calls these every few seconds, directly and without TLS. */
+const PROBE_PATHS = ['/health', '/ready', '/metrics'];
 
 const DEFAULT_HEADERS = {
   [API_HEADER_NAME]: '1',
   'cache-control': 'no-store',
   'x-content-type-options': 'nosniff',
 };
+
+function isProbe(request: FastifyRequest): boolean {
+  return PROBE_PATHS.includes(request.url);
+}
 
 /** Returns a Fastify instance with validation, error responses and OpenAPI, and no routes. */
 export async function createApp(
@@ -57,7 +66,9 @@ export async function createApp(
   const serverOptions = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...tls };
   const app = Fastify({
     loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: isProbe }),
     trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
     // Fastify's `https` option would give the instance another type.
     serverFactory: (handler) =>
       tls ? https.createServer(serverOptions, handler) : http.createServer(serverOptions, handler),
@@ -72,7 +83,7 @@ export async function createApp(
     reply.headers(DEFAULT_HEADERS);
     if (request.protocol === 'https') {
       reply.header('strict-transport-security', 'max-age=31536000');
-    } else if (trustedProxies && !PROBE_ROUTES.includes(request.routeOptions.url ?? '')) {
+    } else if (trustedProxies && !isProbe(request)) {
       throw new HttpError('forbidden', 'X-Forwarded-Proto from a trusted proxy must be https');
     }
   });
@@ -86,7 +97,11 @@ export async function createApp(
   });
 
   await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'SiteLog API', version: '1' } },
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'SiteLog API', version: '1' },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    },
     transform: jsonSchemaTransform,
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

@@ -6,12 +6,17 @@ import type { Transaction } from '../database/database';
 export type JobQueue = PgBoss;
 
 /** For a job that must outlast an outage: an attempt every minute, for two weeks. */
-export const PERSISTENT_RETRY_OPTIONS = { retryDelay: 60, retryLimit: 14 * 24 * 60 } as const;
+export const PERSISTENT_RETRY_OPTIONS = {
+  retryDelay: 60,
+  retryLimit: 14 * 24 * 60,
+  expireInSeconds: 300,
+} as const;
 
 /** The queue connects when its `start` is called. */
 export function createJobQueue(databaseUrl: string, logger: Logger): JobQueue {
   const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 3 });
-  jobQueue.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
+  // The events of workers are plain objects, which the logger would not take for errors.
+  jobQueue.on('error', ({ message }) => logger.error({ reason: message }, 'job queue failed'));
   return jobQueue;
 }
 

@@ -13,16 +13,13 @@ export function registerHealthRoutes(
   app: App,
   { db, mediaDirectory }: Pick<ServerContext, 'db' | 'mediaDirectory'>,
 ): void {
-  app.get(
-    '/health',
-    { logLevel: 'warn', schema: { summary: 'Liveness: the process answers', response } },
-    () => ({ status: 'ok' as const }),
-  );
+  app.get('/health', { schema: { summary: 'Liveness: the process answers', response } }, () => ({
+    status: 'ok' as const,
+  }));
 
   app.get(
     '/ready',
     {
-      logLevel: 'warn',
       schema: { summary: 'Readiness: the database and the media directory are usable', response },
     },
     async () => {

@@ -1,5 +1,6 @@
+import { transcriptionResultSchema } from '@sitelog/protocol';
 import { sql } from 'drizzle-orm';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 import type { ServerContext } from '../context';
 import { createApp, type App } from '../http/app';
@@ -19,12 +20,7 @@ async function queryQueues({ db }: Pick<ServerContext, 'db'>): Promise<QueueRow[
   return rows;
 }
 
-/** Measures `apiApp`, and returns a separate app for `/metrics`, to listen on a private port. */
-export async function createMetricsApp(apiApp: App, context: ServerContext): Promise<App> {
-  const registry = new Registry();
-  const registers = [registry];
-  collectDefaultMetrics({ register: registry });
-
+function measureRequests(apiApp: App, registers: Registry[]): void {
   const requestDuration = new Histogram({
     name: 'sitelog_http_request_duration_seconds',
     help: 'Time to answer a request',
@@ -37,6 +33,24 @@ export async function createMetricsApp(apiApp: App, context: ServerContext): Pro
     requestDuration.observe(labels, reply.elapsedTime / 1000);
   });
 
+  const transcriptionFailures = new Counter({
+    name: 'sitelog_transcription_failures_total',
+    help: 'Failed transcriptions reported to phones, which get them with status 200',
+    labelNames: ['code'],
+    registers,
+  });
+  apiApp.addHook('preSerialization', async ({ routeOptions }, _reply, body) => {
+    if (routeOptions.url !== '/transcribe') return;
+    const result = transcriptionResultSchema.safeParse(body).data;
+    if (result?.status === 'failed') transcriptionFailures.inc({ code: result.errorCode });
+  });
+}
+
+/** Returns the function that updates the gauges before a scrape. */
+function createQueueGauges(
+  context: Pick<ServerContext, 'db' | 'logger'>,
+  registers: Registry[],
+): () => Promise<void> {
   const jobCount = new Gauge({
     name: 'sitelog_jobs',
     help: 'Jobs that are waiting (created), waiting after a failure (retry), active or failed',
@@ -55,7 +69,7 @@ export async function createMetricsApp(apiApp: App, context: ServerContext): Pro
     registers,
   });
 
-  async function updateQueueGauges(): Promise<void> {
+  return async () => {
     try {
       for (const { queue, state, ...row } of await queryQueues(context)) {
         jobCount.set({ queue, state }, row.jobCount);
@@ -67,11 +81,19 @@ export async function createMetricsApp(apiApp: App, context: ServerContext): Pro
       context.logger.warn({ err: error }, 'queue metrics are unavailable');
       databaseUp.set(0);
     }
-  }
+  };
+}
+
+/** Measures `apiApp`, and returns a separate app for `/metrics`, to listen on a private port. */
+export async function createMetricsApp(apiApp: App, context: ServerContext): Promise<App> {
+  const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+  measureRequests(apiApp, [registry]);
+  const updateQueueGauges = createQueueGauges(context, [registry]);
 
   const metricsApp = await createApp(context.logger);
   registerHealthRoutes(metricsApp, context);
-  metricsApp.get('/metrics', { logLevel: 'warn' }, async (_request, reply) => {
+  metricsApp.get('/metrics', async (_request, reply) => {
     await updateQueueGauges();
     return reply.type(registry.contentType).send(await registry.metrics());
   });

@@ -11,7 +11,7 @@ import {
 } from '../jobs/jobQueue';
 import { supportRequests } from '../sync/schema';
 
-const SUPPORT_QUEUE = 'support-email';
+export const SUPPORT_QUEUE = 'support-email';
 
 interface SupportJob {
   userId: string;

@@ -1,3 +1,6 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
 /** Returns the tables, pg-boss's included, in which any column of any row contains `text`. */
 export async function findTablesContaining(server, text) {
   const pool = server.context.db.$client;
@@ -28,3 +31,16 @@ export async function skipJobDelays(server) {
 
 /** For `expect.poll`: workers look for jobs every two seconds, on a machine that may be busy. */
 export const JOB_POLL_OPTIONS = { timeout: 30_000, interval: 200 };
+
+/** Returns the content of every file under `directory`, by its relative path. */
+export async function readAllFiles(directory) {
+  const entries = await readdir(directory, { recursive: true, withFileTypes: true });
+  const filePaths = entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+  const readEntry = async (filePath) => [
+    path.relative(directory, filePath),
+    await readFile(filePath, 'latin1'),
+  ];
+  return Object.fromEntries(await Promise.all(filePaths.map(readEntry)));
+}
