@@ -12,7 +12,7 @@ export interface LinkedClip {
   isUploaded: boolean;
 }
 
-/** Holds nothing that the report's recipient cannot already read in the PDF. */
+/** The page is public, so it shows no location, photo or transcript. */
 export interface LinkedEntry {
   userId: string;
   projectName: string;

@@ -1,15 +1,14 @@
 import { addMinutes } from 'date-fns';
 import escapeHtml from 'escape-html';
 
+import type { HtmlPage } from '../http/htmlPage';
 import type { LinkedClip, LinkedEntry, LinkProblem } from './findLinkedEntry';
-import { PAGE_SCRIPT, PAGE_STYLE } from './pageAssets';
 import type { PageTexts } from './texts';
 
 const WAVEFORM_BAR_COUNT = 32;
 
 const CIRCLE_PATH = 'M12 2a10 10 0 1 0 0 20a10 10 0 1 0 0-20';
 const ICON_PATHS = {
-  logo: 'M4 10v4M8 7v10M12 4v16M16 8v8M20 11v2',
   play: 'M8 4l12 8-12 8z',
   pause: 'M6 4h3v16H6zM15 4h3v16h-3z',
   invalid: `${CIRCLE_PATH}M12 7v6M12 17h.01`,
@@ -21,22 +20,6 @@ const ICON_PATHS = {
 
 function renderIcon(name: keyof typeof ICON_PATHS): string {
   return `<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[name]}"/></svg>`;
-}
-
-function renderDocument(texts: PageTexts, title: string, content: string): string {
-  return `<!doctype html>
-<html lang="${texts.locale}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)} · SiteLog</title>
-<style>${PAGE_STYLE}</style>
-</head>
-<body>
-<header><span class="mark">${renderIcon('logo')}</span>SiteLog</header>
-${content}
-</body>
-</html>`;
 }
 
 function formatDuration(durationSec: number): string {
@@ -82,7 +65,7 @@ ${content}
   return cards.join('\n');
 }
 
-export function renderEntryPage(texts: PageTexts, entry: LinkedEntry, linkPath: string): string {
+export function renderEntryPage(texts: PageTexts, entry: LinkedEntry, linkPath: string): HtmlPage {
   const formatSiteTime = (time: string, options: Intl.DateTimeFormatOptions): string =>
     addMinutes(time, entry.tzOffsetMin).toLocaleString(texts.locale, {
       ...options,
@@ -95,34 +78,25 @@ export function renderEntryPage(texts: PageTexts, entry: LinkedEntry, linkPath: 
   const expiry = texts.formatExpiry(formatSiteTime(entry.expiresAt, { dateStyle: 'long' }));
   const title = entry.title || texts.untitledEntry;
 
-  return renderDocument(
-    texts,
-    title,
-    `<main>
-<p class="project" dir="auto">${escapeHtml(entry.projectName)}</p>
+  const contentHtml = `<p class="project" dir="auto">${escapeHtml(entry.projectName)}</p>
 <h1 dir="auto">${escapeHtml(title)}</h1>
 <p>${escapeHtml(recordedAt)}</p>
 <div class="clips">${renderClips(texts, entry.clips, linkPath)}</div>
-</main>
 <footer>
 <p>${escapeHtml(texts.formatSource(entry.reportTitle))}</p>
 <p>${escapeHtml(expiry)}</p>
-</footer>
-<script>${PAGE_SCRIPT}</script>`,
-  );
+</footer>`;
+  return { title, contentHtml, locale: texts.locale };
 }
 
-export function renderProblemPage(texts: PageTexts, problem: LinkProblem): string {
+export function renderProblemPage(texts: PageTexts, problem: LinkProblem): HtmlPage {
   const { heading, explanation } = texts.problems[problem];
   const reloadLink = `<a class="action" href="">${escapeHtml(texts.reload)}</a>`;
-  return renderDocument(
-    texts,
-    heading,
-    `<main class="card problem">
+  const contentHtml = `<div class="card problem">
 <span class="badge">${renderIcon(problem)}</span>
 <h1>${escapeHtml(heading)}</h1>
 <p>${escapeHtml(explanation)}</p>
 ${problem === 'notSynced' ? reloadLink : ''}
-</main>`,
-  );
+</div>`;
+  return { title: heading, contentHtml, locale: texts.locale };
 }

@@ -1,41 +1,22 @@
-import { createHash } from 'node:crypto';
-
-import { COLORS, FONT_FAMILY } from '../http/theme';
-
-function declareColors(colors: Record<string, string>): string {
-  return Object.entries(colors)
-    .map(([name, value]) => `--${name}: ${value};`)
-    .join(' ');
-}
-
 export const PAGE_STYLE = `
-:root { color-scheme: light dark; --onAccent: ${COLORS.light.text}; ${declareColors(COLORS.light)} }
-@media (prefers-color-scheme: dark) { :root { ${declareColors(COLORS.dark)} } }
-* { box-sizing: border-box; margin: 0; }
 [hidden] { display: none !important; }
-body { max-width: 36rem; margin: auto; padding: 24px 16px 40px; background: var(--background);
-  color: var(--text); font: 1.0625rem/1.45 ${FONT_FAMILY}; overflow-wrap: anywhere; }
-:focus-visible, .track:has(:focus-visible) { outline: 3px solid var(--text); outline-offset: 3px; }
-header { display: flex; align-items: center; gap: 8px; margin-block-end: 32px; font-weight: 700; }
-h1 { margin-block: 4px 8px; font-size: 1.875rem; line-height: 1.15; letter-spacing: -0.02em; }
+.track:has(:focus-visible) { outline: 3px solid var(--text); outline-offset: 3px; }
 h2 { font-size: inherit; }
-p, footer, .time { color: var(--secondaryText); }
+.time { color: var(--secondaryText); }
 footer { margin-block-start: 24px; font-size: 0.9375rem; }
 .icon { width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 2;
   stroke-linecap: round; stroke-linejoin: round; }
-.mark, .badge, button { display: grid; flex: none; place-items: center; }
-.mark { width: 36px; height: 36px; border-radius: 10px; background: var(--text);
-  color: var(--background); }
+.badge, button { display: grid; flex: none; place-items: center; }
 .project { font-weight: 600; }
 .clips { display: grid; gap: 12px; margin-block-start: 24px; }
-.card { min-width: 0; padding: 16px; border-radius: 20px; background: var(--surface); }
 .heading { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 12px; }
 .time { font-variant-numeric: tabular-nums; }
 audio { width: 100%; margin-block-start: 12px; }
 .player { display: flex; align-items: center; gap: 16px; margin-block-start: 12px; }
-button, .action { border: 0; background: var(--accent); color: var(--onAccent); cursor: pointer; }
+button, .action { border: 0; background: var(--accent); color: var(--onAccent); }
 button:active, .action:active { filter: brightness(0.9); }
 button { width: 60px; height: 60px; border-radius: 50%; }
+.card + .card button { background: var(--text); color: var(--background); }
 button .icon { fill: currentColor; }
 .track { position: relative; flex: 1; height: 48px; border-radius: 4px; }
 .track > * { position: absolute; inset: 0; width: 100%; height: 100%; }
@@ -101,16 +82,3 @@ for (const [index, audio] of audios.entries()) {
   card.querySelector('.player').hidden = false;
 }
 `;
-
-function hashSource(source: string): string {
-  return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
-}
-
-export const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "media-src 'self'",
-  `style-src ${hashSource(PAGE_STYLE)}`,
-  `script-src ${hashSource(PAGE_SCRIPT)}`,
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');

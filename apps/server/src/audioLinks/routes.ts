@@ -4,12 +4,13 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
+import { createPageSender } from '../http/htmlPage';
 import { HttpError } from '../http/httpError';
 import { findMediaFile } from '../media/mediaFiles';
 import { sendFile } from '../media/sendFile';
 import { findLinkedEntry, type LinkProblem } from './findLinkedEntry';
 import { renderEntryPage, renderProblemPage } from './page';
-import { CONTENT_SECURITY_POLICY } from './pageAssets';
+import { PAGE_SCRIPT, PAGE_STYLE } from './pageAssets';
 import { PAGE_TEXTS } from './texts';
 
 const LINK_ROUTE = getAudioLinkPath(':token', ':entryId');
@@ -27,16 +28,11 @@ const PROBLEM_STATUSES: Record<LinkProblem, number> = {
 /** The URL is the only credential, so it must reach no other site and no search index. */
 const PRIVACY_HEADERS = { 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noindex, nofollow' };
 
-function sendPage(reply: FastifyReply, status: number, html: string): FastifyReply {
-  return reply
-    .status(status)
-    .type('text/html; charset=utf-8')
-    .headers({ ...PRIVACY_HEADERS, 'content-security-policy': CONTENT_SECURITY_POLICY })
-    .send(html);
-}
+const sendPage = createPageSender({ style: PAGE_STYLE, script: PAGE_SCRIPT });
 
 function sendProblemPage(reply: FastifyReply, problem: LinkProblem): FastifyReply {
-  return sendPage(reply, PROBLEM_STATUSES[problem], renderProblemPage(PAGE_TEXTS.en, problem));
+  const page = renderProblemPage(PAGE_TEXTS.en, problem);
+  return sendPage(reply.status(PROBLEM_STATUSES[problem]).headers(PRIVACY_HEADERS), page);
 }
 
 export function registerAudioLinkRoutes(
@@ -58,8 +54,8 @@ export function registerAudioLinkRoutes(
       const { token, entryId } = request.params;
       const entry = await findLinkedEntry(db, getTime(), token, entryId);
       if (typeof entry === 'string') return sendProblemPage(reply, entry);
-      const html = renderEntryPage(PAGE_TEXTS.en, entry, getAudioLinkPath(token, entryId));
-      return sendPage(reply, 200, html);
+      const page = renderEntryPage(PAGE_TEXTS.en, entry, getAudioLinkPath(token, entryId));
+      return sendPage(reply.headers(PRIVACY_HEADERS), page);
     },
   );
 

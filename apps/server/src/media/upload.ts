@@ -56,7 +56,8 @@ async function writeChunk(partial: FileHandle, sizeBytes: number, chunk: Chunk):
     }
     const { bytesWritten } = await partial.write(bytes, 0, bytes.length, position);
     if (bytesWritten < bytes.length) {
-      throw new Error(`wrote ${bytesWritten} of ${bytes.length} bytes: the media volume is full`);
+      const message = `wrote ${bytesWritten} of ${bytes.length} bytes: the media volume is full`;
+      throw new HttpError('service_unavailable', message);
     }
     position += bytesWritten;
   }

@@ -30,32 +30,36 @@ function checkQuery(query: PullQuery, { epoch, latestVersion }: UserState): void
   }
 }
 
-/** Returns the version of the page's last change, or undefined when the page holds all of them. */
+/**
+ * Returns the version at which the page ends, which may lie beyond the latest. The page spans
+ * a fixed range of versions from the first change, so PostgreSQL reads few rows with any plan.
+ */
 async function findPageEnd(
   transaction: Transaction,
   userId: string,
   { cursor, limit = MAX_PAGE_ROW_COUNT }: PullQuery,
-): Promise<number | undefined> {
-  const maxRowCount = Math.min(limit, MAX_PAGE_ROW_COUNT);
-  const sources = [
-    ...TABLE_NAMES.map((name) => SYNCED_TABLES[name]).map((table) => [table, table.jsonBytes]),
-    [tombstones, sql`0`],
-  ];
-  const changes = sources.map(
-    ([table, jsonBytes]) => sql`(
-      select version, ${jsonBytes} as json_bytes from ${table}
-      where user_id = ${userId} and version > ${cursor}
-      order by version limit ${maxRowCount})`,
+): Promise<number> {
+  const tables = TABLE_NAMES.map((name) => SYNCED_TABLES[name]);
+  const isAfterCursor = sql`user_id = ${userId} and version > ${cursor}`;
+  const firstVersions = [...tables, tombstones].map(
+    (table) => sql`(select min(version) from ${table} where ${isAfterCursor})`,
   );
-  const { rows } = await transaction.execute<{ version: string }>(sql`
-    select version from (
-      select version, count(*) over page as row_count, sum(json_bytes) over page as page_bytes
-      from (${sql.join(changes, sql` union all `)}) as changes
-      window page as (order by version rows unbounded preceding)
-    ) as totals
-    where row_count >= ${maxRowCount} or page_bytes >= ${MAX_PAGE_BYTES}
-    order by version limit 1`);
-  return rows[0] && Number(rows[0].version);
+  const rowSizes = tables.map(
+    (table) => sql`select version, json_bytes from ${table}
+      where ${isAfterCursor} and version <= (select last_version from page)`,
+  );
+  const versionCount = Math.min(limit, MAX_PAGE_ROW_COUNT);
+
+  const { rows } = await transaction.execute<{ version: string | null }>(sql`
+    with page as (
+      select least(${sql.join(firstVersions, sql`, `)}) + ${versionCount - 1} as last_version
+    ), totals as (
+      select version, sum(json_bytes) over (order by version) as page_bytes
+      from (${sql.join(rowSizes, sql` union all `)}) as row_sizes
+    )
+    select coalesce(min(version), (select last_version from page)) as version
+    from totals where page_bytes >= ${MAX_PAGE_BYTES}`);
+  return Number(rows[0]?.version ?? Infinity);
 }
 
 function createResponse(
@@ -75,7 +79,7 @@ async function readPage(
 ): Promise<PullResponse> {
   const state = await getUserState(transaction, userId);
   checkQuery(query, state);
-  const pageEnd = (await findPageEnd(transaction, userId, query)) ?? state.latestVersion;
+  const pageEnd = Math.min(await findPageEnd(transaction, userId, query), state.latestVersion);
   const matchPage = (version: PgColumn): SQL => between(version, query.cursor + 1, pageEnd);
 
   const rows = mapTables((): SyncedRow[] => []);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_PUSH_MUTATION_COUNT, MUTATIONS } from '@sitelog/protocol';
+import { MAX_PUSH_BYTES, MAX_PUSH_MUTATION_COUNT, MUTATIONS } from '@sitelog/protocol';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import {
@@ -227,6 +227,14 @@ describe('the request', () => {
     const response = await account.sendRequest('POST', '/sync/push', { mutations });
 
     expect(response.body.code).toBe('invalid_request');
+  });
+
+  it('refuses a body above the limit', async () => {
+    const mutations = [buildRename('A'.repeat(MAX_PUSH_BYTES))];
+
+    const response = await account.sendRequest('POST', '/sync/push', { mutations });
+
+    expect(response.body.code).toBe('request_too_large');
   });
 
   it('has every mutation in the OpenAPI document', async () => {

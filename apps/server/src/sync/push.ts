@@ -34,7 +34,7 @@ function parseMutations(inputs: PushRequest['mutations']): {
     seenIds.add(input.id);
     const { data, error } = mutationSchema.safeParse(input);
     if (error) rejections.set(input.id, new Rejection('invalid_mutation', z.prettifyError(error)));
-    else mutations.push({ ...data, appliedAtUs: input.appliedAtUs });
+    else mutations.push(Object.assign(data, { appliedAtUs: input.appliedAtUs }));
   }
   return { mutations, rejections };
 }
