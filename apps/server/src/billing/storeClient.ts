@@ -14,7 +14,7 @@ export interface SubscriptionState {
   acknowledge?: () => Promise<void>;
 }
 
-export interface StoreNotification {
+interface StoreNotification {
   body: unknown;
   authorization: string | undefined;
 }
@@ -28,7 +28,7 @@ export interface StoreClient {
   readReceipt(purchaseToken: string): Promise<string>;
   /** Returns the subscription's id, or null when it concerns none. Throws when not authentic. */
   readNotification(notification: StoreNotification): Promise<string | null>;
-  /** Throws `receipt_invalid` unless the store knows it as a Pro subscription of this app. */
+  /** Throws `service_unavailable` when the store does not answer, or `receipt_invalid`. */
   fetchSubscription(subscriptionId: string): Promise<SubscriptionState>;
 }
 

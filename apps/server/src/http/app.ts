@@ -5,9 +5,9 @@ import swagger from '@fastify/swagger';
 import { API_HEADER_NAME } from '@sitelog/protocol';
 import Fastify, {
   LogController,
-  type FastifyRequest,
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifyRequest,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
@@ -19,6 +19,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
+import { drainConnectionsOnClose } from './drainConnections';
 import { sendError } from './errorHandler';
 import { HttpError } from './httpError';
 
@@ -87,10 +88,7 @@ export async function createApp(
       throw new HttpError('forbidden', 'X-Forwarded-Proto from a trusted proxy must be https');
     }
   });
-  // A connection kept alive after its last response would hold up the shutdown.
-  app.addHook('onResponse', async () => {
-    if (!app.server.listening) app.server.closeIdleConnections();
-  });
+  drainConnectionsOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new HttpError('not_found', 'no route matches this method and path');
