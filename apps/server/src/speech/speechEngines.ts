@@ -22,7 +22,7 @@ export const speechSettingsSchema = z.object({
     .pipe(z.array(engineUrlSchema).min(1, ENGINE_URL_MESSAGE)),
   TRANSLATION_MODELS_DIRECTORY: z.string(),
 });
-export type SpeechSettings = z.infer<typeof speechSettingsSchema>;
+type SpeechSettings = z.infer<typeof speechSettingsSchema>;
 
 export function createSpeechEngines(settings: SpeechSettings): SpeechEngines {
   return {

@@ -25,7 +25,7 @@ export interface SpeechRecognizer {
   recognize(request: RecognitionRequest, signal: AbortSignal): Promise<string>;
 }
 
-export interface TranslationRequest {
+interface TranslationRequest {
   text: string;
   sourceLanguage: Language;
   targetLanguage: Language;

@@ -16,7 +16,7 @@ export const TRANSCRIPTION_QUEUE = 'transcription';
 export const JOB_QUEUED_CHANNEL = 'transcription_queued';
 export const JOB_FINISHED_CHANNEL = 'transcription_finished';
 
-export type JobKey = Omit<TranscriptionJob, 'id' | 'recognizerId' | 'outcome'>;
+type JobKey = Omit<TranscriptionJob, 'id' | 'recognizerId' | 'outcome'>;
 
 export async function sendNotification(
   db: Database | Transaction,

@@ -13,9 +13,10 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { HttpError } from '../http/httpError';
 import { findMediaFile } from '../media/mediaFiles';
-import { checkOnEvent, startConnectionTask, waitForAbort } from './connection';
+import { startConnectionTask } from './connection';
 import { collectOutcome, enqueueJob, JOB_FINISHED_CHANNEL } from './jobs';
 import type { TranscriptionOutcome } from './transcribeClip';
+import { checkOnEvent, waitForAbort } from './waiting';
 
 /** Well below the 60 s at which phones and proxies give up. */
 const MAX_WAIT_MS = 25_000;

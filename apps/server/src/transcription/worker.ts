@@ -3,11 +3,12 @@ import type pg from 'pg';
 import type PgBoss from 'pg-boss';
 
 import type { ServerContext } from '../context';
-import { checkOnEvent, startConnectionTask, waitForDelay } from './connection';
+import { startConnectionTask } from './connection';
 import type { SpeechRecognizer } from './engines';
 import { JOB_QUEUED_CHANNEL, sendNotification, TRANSCRIPTION_QUEUE } from './jobs';
 import { runJob } from './runJob';
 import { transcriptionJobs } from './schema';
+import { checkOnEvent, waitForDelay } from './waiting';
 
 /** Counts interruptions. An engine's failure is an outcome, and the phone schedules its retry. */
 export const MAX_RESTART_COUNT = 5;

@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 import { expect, it, vi } from 'vitest';
 
 import { neverAbortedSignal } from '../../test/speechFixtures';
-import { checkOnEvent } from './connection';
+import { checkOnEvent } from './waiting';
 
 const HOUR_MS = 60 * 60_000;
 
