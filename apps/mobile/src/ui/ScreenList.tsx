@@ -50,7 +50,7 @@ export function ScreenList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   filling: { flexGrow: 1 },
   separator: { height: SPACING.md },
   footer: { gap: SPACING.md, paddingTop: SPACING.md },

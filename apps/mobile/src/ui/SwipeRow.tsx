@@ -57,17 +57,20 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
       overshootRight={false}
       renderLeftActions={isRightToLeft ? renderActions : undefined}
       renderRightActions={isRightToLeft ? undefined : renderActions}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {/* A tap on an open row closes it, and must not open the card too. */}
+      <View style={isOpen && styles.inert}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
+  inert: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row', gap: SPACING.sm, paddingStart: SPACING.sm },
   action: {
     minWidth: 84,

@@ -7,38 +7,42 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { Icon } from '../../ui/Icon';
+import { IconLabel } from '../../ui/IconLabel';
 import { Skeleton } from '../../ui/Skeleton';
 import { Tag, TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { listPendingTags } from '../entry/statusTags';
+import { getSyncTag, getTranscriptTag } from '../entry/statusTags';
 import { PhotoMosaic } from '../media/PhotoMosaic';
 import { sumDurations } from '../player/useClipPlayer';
 
 /** More than four lines can show. Laying out a whole ten-minute transcript would drop frames. */
 const EXCERPT_LENGTH = 240;
 
-function getExcerpt(t: TFunction, transcript: TranscriptView | null): string {
-  if (!transcript) return '';
-  const text = transcript.text || transcript.originalText || '';
-  const isSilent = text === '' && transcript.status === 'done' && !transcript.edited;
-  return isSilent
-    ? t('entry.transcript.noSpeech')
-    : text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+function getExcerpt(t: TFunction, { text, originalText, status, edited }: TranscriptView): string {
+  const shownText = text || originalText || '';
+  if (shownText === '' && status === 'done' && !edited) return t('entry.transcript.noSpeech');
+  return shownText.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+}
+
+/** A user who typed the text after a failure has dealt with it. */
+function isSettled({ status, edited }: TranscriptView): boolean {
+  return status === 'done' || (status === 'failed' && edited);
 }
 
 export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, transcript, photos, clips } = entry;
+  const { title, transcript, photos, clips, syncState } = entry;
   const time = useFormatters().formatTime(entry.recordedAt, entry.tzOffsetMin);
-  const tags = listPendingTags(t, entry);
-  const excerpt = getExcerpt(t, transcript);
+  const excerpt = transcript ? getExcerpt(t, transcript) : '';
+  const statusTag =
+    transcript && !isSettled(transcript) ? getTranscriptTag(t, transcript.status) : null;
+  const syncTag = syncState === 'synced' ? null : getSyncTag(t, syncState);
   const photoCount = photos.length > 0 && t('common.photoCount', { count: photos.length });
-  const spokenParts = [time, title, excerpt, photoCount, ...tags.map((tag) => tag.label)];
+  const spokenParts = [time, title, excerpt, photoCount, statusTag?.label, syncTag?.label];
 
   return (
     <Touchable
@@ -50,11 +54,9 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
         {time}
       </Text>
       <View style={styles.card}>
-        {tags.length > 0 && (
+        {statusTag && (
           <TagRow>
-            {tags.map((tag) => (
-              <Tag key={tag.label} {...tag} />
-            ))}
+            <Tag {...statusTag} />
           </TagRow>
         )}
         {(title !== null || excerpt !== '') && (
@@ -74,12 +76,14 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
           </>
         )}
         {photos.length > 0 && <PhotoMosaic photos={photos} />}
-        {clips.length > 0 && (
-          <View style={styles.duration}>
-            <Icon icon={Mic} size={14} color="secondaryText" />
-            <Text variant="caption" isTabular>
-              {formatDuration(sumDurations(clips))}
-            </Text>
+        {(clips.length > 0 || syncTag) && (
+          <View style={styles.footer}>
+            {clips.length > 0 && (
+              <IconLabel icon={Mic} label={formatDuration(sumDurations(clips))} />
+            )}
+            {syncTag && (
+              <IconLabel icon={syncTag.icon} label={syncTag.label} color={syncTag.tone} />
+            )}
           </View>
         )}
       </View>
@@ -97,5 +101,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  duration: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
 }));

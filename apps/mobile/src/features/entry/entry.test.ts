@@ -1,6 +1,6 @@
 import { getEntry } from '@sitelog/core';
 import { createTestClip, createTestFile, createTestPhoto } from '@sitelog/core/test/factories';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
 import { editTranscriptThroughScreens, openEntry } from '../../../test/diaryDriver';
@@ -104,7 +104,7 @@ it('continues with the next clip when one ends', async () => {
   const app = await startPlayback();
   const firstUri = app.playback.getProps().uri;
 
-  act(() => app.playback.playToEnd());
+  app.playback.playToEnd();
 
   await waitFor(() => expect(app.playback.getProps().uri).not.toBe(firstUri));
   expect(screen.getByText('0:10')).toBeOnTheScreen();

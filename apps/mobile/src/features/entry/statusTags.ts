@@ -1,4 +1,4 @@
-import type { EntryView, SyncState, TranscriptView } from '@sitelog/core';
+import type { SyncState, TranscriptView } from '@sitelog/core';
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -35,15 +35,4 @@ export function getTranscriptTag(
 
 export function getSyncTag(t: TFunction, syncState: SyncState): TagProps {
   return { ...SYNC_STYLES[syncState], label: t(`entry.backup.${syncState}`) };
-}
-
-/** Returns a tag for each thing about the entry that is unfinished. */
-export function listPendingTags(t: TFunction, { transcript, syncState }: EntryView): TagProps[] {
-  const tags: TagProps[] = [];
-  // A user who typed the text after a failure has dealt with it.
-  const isSettled =
-    transcript?.status === 'done' || (transcript?.status === 'failed' && transcript.edited);
-  if (transcript && !isSettled) tags.push(getTranscriptTag(t, transcript.status));
-  if (syncState !== 'synced') tags.push(getSyncTag(t, syncState));
-  return tags;
 }

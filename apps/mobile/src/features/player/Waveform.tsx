@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 
+import { useLeftToRightRow } from '../../ui/layoutDirection';
 import { createStyles } from '../../ui/theme';
 import { TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { findCursor, sumDurations } from './useClipPlayer';
@@ -32,6 +33,7 @@ interface WaveformProps {
 export function Waveform({ clips, positionSec, onSeek }: WaveformProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const rowStyle = useLeftToRightRow();
   const [width, setWidth] = useState(0);
   const [dragSec, setDragSec] = useState<number | null>(null);
   const durationSec = sumDurations(clips);
@@ -67,7 +69,7 @@ export function Waveform({ clips, positionSec, onSeek }: WaveformProps): ReactNo
         setDragSec(null);
         onSeek(getTouchSec(event));
       }}
-      style={styles.track}
+      style={[styles.track, rowStyle]}
     >
       {Array.from({ length: barCount }, (_, index) => {
         const barSec = ((index + 0.5) / barCount) * durationSec;
@@ -82,12 +84,9 @@ export function Waveform({ clips, positionSec, onSeek }: WaveformProps): ReactNo
 const useStyles = createStyles((colors) => ({
   track: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     height: TOUCH_TARGET_SIZE,
-    // Time runs left to right in every language.
-    direction: 'ltr',
     // The bars must not be touch targets, or locationX would be relative to one of them.
     pointerEvents: 'box-only',
   },

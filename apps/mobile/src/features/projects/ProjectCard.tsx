@@ -41,44 +41,50 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
   const subtitle = siteLabel ?? client;
 
   return (
-    <SwipeRow actions={swipeActions}>
-      <View style={styles.card}>
-        <Touchable
-          label={[name, subtitle, activityText].filter(Boolean).join(', ')}
-          onPress={() => router.navigate(`/projects/${id}`)}
-          onLongPress={openMenu}
-        >
-          <View style={styles.cover}>
-            {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(0, 6), 16)} />}
-            {coverFileIds.map((fileId, index) => (
-              <StoredImage key={fileId} source={{ fileId }} style={{ flex: index === 0 ? 2 : 1 }} />
-            ))}
-          </View>
-          <View style={styles.details}>
-            <View style={styles.titles}>
-              <Text variant="heading" numberOfLines={2}>
-                {name}
-              </Text>
-              {subtitle ? (
-                <Text variant="secondary" numberOfLines={1}>
-                  {subtitle}
-                </Text>
-              ) : null}
+    <>
+      <SwipeRow actions={swipeActions}>
+        <View style={styles.card}>
+          <Touchable
+            label={[name, subtitle, activityText].filter(Boolean).join(', ')}
+            onPress={() => router.navigate(`/projects/${id}`)}
+            onLongPress={openMenu}
+          >
+            <View style={styles.cover}>
+              {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(0, 6), 16)} />}
+              {coverFileIds.map((fileId, index) => (
+                <StoredImage
+                  key={fileId}
+                  source={{ fileId }}
+                  style={{ flex: index === 0 ? 2 : 1 }}
+                />
+              ))}
             </View>
-            <Text variant="secondary">{activityText}</Text>
+            <View style={styles.details}>
+              <View style={styles.titles}>
+                <Text variant="heading" numberOfLines={2}>
+                  {name}
+                </Text>
+                {subtitle ? (
+                  <Text variant="secondary" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <Text variant="secondary">{activityText}</Text>
+            </View>
+          </Touchable>
+          <View style={styles.menuButton}>
+            <IconButton
+              label={t('projects.actionsFor', { name })}
+              icon={Ellipsis}
+              fill={null}
+              onPress={openMenu}
+            />
           </View>
-        </Touchable>
-        <View style={styles.menuButton}>
-          <IconButton
-            label={t('projects.actionsFor', { name })}
-            icon={Ellipsis}
-            fill={null}
-            onPress={openMenu}
-          />
         </View>
-      </View>
+      </SwipeRow>
       {overlay}
-    </SwipeRow>
+    </>
   );
 });
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useLeftToRightRow } from '../../ui/layoutDirection';
 import { Text } from '../../ui/Text';
 import { createStyles, useIsDark } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
@@ -32,7 +33,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
   const styles = useStyles();
   return (
     <View>
-      <View aria-hidden style={styles.boxes}>
+      <View aria-hidden style={[styles.boxes, useLeftToRightRow()]}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <View
             key={index}
@@ -58,8 +59,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
 }
 
 const useStyles = createStyles((colors) => ({
-  // Digits run left to right in every language.
-  boxes: { flexDirection: 'row', gap: SPACING.sm, direction: 'ltr' },
+  boxes: { gap: SPACING.sm },
   box: {
     flex: 1,
     minHeight: 68,

@@ -10,17 +10,16 @@ interface IllustrationProps {
   children: ReactNode;
 }
 
-/** A line drawing in front of the sun. */
+/** A line drawing in front of the sun, or in yellow in front of the moon. */
 export function Illustration({ width = 280, children }: IllustrationProps): ReactNode {
   const colors = useColors();
-  // White lines would vanish on the full accent colour.
-  const sunOpacity = useIsDark() ? 0.3 : 1;
+  const isDark = useIsDark();
   return (
     <View aria-hidden style={{ width, maxWidth: '100%', aspectRatio: 280 / 220 }}>
       <Svg width="100%" height="100%" viewBox="0 0 280 220">
-        <Circle cx={140} cy={112} r={104} fill={colors.accent} opacity={sunOpacity} />
+        <Circle cx={140} cy={112} r={104} fill={isDark ? colors.surface : colors.accent} />
         <G
-          stroke={colors.text}
+          stroke={isDark ? colors.accent : colors.text}
           strokeWidth={4}
           strokeLinecap="round"
           strokeLinejoin="round"
