@@ -51,6 +51,9 @@ export async function openPhone(browser: Browser, options: PhoneOptions) {
   await context.addInitScript(`window.name = '${PHONE_WINDOW_NAME}'`);
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`Uncaught in the app: ${error.stack}`));
+  page.on('console', (message) => {
+    if (message.text().startsWith('Background error:')) console.error(message.text());
+  });
   await loadPhoneWindow(page, previewUrl, textScale);
 
   const email = createEmail();

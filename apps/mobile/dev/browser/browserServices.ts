@@ -23,7 +23,7 @@ function createId(): string {
 
 /** `console.error` would cover the app with Metro's error overlay. */
 function reportError(error: unknown): void {
-  console.warn(error);
+  console.warn('Background error:', error);
 }
 
 export function createBrowserServices(controls: DevControls, recorder: Recorder): Services {

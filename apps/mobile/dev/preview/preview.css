@@ -38,11 +38,9 @@
 }
 
 .phone-frame {
-  position: relative;
-  overflow: hidden;
-  border: 10px solid #14171a;
+  padding: 10px;
   border-radius: 54px;
-  background: var(--track);
+  background: #14171a;
   box-shadow:
     0 0 0 2px #464c52,
     0 24px 60px #0004;
@@ -53,6 +51,7 @@
   width: 390px;
   height: clamp(600px, 100vh - 44px, 844px);
   border: 0;
+  clip-path: inset(0 round 44px);
 }
 
 .preview aside {
@@ -106,7 +105,7 @@
   user-select: all;
 }
 
-.preview :is(button, input[type='number'], .segments) {
+.preview :where(button, input[type='number'], .segments) {
   box-sizing: border-box;
   min-height: 34px;
   border: 0;
@@ -155,6 +154,7 @@
   display: grid;
   flex: 1;
   place-items: center;
+  padding: 0 8px;
   border-radius: 8px;
   white-space: nowrap;
 }
