@@ -29,7 +29,6 @@ it(
       seed,
       numRuns: runCount,
       unbiased: true,
-      endOnFailure: !!process.env.NOSHRINK,
     });
   },
 );

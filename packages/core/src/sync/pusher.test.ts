@@ -1,0 +1,145 @@
+import { MAX_TRANSCRIPT_LENGTH } from '@sitelog/protocol';
+import { describe, expect, it } from 'vitest';
+
+import { useTestServer } from '../../../../apps/server/test/testServer';
+import { createTestEntry } from '../../test/factories';
+import {
+  createErrorResponse,
+  createPhonePair,
+  createPhoneWithProject,
+  failPushesContaining,
+  getSyncState,
+  getTitle,
+  reconnect,
+  syncInTurn,
+  syncRepeatedly,
+} from '../../test/syncFixtures';
+import { updateEntryTitle } from '../entries';
+import { editTranscript } from '../transcription';
+import { discardRejection, listRejections, retryRejection } from '.';
+
+const server = useTestServer({ runsWorkers: false });
+
+async function saveThreeEntriesOffline() {
+  const { phone, projectId } = await createPhoneWithProject(server);
+  phone.setOffline(true);
+  const entryIds = [];
+  for (const title of ['First', 'Second', 'Third']) {
+    entryIds.push(await createTestEntry(phone, projectId, { title }));
+  }
+  return { phone, entryIds };
+}
+
+function getSyncStates(phone, entryIds) {
+  return Promise.all(entryIds.map((entryId) => getSyncState(phone, entryId)));
+}
+
+describe('a batch with one bad entry', () => {
+  it('syncs the others when the server rejects it', async () => {
+    const { phone, entryIds } = await saveThreeEntriesOffline();
+    phone.interceptRequests(({ path, body }, sendRequest) =>
+      path === '/sync/push' ? sendRequest({ body: body.replace('"Second"', '2') }) : undefined,
+    );
+
+    await reconnect(phone);
+
+    expect(await getSyncStates(phone, entryIds)).toEqual(['synced', 'error', 'synced']);
+    expect(await listRejections(phone.store)).toMatchObject([
+      { id: entryIds[1], reason: 'invalid_mutation' },
+    ]);
+  });
+
+  it('syncs the others when it keeps failing the whole request', async () => {
+    const { phone, entryIds } = await saveThreeEntriesOffline();
+    failPushesContaining(phone, 'Second');
+
+    phone.setOffline(false);
+    await syncRepeatedly(phone);
+
+    expect(await getSyncStates(phone, entryIds)).toEqual(['synced', 'error', 'synced']);
+    expect(await listRejections(phone.store)).toMatchObject([
+      { id: entryIds[1], reason: 'server_failed' },
+    ]);
+  });
+
+  it.each([
+    ['on request', (phone, entryId) => retryRejection(phone.store, entryId)],
+    ['at the next launch', (phone) => phone.restart()],
+  ])('sends it again %s', async (_name, triggerRetry) => {
+    const { phone, entryIds } = await saveThreeEntriesOffline();
+    failPushesContaining(phone, 'Second');
+    phone.setOffline(false);
+    await syncRepeatedly(phone);
+    phone.interceptRequests(null);
+
+    await triggerRetry(phone, entryIds[1]);
+    await phone.syncNow();
+
+    expect(await getSyncState(phone, entryIds[1])).toBe('synced');
+  });
+});
+
+it('sets nothing aside while every push fails', async () => {
+  const { phone, entryIds } = await saveThreeEntriesOffline();
+  phone.interceptRequests(({ path }) =>
+    path === '/sync/push' ? createErrorResponse('internal_error') : undefined,
+  );
+
+  phone.setOffline(false);
+  await syncRepeatedly(phone);
+
+  expect(await getSyncStates(phone, entryIds)).toEqual(['local', 'local', 'local']);
+});
+
+it('splits an outbox that exceeds the size of one request', async () => {
+  const { phone, entryId } = await createPhonePair(server);
+  phone.setOffline(true);
+  for (let count = 0; count < 20; count++) {
+    await editTranscript(phone.store, entryId, '裂'.repeat(MAX_TRANSCRIPT_LENGTH));
+  }
+
+  await reconnect(phone);
+
+  expect(await getSyncState(phone, entryId)).toBe('synced');
+});
+
+describe('a rejected edit', () => {
+  async function createRejectedEdit() {
+    const pair = await createPhonePair(server, { title: 'Original' });
+    failPushesContaining(pair.phone, 'Rejected');
+    await updateEntryTitle(pair.phone.store, pair.entryId, 'Rejected');
+    await syncRepeatedly(pair.phone);
+    return pair;
+  }
+
+  it('is not overwritten by a pull', async () => {
+    const { phone, otherPhone, entryId } = await createRejectedEdit();
+
+    await updateEntryTitle(otherPhone.store, entryId, 'From the other phone');
+    await syncInTurn(otherPhone, phone);
+
+    expect(await getTitle(phone, entryId)).toBe('Rejected');
+  });
+
+  it('holds back later edits of the row, so that a retry keeps their order', async () => {
+    const { phone, otherPhone, entryId } = await createRejectedEdit();
+    await updateEntryTitle(phone.store, entryId, 'Later');
+    await phone.syncNow();
+    phone.interceptRequests(null);
+
+    await retryRejection(phone.store, entryId);
+    await syncInTurn(phone, otherPhone);
+
+    expect(await getTitle(otherPhone, entryId)).toBe('Later');
+  });
+
+  it("gives way to the server's value when it is discarded", async () => {
+    const { phone, entryId } = await createRejectedEdit();
+
+    await discardRejection(phone.store, entryId);
+    await phone.syncNow();
+
+    expect(await getTitle(phone, entryId)).toBe('Original');
+    expect(await getSyncState(phone, entryId)).toBe('synced');
+  });
+});
