@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 
 import { buildEntry, buildMutation, buildProject } from '../../test/mutations';
-import { startServerProcess } from '../../test/serverProcess';
+import { startSecondServer } from '../../test/secondServer';
 import {
   applyMutations,
   getUploadStatus,
@@ -20,7 +20,7 @@ const server = useTestServer();
 let serverProcess, account, remoteAccount;
 
 beforeEach(async () => {
-  serverProcess = await startServerProcess(server);
+  serverProcess = await startSecondServer(server);
   account = await server.createAccount();
   remoteAccount = serverProcess.connectAccount(account);
   return serverProcess.kill;
