@@ -27,7 +27,7 @@ let closeRunningApp: (() => Promise<void>) | undefined;
 async function launchApp({ services }: TestPhone, initialUrl = '/'): Promise<AccountManager> {
   await closeRunningApp?.();
   const createServices = async () => services;
-  const onStart = jest.fn<void, [AccountManager]>();
+  const onStart = jest.fn();
 
   function ManagerProbe() {
     const manager = useAccountManager();

@@ -8,7 +8,7 @@ module.exports = class AppEnvironment extends ReactNativeEnvironment {
     this.global.nodeHost = {
       fetch,
       requireModule: require,
-      importModule: (specifier) => tsImport(specifier, __filename),
+      importModule: (specifier) => tsImport(specifier, module.filename),
     };
   }
 };

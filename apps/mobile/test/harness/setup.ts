@@ -26,6 +26,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Metro takes this source too. In the compiled file, Babel finds only some of the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 // FlashList's own set-up replaces the component with an export that does not exist.
 jest.dontMock('@shopify/flash-list');
 
