@@ -3,14 +3,8 @@ import { Mutex } from 'async-mutex';
 import type { ImageProcessor, PickedPhoto } from '../ports';
 import { createCaptureState, type CaptureStateStore } from './captureState';
 import { createClipRecorder, type ClipRecorderDependencies } from './clipRecorder';
-import { commitDraft, deleteDraft } from './closeDraft';
-import {
-  getDraftContent,
-  getDrafts,
-  hasDraftMedia,
-  selectDraft,
-  type DraftLanguages,
-} from './draft';
+import { commitDraft, deleteDraft, deleteEmptyDraft } from './closeDraft';
+import { getDraftContent, getDrafts, hasDraftMedia, type DraftLanguages } from './draft';
 import {
   addDraftPhotos,
   finishDraftPhotos,
@@ -77,12 +71,8 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
     });
   }
 
-  async function addPhotos(projectId: string, photos: PickedPhoto[]): Promise<AddedPhotos> {
-    const added = await photoMutex.runExclusive(() =>
-      addDraftPhotos(photoDependencies, projectId, photos),
-    );
-    if (added.photoIds.length > 0) writer.locate(projectId);
-    return added;
+  function addPhotos(projectId: string, photos: PickedPhoto[]): Promise<AddedPhotos> {
+    return photoMutex.runExclusive(() => addDraftPhotos(photoDependencies, projectId, photos));
   }
 
   async function pickPhotos(
@@ -113,7 +103,10 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
   }
 
   const recovery = Promise.all([
-    recoverDrafts(audioMutex, clipRecorder.recover),
+    recoverDrafts(audioMutex, async (projectId) => {
+      await clipRecorder.recover(projectId);
+      await store.write((transaction) => deleteEmptyDraft(transaction, projectId));
+    }),
     recoverDrafts(photoMutex, (projectId) => finishDraftPhotos(photoDependencies, projectId)),
   ]).catch(reportError);
 
@@ -137,6 +130,7 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
       if (!draft) return null;
       const { errors } = await pickPhotos(draft.projectId, takePendingPhotos);
       for (const error of errors) reportError(error);
+      await store.write((transaction) => deleteEmptyDraft(transaction, draft.projectId));
       return hasDraftMedia(await getDraftContent(store, draft.projectId)) ? draft.projectId : null;
     },
 
@@ -162,10 +156,7 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
 
     releaseDraft: (projectId) =>
       closeDraft(projectId, () =>
-        store.write(async (transaction) => {
-          const draft = await selectDraft(transaction.db, projectId);
-          if (draft && !hasDraftMedia(draft.content)) await deleteDraft(transaction, projectId);
-        }),
+        store.write((transaction) => deleteEmptyDraft(transaction, projectId)),
       ),
 
     async close() {

@@ -9,7 +9,7 @@ import { updateUser } from '../account/user';
 import { entries } from '../database/schema';
 import { getEntry } from '../entries/entries';
 import { formatTime } from '../time/localTime';
-import { listDraftSummaries } from './draft';
+import { getDrafts, listDraftSummaries } from './draft';
 
 describe('saveDraft', () => {
   it('makes one entry with the running clip when Save is tapped twice', async () => {
@@ -139,6 +139,15 @@ describe('discardDraft', () => {
     expect(phone.recorder.isRecording()).toBe(false);
     expect(await phone.listFileNames()).toEqual([]);
   });
+});
+
+it('deletes an empty draft at the next launch', async () => {
+  const phone = await openTestCapture();
+  await phone.capture.setLanguages(phone.projectId, { spokenLang: 'pl' });
+
+  await phone.launch();
+
+  expect(await getDrafts(phone.store)).toEqual([]);
 });
 
 describe('releaseDraft', () => {

@@ -37,3 +37,11 @@ export async function deleteDraft({ db }: Transaction, projectId: string): Promi
   await queueFileDeletions(db, getDraftFileNames(draft.content));
   await db.delete(drafts).where(eq(drafts.id, draft.id));
 }
+
+/** A draft row keeps its project from being removed by a pull, so an unused one must go. */
+export async function deleteEmptyDraft(transaction: Transaction, projectId: string): Promise<void> {
+  const content = (await selectDraft(transaction.db, projectId))?.content;
+  if (content && !hasDraftMedia(content) && !content.isAwaitingPhoto) {
+    await deleteDraft(transaction, projectId);
+  }
+}

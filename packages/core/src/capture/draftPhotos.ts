@@ -119,6 +119,8 @@ export async function addDraftPhotos(
     }
   }
 
+  if (photos.length > 0) writer.locate(projectId);
+
   const photoIds: string[] = [];
   for (const photo of photos) {
     try {

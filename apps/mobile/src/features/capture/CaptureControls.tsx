@@ -98,7 +98,7 @@ export function CaptureControls(props: CaptureControlsProps): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { flexDirection: 'row', paddingTop: SPACING.md },
+  bar: { flexDirection: 'row', paddingTop: SPACING.lg },
   button: { flex: 1, alignItems: 'center', gap: 6 },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
   side: {

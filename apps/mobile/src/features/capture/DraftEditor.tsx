@@ -84,5 +84,5 @@ export function DraftEditor({ projectId, draft, openingAction }: DraftEditorProp
 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-  status: { flexGrow: 1, justifyContent: 'center' },
+  status: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.xs },
 });

@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { createStyles } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useCaptureState } from './useCaptureState';
 
 const BAR_COUNT = 48;
+const BAR_WIDTH = 3.5;
+const MAX_BAR_HEIGHT = 104;
 
 interface LevelMeterProps {
   isRecording: boolean;
@@ -14,50 +18,46 @@ interface LevelMeterProps {
 
 /** Scrolls the microphone's level while recording, and rests on the last clip's waveform. */
 export function LevelMeter({ isRecording, lastClip }: LevelMeterProps): ReactNode {
-  const styles = useStyles();
-  const liveLevels = useCaptureState((state) => state.levels).slice(-BAR_COUNT);
-  const waveform = lastClip?.waveform ?? [];
-  const levels = Array.from({ length: BAR_COUNT }, (_, index) =>
-    isRecording ? liveLevels[index] : waveform[Math.floor((index * waveform.length) / BAR_COUNT)],
-  );
+  const colors = useColors();
+  const isFocused = useIsFocused();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const liveLevels = useCaptureState((state) => (isFocused ? state.levels : null)) ?? [];
+  const waveform = isRecording ? [] : (lastClip?.waveform ?? []);
 
+  function formatBar(level: number, index: number): string {
+    const length = Math.max(1, (level / 100) * Math.min(MAX_BAR_HEIGHT, height - SPACING.sm));
+    return `M${((index + 0.5) * width) / BAR_COUNT} ${(height - length) / 2}v${length}`;
+  }
+
+  const restingLevels = Array.from(
+    { length: BAR_COUNT },
+    (_, index) => waveform[Math.floor((index * waveform.length) / BAR_COUNT)] ?? 0,
+  );
+  const stroke = { strokeWidth: BAR_WIDTH, strokeLinecap: 'round' } as const;
+
+  // Two paths in place of a view for each bar, so that a new level causes no layout.
   return (
-    <View aria-hidden style={styles.meter}>
-      <View style={styles.bars}>
-        {levels.map((level, index) => (
-          <View
-            key={index}
-            style={[
-              styles.bar,
-              isRecording && level !== undefined && styles.liveBar,
-              { height: `${level ?? 0}%` },
-            ]}
+    <View aria-hidden onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.meter}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={width} height={height}>
+          <Path d={restingLevels.map(formatBar).join('')} stroke={colors.outline} {...stroke} />
+          <Path
+            d={liveLevels.slice(-BAR_COUNT).map(formatBar).join('')}
+            stroke={colors.accent}
+            {...stroke}
           />
-        ))}
+        </Svg>
       </View>
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   meter: {
     flexGrow: 1,
     minHeight: 40,
-    maxHeight: 140,
+    maxHeight: 150,
     marginTop: SPACING.sm,
     pointerEvents: 'none',
   },
-  // Positioned absolutely, so that percentage heights resolve and a new level moves nothing else.
-  bars: {
-    position: 'absolute',
-    top: '12%',
-    bottom: '8%',
-    start: SPACING.xs,
-    end: SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  bar: { width: 3, minHeight: 4, borderRadius: 2, backgroundColor: colors.outline },
-  liveBar: { backgroundColor: colors.accent },
-}));
+});

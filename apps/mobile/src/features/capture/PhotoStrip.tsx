@@ -1,5 +1,6 @@
 import type { DraftPhoto } from '@sitelog/core';
 import { getFileName, MAX_PHOTOS_PER_ENTRY } from '@sitelog/protocol';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -52,6 +53,8 @@ export function PhotoStrip({
         {copies && (
           <StoredImage source={{ fileName: getFileName(copies.thumbnail) }} style={styles.image} />
         )}
+        {!copies && isAdding && <ActivityIndicator aria-hidden color={colors.text} />}
+        {!copies && !isAdding && <Icon icon={ImageOff} color="secondaryText" />}
         {isImported && (
           <View style={styles.badge}>
             <Icon icon={Images} size={13} />
@@ -70,11 +73,7 @@ export function PhotoStrip({
           onPress={onOpenLibrary}
           style={styles.tile}
         >
-          {isAdding ? (
-            <ActivityIndicator aria-hidden color={colors.text} />
-          ) : (
-            <Icon icon={Images} />
-          )}
+          <Icon icon={Images} />
           <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {t('capture.photos.library')}
           </Text>
@@ -83,7 +82,7 @@ export function PhotoStrip({
         {photos.map(renderPhoto).reverse()}
         {photos.length === 0 && (
           <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.hint}>
-            {t('capture.photos.hint')}
+            {t('capture.photos.hint', { max: MAX_PHOTOS_PER_ENTRY })}
           </Text>
         )}
       </ChipRow>

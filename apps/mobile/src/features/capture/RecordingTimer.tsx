@@ -22,7 +22,7 @@ interface RecordingTimerProps {
 
 /** Shows the running clip's time or, between clips, their total. */
 export function RecordingTimer({ recording, clips }: RecordingTimerProps): ReactNode {
-  const { isRecording, isEnding } = recording;
+  const { isRecording, isEnding, isMicrophoneDenied } = recording;
   const { t } = useTranslation();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const elapsedSec = useCaptureState((state) => state.elapsedSec);
@@ -33,7 +33,7 @@ export function RecordingTimer({ recording, clips }: RecordingTimerProps): React
     if (isEnding) return t('capture.status.ending', { count: MAX_CLIP_DURATION_SEC - elapsedSec });
     if (isRecording) return t('capture.status.recording');
     if (clips.length > 0) return t('capture.status.recorded', { count: clips.length });
-    return t('capture.status.ready');
+    return t(isMicrophoneDenied ? 'capture.status.photosOnly' : 'capture.status.ready');
   }
 
   return (

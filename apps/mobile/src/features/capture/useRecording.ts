@@ -27,7 +27,9 @@ export function useRecording(projectId: string, { trackMutation }: ProblemTracke
   // Android goes on reporting `undetermined` after a refusal.
   const [wasRefused, setWasRefused] = useState(false);
   const isRecording = useCaptureState((state) => state.recordingProjectId === projectId);
-  const automaticStopReason = useCaptureState((state) => state.automaticStopReason);
+  const automaticStopReason = useCaptureState((state) =>
+    state.recordingProjectId === null ? state.automaticStopReason : null,
+  );
   const isEnding = useCaptureState(
     (state) => state.elapsedSec >= MAX_CLIP_DURATION_SEC - WARNING_DURATION_SEC,
   );
@@ -51,10 +53,9 @@ export function useRecording(projectId: string, { trackMutation }: ProblemTracke
 
   useEffect(() => (isRecording ? keepScreenAwake() : undefined), [isRecording, keepScreenAwake]);
 
-  const hasStoppedAutomatically = !isRecording && automaticStopReason !== null;
   useEffect(() => {
-    if (isEnding || hasStoppedAutomatically) playHaptic('warning');
-  }, [isEnding, hasStoppedAutomatically, playHaptic]);
+    if (isEnding || automaticStopReason) playHaptic('warning');
+  }, [isEnding, automaticStopReason, playHaptic]);
 
   return {
     isRecording,

@@ -35,6 +35,6 @@ export const annotate = {
   },
   notDownloaded: {
     title: 'The original isn’t on this phone yet',
-    message: 'It downloads as soon as you have a signal, and then you can annotate it.',
+    message: 'It downloads as soon as you have a signal, and then you can mark it up.',
   },
 } as const;

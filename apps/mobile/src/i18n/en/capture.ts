@@ -3,6 +3,7 @@ export const capture = {
   transcriptLanguage: 'Transcript language: {{language}}',
   status: {
     ready: 'Ready to record',
+    photosOnly: 'Photos only for now',
     recording: 'Recording',
     ending_one: 'Stops in {{count}} second',
     ending_other: 'Stops in {{count}} seconds',
@@ -38,8 +39,8 @@ export const capture = {
     importedTitle: 'Photo {{number}}, from the library',
     library: 'Library',
     chooseFromLibrary: 'Choose from library',
-    hint: 'Take photos as you talk. Recording carries on.',
-    annotate: 'Annotate',
+    hint: 'Add up to {{max}} photos, even while you talk.',
+    annotate: 'Mark up',
     remove: 'Remove photo',
   },
   openSettings: 'Open Settings',
@@ -50,7 +51,7 @@ export const capture = {
     cancel: 'Not now',
   },
   recovered: {
-    title: 'Your unsaved entry is back',
+    title: 'Your unsaved log is back',
     message: 'You started it on {{time}}. Save it, or add to it first.',
   },
   notices: {

@@ -1,0 +1,242 @@
+import { updatePreferences } from '@sitelog/core';
+import { createTestProject } from '@sitelog/core/test/factories';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+
+import { layOutCanvas, openCapture } from '../../../test/captureDriver';
+import { pressControl } from '../../../test/controls';
+import * as controls from './CaptureControls';
+
+const withoutRecording = { permissions: { microphone: 'undetermined' } };
+
+async function openWithClip(durationSec = 5) {
+  const app = await openCapture();
+  await app.speak(durationSec);
+  await pressControl('Stop');
+  await screen.findByText('1 clip recorded');
+  return app;
+}
+
+describe('recording', () => {
+  it('starts at once and keeps the screen awake', async () => {
+    const app = await openCapture();
+
+    await app.speak(24);
+
+    expect(await screen.findByText('0:24')).toBeVisible();
+    expect(app.isScreenAwake()).toBe(true);
+  });
+
+  it('waits for the button when the setting is off', async () => {
+    const app = await openCapture({
+      async seed(account) {
+        await updatePreferences(account.store, { recordsOnOpen: false });
+        return createTestProject(account);
+      },
+    });
+
+    await screen.findByText('Ready to record');
+
+    expect((await app.getDraft()).recordingId).toBeNull();
+  });
+
+  it('does not render the screen again for the timer and the meter', async () => {
+    const app = await openCapture({ isOffline: true });
+    const renderControls = jest.spyOn(controls, 'CaptureControls');
+    await screen.findByText('Location found, within 4 m');
+    expect(renderControls).toHaveBeenCalled();
+    renderControls.mockClear();
+
+    act(() => app.recorder.feedAudio(5));
+
+    expect(screen.getByText('0:05')).toBeVisible();
+    expect(renderControls).not.toHaveBeenCalled();
+  });
+
+  it('warns in the last 30 seconds', async () => {
+    const app = await openCapture();
+
+    await app.speak(570);
+
+    expect(await screen.findByText('Stops in 30 seconds')).toBeVisible();
+    expect(app.services.playHaptic).toHaveBeenCalledWith('warning');
+  });
+
+  it('continues in a new clip with one tap after a call', async () => {
+    const app = await openCapture();
+    await app.speak(40);
+
+    act(() => app.recorder.interrupt());
+    await pressControl('Continue');
+    await app.speak(5);
+
+    expect((await app.saveEntry()).clips).toMatchObject([{ durationSec: 40 }, { durationSec: 5 }]);
+  });
+
+  it('plays a clip back', async () => {
+    const app = await openWithClip();
+
+    await pressControl('Play clip 1, 0:05');
+
+    await waitFor(() => expect(app.playback.getProps().isPlaying).toBe(true));
+  });
+
+  it('cannot save after its only clip is removed', async () => {
+    await openWithClip();
+
+    await pressControl('Remove clip 1');
+    await pressControl('Remove clip');
+
+    expect(await screen.findByRole('button', { name: 'Save', disabled: true })).toBeVisible();
+  });
+
+  it('saves the chosen spoken language', async () => {
+    const app = await openWithClip();
+
+    await pressControl('Spoken language: English');
+    await pressControl(/Polski/, 'radio');
+    await screen.findByRole('button', { name: 'Spoken language: Polski' });
+
+    expect(await app.saveEntry()).toMatchObject({ spokenLang: 'pl', transcriptLang: 'en' });
+  });
+
+  it('announces low storage before recording', async () => {
+    const app = await openCapture(withoutRecording);
+    await pressControl('Close');
+    jest.spyOn(app.getAccount().files, 'getAvailableBytes').mockResolvedValue(50_000_000);
+
+    await pressControl('Start log');
+
+    expect(await screen.findByText('Storage is running low')).toBeVisible();
+  });
+});
+
+describe('permissions', () => {
+  it('asks for the microphone at the record button, and for the location after it', async () => {
+    const app = await openCapture({
+      permissions: { microphone: 'undetermined', location: 'undetermined' },
+    });
+
+    await pressControl('Record');
+    await screen.findByText('Location found, within 4 m');
+
+    expect(app.permissions.promptedNames).toEqual(['microphone', 'location']);
+  });
+
+  it('disables recording and links to Settings when the microphone is denied', async () => {
+    const app = await openCapture({ permissions: { microphone: 'denied' } });
+
+    await pressControl('Open Settings');
+
+    expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+    expect(app.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  it('enables recording on return from Settings', async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const app = await openCapture({ permissions: { microphone: 'denied' } });
+    await screen.findByText('The microphone is off');
+
+    app.permissions.statuses.microphone = 'granted';
+    for (const [, listener] of addListener.mock.calls) listener('active');
+
+    expect(await screen.findByRole('button', { name: 'Record', disabled: false })).toBeVisible();
+  });
+
+  it('explains why the camera is needed when it is denied', async () => {
+    await openCapture({ permissions: { camera: 'denied' } }, 'Start with a photo');
+
+    expect(await screen.findByText(/needs the camera to add site photos/)).toBeVisible();
+  });
+});
+
+describe('photos', () => {
+  it('opens Annotate for a camera photo while the recording goes on', async () => {
+    const app = await openCapture();
+    await app.speak(3);
+    app.photoPicker.queueCameraPhoto();
+
+    await pressControl('Photo');
+    await layOutCanvas();
+
+    expect(screen.getByText('Recording 0:03')).toBeVisible();
+  });
+
+  it('removes a library photo', async () => {
+    const app = await openCapture(withoutRecording);
+    app.photoPicker.queueLibraryPhoto();
+    await pressControl('Choose from library');
+
+    await pressControl('Photo 1, from the library');
+    await pressControl('Remove photo');
+
+    await waitFor(async () => expect((await app.getDraft()).photos).toEqual([]));
+  });
+
+  it('says when a file is not a photo', async () => {
+    const app = await openCapture(withoutRecording);
+    app.photoPicker.queueLibraryPhoto({ bytes: Buffer.from('not a photo') });
+
+    await pressControl('Choose from library');
+
+    expect(await screen.findByText('That photo can’t be opened')).toBeVisible();
+  });
+
+  it('returns with the clip and the new photo after Android destroys the app', async () => {
+    const app = await openWithClip();
+    app.photoPicker.takePhoto.mockReturnValue(new Promise(() => undefined));
+    await pressControl('Photo');
+    await waitFor(() => expect(app.photoPicker.takePhoto).toHaveBeenCalled());
+    app.photoPicker.queuePendingPhoto();
+
+    await app.restart();
+
+    expect(await screen.findByText('1 of 20 photos')).toBeVisible();
+    expect(screen.getByText('1 clip recorded')).toBeVisible();
+  });
+});
+
+describe('leaving', () => {
+  it('asks before going back, and keeps recording when the user stays', async () => {
+    const app = await openCapture();
+    await app.speak(2);
+
+    act(() => router.back());
+    await pressControl('Keep going');
+
+    expect(screen).toHavePathname(`/projects/${app.projectId}/capture`);
+    expect(app.recorder.isRecording()).toBe(true);
+  });
+
+  it('deletes the draft when the user discards it', async () => {
+    const app = await openWithClip();
+
+    await pressControl('Close');
+    await pressControl('Discard entry');
+
+    await waitFor(() => expect(screen).toHavePathname(`/projects/${app.projectId}`));
+    expect((await app.getDraft()).clips).toEqual([]);
+  });
+
+  it('shows a failed save and succeeds on the next tap', async () => {
+    const app = await openWithClip();
+    jest.spyOn(app.getAccount().capture, 'saveDraft').mockRejectedValueOnce(new Error('disk I/O'));
+
+    await pressControl('Save');
+    await screen.findByText('The entry wasn’t saved');
+
+    expect((await app.saveEntry()).clips).toHaveLength(1);
+    expect(app.takeReportedErrors()).toHaveLength(1);
+  });
+
+  it('offers the draft of an earlier launch without recording over it', async () => {
+    const app = await openCapture();
+    await app.speak(9);
+
+    await app.restart(`/projects/${app.projectId}/capture`);
+
+    expect(await screen.findByText('Your unsaved log is back')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Play clip 1, 0:09' })).toBeEnabled();
+  });
+});
