@@ -1,5 +1,5 @@
 const ALL_TESTS = ['<rootDir>/{src,test,dev,scripts}/**/*.test.{ts,tsx}'];
-const BOTH_PLATFORM_TESTS = ['<rootDir>/test/{acceptance,routes}/**/*.test.tsx'];
+const BOTH_PLATFORM_TESTS = ['<rootDir>/test/{acceptance,routes}/**/*.test.{ts,tsx}'];
 
 /** Packages that are published as ES modules or as untranspiled source. */
 const TRANSFORMED_PACKAGES = [
