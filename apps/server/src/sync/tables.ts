@@ -32,12 +32,9 @@ export function listParentKeys(row: ParentIds): RowKey[] {
   return keys;
 }
 
-/**
- * Unlike `inArray`, sends one parameter however many `ids` there are. The subquery hides their count
- * from the planner, which would otherwise read all of a user's rows whenever it expects few.
- */
+/** Unlike `inArray`, sends one parameter however many `ids` there are. */
 export function matchIds(column: PgColumn, ids: Iterable<string>): SQL {
-  return sql`${column} = any((select ${sql.param([...ids])}::uuid[])::uuid[])`;
+  return sql`${column} = any(${sql.param([...ids])}::uuid[])`;
 }
 
 /** Returns the user's rows that meet `condition`, without the columns that only the server has. */
