@@ -1,3 +1,54 @@
+CREATE TABLE `crews` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`date` text NOT NULL,
+	`created_at` text NOT NULL,
+	`is_removed` integer NOT NULL,
+	`company` text NOT NULL,
+	`trade` text,
+	`people_count` integer NOT NULL,
+	`hours` real
+);
+--> statement-breakpoint
+CREATE INDEX `crews_day` ON `crews` (`project_id`,`date`);--> statement-breakpoint
+CREATE TABLE `day_sheets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`date` text NOT NULL,
+	`weather` text,
+	`temperature_c` real,
+	`note` text,
+	`is_no_work_day` integer NOT NULL,
+	`no_work_reason` text
+);
+--> statement-breakpoint
+CREATE INDEX `day_sheets_day` ON `day_sheets` (`project_id`,`date`);--> statement-breakpoint
+CREATE TABLE `equipment` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`date` text NOT NULL,
+	`created_at` text NOT NULL,
+	`is_removed` integer NOT NULL,
+	`name` text NOT NULL,
+	`working_hours` real,
+	`idle_hours` real
+);
+--> statement-breakpoint
+CREATE INDEX `equipment_day` ON `equipment` (`project_id`,`date`);--> statement-breakpoint
+CREATE TABLE `sign_offs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`date` text NOT NULL,
+	`revision` integer NOT NULL,
+	`signer_name` text NOT NULL,
+	`signature` text NOT NULL,
+	`signed_at` text NOT NULL,
+	`tz_offset_min` integer NOT NULL,
+	`items` text NOT NULL,
+	`received_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `sign_offs_day` ON `sign_offs` (`project_id`,`date`);--> statement-breakpoint
 CREATE TABLE `daily_logs` (
 	`project_id` text NOT NULL,
 	`date` text NOT NULL,
@@ -117,10 +168,25 @@ CREATE TABLE `audio_clips` (
 );
 --> statement-breakpoint
 CREATE INDEX `audio_clips_entry` ON `audio_clips` (`entry_id`);--> statement-breakpoint
+CREATE TABLE `company_profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text,
+	`logo` text
+);
+--> statement-breakpoint
 CREATE TABLE `entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
 	`title` text,
+	`category` text,
+	`site_location` text,
+	`delay_min` integer,
+	`delay_cause` text,
+	`defect_number` integer,
+	`defect_company` text,
+	`defect_due_date` text,
+	`defect_closed_at` text,
+	`defect_closing_entry_id` text,
 	`recorded_at` text NOT NULL,
 	`tz_offset_min` integer NOT NULL,
 	`local_date` text NOT NULL,
@@ -155,6 +221,7 @@ CREATE TABLE `photos` (
 	`entry_id` text NOT NULL,
 	`position` integer NOT NULL,
 	`taken_at` text NOT NULL,
+	`caption` text,
 	`is_imported` integer NOT NULL,
 	`width` integer NOT NULL,
 	`height` integer NOT NULL,
