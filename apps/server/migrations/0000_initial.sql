@@ -78,6 +78,16 @@ CREATE TABLE "audio_clips" (
 	CONSTRAINT "audio_clips_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "company_profiles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"name" text,
+	"logo" text,
+	CONSTRAINT "company_profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -85,6 +95,15 @@ CREATE TABLE "entries" (
 	"json_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"title" text,
+	"category" text,
+	"site_location" text,
+	"delay_min" integer,
+	"delay_cause" text,
+	"defect_number" integer,
+	"defect_company" text,
+	"defect_due_date" date,
+	"defect_closed_at" timestamp (3) with time zone,
+	"defect_closing_entry_id" uuid,
 	"recorded_at" timestamp (3) with time zone NOT NULL,
 	"tz_offset_min" smallint NOT NULL,
 	"local_date" date NOT NULL,
@@ -129,6 +148,7 @@ CREATE TABLE "photos" (
 	"entry_id" uuid NOT NULL,
 	"position" smallint NOT NULL,
 	"taken_at" timestamp (3) with time zone NOT NULL,
+	"caption" text,
 	"is_imported" boolean NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
@@ -229,6 +249,69 @@ CREATE TABLE "transcripts" (
 	CONSTRAINT "transcripts_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "crews" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_removed" boolean NOT NULL,
+	"company" text NOT NULL,
+	"trade" text,
+	"people_count" smallint NOT NULL,
+	"hours" double precision,
+	CONSTRAINT "crews_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "day_sheets" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"weather" text,
+	"temperature_c" double precision,
+	"note" text,
+	"is_no_work_day" boolean NOT NULL,
+	"no_work_reason" text,
+	CONSTRAINT "day_sheets_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "equipment" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_removed" boolean NOT NULL,
+	"name" text NOT NULL,
+	"working_hours" double precision,
+	"idle_hours" double precision,
+	CONSTRAINT "equipment_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_offs" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"json_bytes" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"revision" integer NOT NULL,
+	"signer_name" text NOT NULL,
+	"signature" text NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL,
+	"tz_offset_min" smallint NOT NULL,
+	"items" jsonb NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_offs_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "transcription_jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -255,6 +338,7 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audio_clips" ADD CONSTRAINT "audio_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_clocks" ADD CONSTRAINT "mutation_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +349,10 @@ ALTER TABLE "support_requests" ADD CONSTRAINT "support_requests_user_id_users_id
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcript_edits" ADD CONSTRAINT "transcript_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcripts" ADD CONSTRAINT "transcripts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crews" ADD CONSTRAINT "crews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_sheets" ADD CONSTRAINT "day_sheets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_offs" ADD CONSTRAINT "sign_offs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcription_jobs" ADD CONSTRAINT "transcription_jobs_file" FOREIGN KEY ("user_id","file_id") REFERENCES "public"."media_files"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcription_usage" ADD CONSTRAINT "transcription_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audio_links_user" ON "audio_links" USING btree ("user_id");--> statement-breakpoint
@@ -276,6 +364,7 @@ CREATE INDEX "applied_mutations_time" ON "applied_mutations" USING brin ("applie
 CREATE INDEX "applied_mutations_row" ON "applied_mutations" USING btree ("updated_row_id") WHERE "applied_mutations"."updated_row_id" is not null;--> statement-breakpoint
 CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "audio_clips_entry" ON "audio_clips" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "company_profiles_version" ON "company_profiles" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "entries_version" ON "entries" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "media_files_version" ON "media_files" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "media_files_entry" ON "media_files" USING btree ("entry_id");--> statement-breakpoint
@@ -289,5 +378,9 @@ CREATE INDEX "transcript_edits_version" ON "transcript_edits" USING btree ("user
 CREATE INDEX "transcript_edits_entry" ON "transcript_edits" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "transcripts_version" ON "transcripts" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transcripts_entry" ON "transcripts" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "crews_version" ON "crews" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "day_sheets_version" ON "day_sheets" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "equipment_version" ON "equipment" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "sign_offs_version" ON "sign_offs" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transcription_jobs_unfinished" ON "transcription_jobs" USING btree ("user_id") WHERE "transcription_jobs"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "transcription_usage_user" ON "transcription_usage" USING btree ("user_id","created_at");
