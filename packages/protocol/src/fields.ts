@@ -33,3 +33,10 @@ const FOUR_DIGIT_YEAR = /^[1-9]/;
 export const timestampSchema = z.iso.datetime({ precision: 3 }).regex(FOUR_DIGIT_YEAR);
 
 export const localDateSchema = z.iso.date().regex(FOUR_DIGIT_YEAR);
+
+const MAX_TZ_OFFSET_MIN = 14 * 60;
+
+/** Minutes east of UTC: 60 in Stockholm in winter. */
+export const tzOffsetSchema = z.int().min(-MAX_TZ_OFFSET_MIN).max(MAX_TZ_OFFSET_MIN);
+
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);

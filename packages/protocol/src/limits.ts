@@ -8,6 +8,13 @@ export const MAX_LINE_LENGTH = 200;
 export const MAX_TRANSCRIPT_LENGTH = 100_000;
 export const MAX_SUPPORT_MESSAGE_LENGTH = 2000;
 export const MAX_VOCABULARY_LENGTH = 600;
+export const MAX_DAY_NOTE_LENGTH = 10_000;
+export const MAX_SIGNATURE_LENGTH = 50_000;
+export const MAX_LOGO_LENGTH = 400_000;
+
+export const MAX_DELAY_MIN = 365 * 24 * 60;
+export const MAX_CREW_SIZE = 9999;
+export const MAX_SIGNED_ITEM_COUNT = 5000;
 
 export const MAX_CLIP_DURATION_SEC = 600;
 export const MAX_CLIPS_PER_ENTRY = 50;

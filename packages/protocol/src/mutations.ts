@@ -2,20 +2,24 @@ import { z } from 'zod';
 
 import { idSchema } from './fields';
 import { audioClipSchema } from './rows/audioClip';
-import { entrySchema } from './rows/entry';
+import { companyProfileSchema } from './rows/companyProfile';
+import { crewSchema, daySheetSchema, equipmentSchema } from './rows/daySheet';
+import { entryDetailsSchema, entrySchema } from './rows/entry';
 import { FILE_FORMATS, mediaFileSchema } from './rows/mediaFile';
 import { photoSchema } from './rows/photo';
 import { projectSchema } from './rows/project';
 import { reportSchema } from './rows/report';
+import { signOffSchema } from './rows/signOff';
 import { supportRequestSchema } from './rows/supportRequest';
 import { transcriptEditSchema, transcriptSchema } from './rows/transcript';
 import { userSchema } from './rows/user';
 
 const noValuesSchema = z.object({});
+const DAY_KEY = { id: true, projectId: true, date: true } as const;
 
 /**
  * Every change that a phone can make. A create carries the row without `id` and without the fields
- * that the server stamps. An update carries only changed fields, so a field that is not listed
+ * that the server stamps, and may leave out details that are null. An update carries only changed fields, so a field that is not listed
  * here is immutable.
  */
 export const MUTATIONS = {
@@ -38,13 +42,16 @@ export const MUTATIONS = {
   createEntry: {
     table: 'entries',
     operation: 'create',
-    values: entrySchema.omit({ id: true, receivedAt: true }),
+    values: entrySchema
+      .omit({ id: true, receivedAt: true, defectNumber: true })
+      .extend(entryDetailsSchema.partial().shape),
   },
   updateEntry: {
     table: 'entries',
     operation: 'update',
     values: entrySchema
-      .pick({ title: true, spokenLang: true, transcriptLang: true, updatedAt: true })
+      .pick({ spokenLang: true, transcriptLang: true, updatedAt: true })
+      .extend(entryDetailsSchema.shape)
       .partial(),
   },
   /** Stores a location fix that arrived after Save. */
@@ -59,7 +66,16 @@ export const MUTATIONS = {
     operation: 'create',
     values: audioClipSchema.omit({ id: true }),
   },
-  createPhoto: { table: 'photos', operation: 'create', values: photoSchema.omit({ id: true }) },
+  createPhoto: {
+    table: 'photos',
+    operation: 'create',
+    values: photoSchema.omit({ id: true }).partial({ caption: true }),
+  },
+  updatePhotoCaption: {
+    table: 'photos',
+    operation: 'update',
+    values: photoSchema.pick({ caption: true }),
+  },
   /** All four fields change together, so that two phones cannot mix their versions. */
   updatePhotoAnnotation: {
     table: 'photos',
@@ -86,6 +102,37 @@ export const MUTATIONS = {
     operation: 'create',
     values: transcriptEditSchema.omit({ id: true }),
   },
+  createDaySheet: {
+    table: 'daySheets',
+    operation: 'create',
+    values: daySheetSchema.omit({ id: true }),
+  },
+  updateDaySheet: {
+    table: 'daySheets',
+    operation: 'update',
+    values: daySheetSchema.omit(DAY_KEY).partial(),
+  },
+  createCrew: { table: 'crews', operation: 'create', values: crewSchema.omit({ id: true }) },
+  updateCrew: {
+    table: 'crews',
+    operation: 'update',
+    values: crewSchema.omit({ ...DAY_KEY, createdAt: true }).partial(),
+  },
+  createEquipment: {
+    table: 'equipment',
+    operation: 'create',
+    values: equipmentSchema.omit({ id: true }),
+  },
+  updateEquipment: {
+    table: 'equipment',
+    operation: 'update',
+    values: equipmentSchema.omit({ ...DAY_KEY, createdAt: true }).partial(),
+  },
+  createSignOff: {
+    table: 'signOffs',
+    operation: 'create',
+    values: signOffSchema.omit({ id: true, receivedAt: true }),
+  },
   createReport: { table: 'reports', operation: 'create', values: reportSchema.omit({ id: true }) },
   revokeAudioLinks: {
     table: 'reports',
@@ -105,6 +152,12 @@ export const MUTATIONS = {
         path: ['sizeBytes'],
         error: 'sizeBytes exceeds the limit for this extension',
       }),
+  },
+  createCompanyProfile: { table: 'companyProfiles', operation: 'create', values: noValuesSchema },
+  updateCompanyProfile: {
+    table: 'companyProfiles',
+    operation: 'update',
+    values: companyProfileSchema.omit({ id: true }).partial(),
   },
   createSupportRequest: {
     table: 'supportRequests',

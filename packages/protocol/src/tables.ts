@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
 import { audioClipSchema } from './rows/audioClip';
+import { companyProfileSchema } from './rows/companyProfile';
+import { crewSchema, daySheetSchema, equipmentSchema } from './rows/daySheet';
 import { entrySchema } from './rows/entry';
 import { mediaFileSchema } from './rows/mediaFile';
 import { photoSchema } from './rows/photo';
 import { projectSchema } from './rows/project';
 import { reportSchema } from './rows/report';
+import { signOffSchema } from './rows/signOff';
 import { supportRequestSchema } from './rows/supportRequest';
 import { transcriptEditSchema, transcriptSchema } from './rows/transcript';
 
@@ -17,9 +20,14 @@ export const ROW_SCHEMAS = {
   photos: photoSchema,
   transcripts: transcriptSchema,
   transcriptEdits: transcriptEditSchema,
+  daySheets: daySheetSchema,
+  crews: crewSchema,
+  equipment: equipmentSchema,
+  signOffs: signOffSchema,
   reports: reportSchema,
   mediaFiles: mediaFileSchema,
   supportRequests: supportRequestSchema,
+  companyProfiles: companyProfileSchema,
 };
 
 export type TableName = keyof typeof ROW_SCHEMAS;

@@ -1,5 +1,6 @@
 import type {
   Annotation,
+  Category,
   Entry,
   Language,
   MediaFile,
@@ -22,47 +23,19 @@ import {
   smallint,
   text,
   uuid,
-  type ExtraConfigColumn,
-  type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 
 import { users } from '../account/schema';
 import { isoTimestamp } from '../database/columns';
+import {
+  createEntryChildIndexes,
+  createRowIndexes,
+  entryChildColumns,
+  keyColumns,
+  rowColumns,
+} from './rowColumns';
 
-const keyColumns = {
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  id: uuid().notNull(),
-};
-
-const rowColumns = {
-  ...keyColumns,
-  version: bigint({ mode: 'number' }).notNull(),
-  /** The size of the row as JSON, which bounds a pull page without reading its rows. */
-  jsonBytes: integer().notNull(),
-};
-
-const entryChildColumns = { ...rowColumns, projectId: uuid().notNull(), entryId: uuid().notNull() };
-
-type Columns<Name extends string> = Record<Name, ExtraConfigColumn>;
-
-function createRowIndexes(
-  tableName: string,
-  table: Columns<'userId' | 'id' | 'version'>,
-): PgTableExtraConfigValue[] {
-  return [
-    primaryKey({ columns: [table.userId, table.id] }),
-    index(`${tableName}_version`).on(table.userId, table.version),
-  ];
-}
-
-function createEntryChildIndexes(
-  tableName: string,
-  table: Columns<'userId' | 'id' | 'version' | 'entryId'>,
-): PgTableExtraConfigValue[] {
-  return [...createRowIndexes(tableName, table), index(`${tableName}_entry`).on(table.entryId)];
-}
+export * from './daySchema';
 
 export const projects = pgTable(
   'projects',
@@ -85,6 +58,15 @@ export const entries = pgTable(
     ...rowColumns,
     projectId: uuid().notNull(),
     title: text(),
+    category: text().$type<Category>(),
+    siteLocation: text(),
+    delayMin: integer(),
+    delayCause: text(),
+    defectNumber: integer(),
+    defectCompany: text(),
+    defectDueDate: date(),
+    defectClosedAt: isoTimestamp(),
+    defectClosingEntryId: uuid(),
     recordedAt: isoTimestamp().notNull(),
     tzOffsetMin: smallint().notNull(),
     localDate: date().notNull(),
@@ -118,6 +100,7 @@ export const photos = pgTable(
     ...entryChildColumns,
     position: smallint().notNull(),
     takenAt: isoTimestamp().notNull(),
+    caption: text(),
     isImported: boolean().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
@@ -200,6 +183,12 @@ export const supportRequests = pgTable(
     createdAt: isoTimestamp().notNull(),
   },
   (table) => createRowIndexes('support_requests', table),
+);
+
+export const companyProfiles = pgTable(
+  'company_profiles',
+  { ...rowColumns, name: text(), logo: text() },
+  (table) => createRowIndexes('company_profiles', table),
 );
 
 export const tombstones = pgTable(

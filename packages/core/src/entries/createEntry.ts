@@ -1,4 +1,4 @@
-import type { AudioClip, Entry, Photo } from '@sitelog/protocol';
+import type { AudioClip, Entry, EntryDetails, Photo } from '@sitelog/protocol';
 
 import type { Transaction } from '../database/store';
 import type { PhotoCopies } from '../media/photoCopies';
@@ -15,11 +15,15 @@ export interface NewPhoto
   extends
     Pick<Photo, 'id' | 'takenAt' | 'isImported' | 'width' | 'height' | 'annotation'>,
     PhotoCopies {
+  caption?: string | null;
   original: StoredFile;
   annotated: StoredFile | null;
 }
 
-export interface NewEntry extends Omit<Entry, 'localDate' | 'updatedAt' | 'receivedAt'> {
+export interface NewEntry
+  extends
+    Omit<Entry, keyof EntryDetails | 'localDate' | 'updatedAt' | 'receivedAt' | 'defectNumber'>,
+    Partial<EntryDetails> {
   clips: NewClip[];
   photos: NewPhoto[];
 }

@@ -1,17 +1,47 @@
 import { z } from 'zod';
 
-import { idSchema, lineSchema, localDateSchema, timestampSchema } from '../fields';
+import { idSchema, lineSchema, localDateSchema, timestampSchema, tzOffsetSchema } from '../fields';
 import { languageSchema } from '../languages';
+import { MAX_DELAY_MIN } from '../limits';
 
-const MAX_TZ_OFFSET_MIN = 14 * 60;
+export const categorySchema = z.enum([
+  'progress',
+  'inspection',
+  'defect',
+  'delay',
+  'safety',
+  'delivery',
+  'instruction',
+  'visitor',
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+/**
+ * What a user can add to an entry. A delay's or defect's fields stay when the category changes, so
+ * that a mistaken tap loses nothing, and they count only under their own category.
+ */
+export const entryDetailsSchema = z.object({
+  title: lineSchema.nullable(),
+  category: categorySchema.nullable(),
+  /** Such as "Level 2, grid B2". */
+  siteLocation: lineSchema.nullable(),
+  delayMin: z.int().positive().max(MAX_DELAY_MIN).nullable(),
+  delayCause: lineSchema.nullable(),
+  defectCompany: lineSchema.nullable(),
+  defectDueDate: localDateSchema.nullable(),
+  /** Null while the defect is open. */
+  defectClosedAt: timestampSchema.nullable(),
+  /** The entry that shows the repair. It may have been deleted since. */
+  defectClosingEntryId: idSchema.nullable(),
+});
+export type EntryDetails = z.infer<typeof entryDetailsSchema>;
 
 export const entrySchema = z.object({
   id: idSchema,
   projectId: idSchema,
-  title: lineSchema.nullable(),
+  ...entryDetailsSchema.shape,
   recordedAt: timestampSchema,
-  /** Minutes east of UTC where the entry was recorded: 60 in Stockholm in winter. */
-  tzOffsetMin: z.int().min(-MAX_TZ_OFFSET_MIN).max(MAX_TZ_OFFSET_MIN),
+  tzOffsetMin: tzOffsetSchema,
   localDate: localDateSchema,
   lat: z.number().min(-90).max(90).nullable(),
   lng: z.number().min(-180).max(180).nullable(),
@@ -22,6 +52,8 @@ export const entrySchema = z.object({
   updatedAt: timestampSchema,
   /** Stamped by the server. Null on a phone until the entry has been pulled back. */
   receivedAt: timestampSchema.nullable(),
+  /** Assigned by the server when the entry first is a defect, and never reused in its project. */
+  defectNumber: z.int32().positive().nullable(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from '../fields';
+import { idSchema, sha256Schema, timestampSchema } from '../fields';
 import { MAX_AUDIO_FILE_BYTES, MAX_PHOTO_FILE_BYTES, MAX_REPORT_FILE_BYTES } from '../limits';
 
 export const FILE_FORMATS = {
@@ -19,7 +19,7 @@ export const mediaFileSchema = z.object({
   kind: z.enum(['audio', 'thumbnail', 'print', 'annotated', 'original', 'report']),
   extension: z.enum(['m4a', 'wav', 'jpg', 'pdf']),
   sizeBytes: z.int32().positive(),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  sha256: sha256Schema,
   /** Stamped by the server once the whole file is verified and on disk. */
   uploadedAt: timestampSchema.nullable(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from '../fields';
+import { idSchema, lineSchema, timestampSchema } from '../fields';
 import { MAX_PHOTOS_PER_ENTRY } from '../limits';
 import { annotationSchema } from './annotation';
 import { entryChildFields } from './entry';
@@ -9,6 +9,7 @@ export const photoSchema = z.object({
   ...entryChildFields,
   position: z.int().nonnegative().lt(MAX_PHOTOS_PER_ENTRY),
   takenAt: timestampSchema,
+  caption: lineSchema.nullable(),
   /** True for a photo chosen from the library instead of taken for this entry. */
   isImported: z.boolean(),
   /** Size of the upright original. An annotated photo has the aspect ratio of `annotation.crop`. */

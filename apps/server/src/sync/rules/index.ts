@@ -24,6 +24,7 @@ const RULE_LOADERS: { [Table in TableName]?: LoadCreateRule<Row<Table>> } = {
   entries: loadEntryRule,
   audioClips: limitRowsPerEntry(audioClips, MAX_CLIPS_PER_ENTRY),
   photos: limitRowsPerEntry(photos, MAX_PHOTOS_PER_ENTRY),
+  signOffs: ({ receivedAt }) => ({ acceptRow: (signOff) => ({ ...signOff, receivedAt }) }),
   reports: loadReportRule,
   mediaFiles: loadMediaFileRule,
   supportRequests: loadSupportRequestRule,

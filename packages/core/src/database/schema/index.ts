@@ -1,4 +1,6 @@
+export * from './days';
 export * from './local';
 export * from './media';
 export * from './sync';
 export * from './synced';
+export * from './syncedTables';

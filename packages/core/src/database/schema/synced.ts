@@ -3,12 +3,12 @@
 
 import type {
   Annotation,
+  Category,
   Entry,
   Language,
   MediaFile,
   Plan,
   Project,
-  TableName,
   Transcript,
   TranscriptErrorCode,
 } from '@sitelog/protocol';
@@ -48,6 +48,15 @@ export const entries = sqliteTable(
     id: text().primaryKey(),
     projectId: text().notNull(),
     title: text(),
+    category: text().$type<Category>(),
+    siteLocation: text(),
+    delayMin: integer(),
+    delayCause: text(),
+    defectNumber: integer(),
+    defectCompany: text(),
+    defectDueDate: text(),
+    defectClosedAt: text(),
+    defectClosingEntryId: text(),
     recordedAt: text().notNull(),
     tzOffsetMin: integer().notNull(),
     localDate: text().notNull(),
@@ -83,6 +92,7 @@ export const photos = sqliteTable(
     ...entryChildColumns,
     position: integer().notNull(),
     takenAt: text().notNull(),
+    caption: text(),
     isImported: integer({ mode: 'boolean' }).notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
@@ -167,15 +177,8 @@ export const supportRequests = sqliteTable('support_requests', {
   createdAt: text().notNull(),
 });
 
-export const SYNCED_TABLES = {
-  users,
-  projects,
-  entries,
-  audioClips,
-  photos,
-  transcripts,
-  transcriptEdits,
-  reports,
-  mediaFiles,
-  supportRequests,
-} satisfies Record<TableName | 'users', unknown>;
+export const companyProfiles = sqliteTable('company_profiles', {
+  id: text().primaryKey(),
+  name: text(),
+  logo: text(),
+});
