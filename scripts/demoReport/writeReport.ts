@@ -61,6 +61,7 @@ export async function writeReport(
   );
   const report = await getReport(store, services.clock, reportId);
   if (!report) throw new Error(`reports has no row ${reportId}`);
+  await account.sync.syncNow();
 
   const volumePaths: string[] = [];
   for (const [volumeIndex, fileId] of report.fileIds.entries()) {

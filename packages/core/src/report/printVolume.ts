@@ -50,9 +50,12 @@ async function loadEntries(store: Store, chunk: Chunk): Promise<NumberedEntry[]>
     }),
   );
   const viewsById = new Map(views.map((view) => [view.id, view]));
-  return chunk.map(({ id, entryNumber }) => {
+  return chunk.map(({ id, entryNumber, photos }) => {
     const view = viewsById.get(id);
-    if (!view) throw new ReportGenerationError({ kind: 'entries_changed' });
+    const hasNewMarkup = photos.some(
+      ({ fileId }, index) => view?.photos[index]?.printFileId !== fileId,
+    );
+    if (!view || hasNewMarkup) throw new ReportGenerationError({ kind: 'entries_changed' });
     return { ...view, entryNumber };
   });
 }

@@ -5,7 +5,7 @@ export type ReportFailure =
   | { kind: 'storage_full'; requiredBytes: number }
   /** The caller can ask again with `allowsMissingPhotos`. */
   | { kind: 'photos_missing'; photoCount: number }
-  /** A selected entry or the project was deleted while the report was being generated. */
+  /** An entry or the project was deleted, or a photo marked up, during generation. */
   | { kind: 'entries_changed' };
 
 export class ReportGenerationError extends Error {

@@ -21,7 +21,9 @@ interface GenerationProgressProps {
 export function GenerationProgress({ progress, onCancel }: GenerationProgressProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const status = progress
+  // A small report prints in one step, so its count would stay at zero.
+  const hasCount = progress && (progress.stage === 'downloading' || progress.completedCount > 0);
+  const status = hasCount
     ? t(`report.progress.${progress.stage}`, { ...progress })
     : t('report.progress.starting');
   return (

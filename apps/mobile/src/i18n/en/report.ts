@@ -53,7 +53,7 @@ export const report = {
     volumes: 'About {{size}}, in volumes small enough to e-mail.',
     download_one: 'About {{size}}. 1 photo will be downloaded first.',
     download_other: 'About {{size}}. {{count, number}} photos will be downloaded first.',
-    noEntries: 'There are no entries on these dates. Choose other dates.',
+    noEntries: 'Choose dates that have entries.',
     noneSelected: 'Choose at least one entry.',
   },
   pending: {
@@ -72,7 +72,7 @@ export const report = {
   progress: {
     title: 'Making your report',
     message: 'Keep SiteLog open until it’s ready.',
-    starting: 'Getting started',
+    starting: 'Laying out the pages',
     downloading: 'Downloading photos: {{completedCount, number}} of {{totalCount, number}}',
     printing: 'Laying out entries: {{completedCount, number}} of {{totalCount, number}}',
   },
@@ -81,7 +81,7 @@ export const report = {
     noEntries: 'None of the chosen entries is left. Choose others.',
     tooManyEntries: 'A report holds up to {{max, number}} entries. Choose fewer dates.',
     storageFull: 'It needs {{size}} of free space. Free some up, or choose fewer entries.',
-    entriesChanged: 'An entry was deleted in the meantime. Generate it again.',
+    entriesChanged: 'An entry changed in the meantime. Generate it again.',
     unknown: 'Your diary is unchanged. Try again, or choose fewer entries.',
   },
   preview: {

@@ -1,0 +1,121 @@
+import type { Phone } from '../../support/phone';
+import type { Scenes } from '../scene';
+
+const LONG_TITLE =
+  'Joint inspection of the north and east wings before handover to the fit-out contractor';
+
+async function openBuilder(phone: Phone, project = 'demo') {
+  const [{ projectId }] = await phone.signIn({
+    projects: [project],
+    preferences: { inspectorName: 'A. Inspector' },
+  });
+  await phone.open(`/projects/${projectId}/reports/new`);
+  return projectId;
+}
+
+function choose({ page }: Phone, role: 'radio' | 'switch' | 'checkbox', name: string | RegExp) {
+  return page.getByRole(role, { name }).last().click();
+}
+
+async function generateReport(phone: Phone) {
+  await phone.press('Generate');
+  await phone.waitForText(/^Page 1 of/);
+}
+
+export const scenes: Scenes = {
+  'report-builder-no-entries-in-period': async (phone, capture) => {
+    await openBuilder(phone);
+    await phone.waitForText(/^About/);
+    await capture('report-builder-default');
+
+    await choose(phone, 'radio', 'Last 7 days');
+    await phone.page.getByLabel('Title').fill('Weekly site inspection');
+    await phone.press(/^All \d+ entries/);
+    await phone.page
+      .getByRole('button', { name: /^Show the entries/ })
+      .nth(1)
+      .click();
+    await phone.page
+      .getByRole('checkbox', { name: /\d\d:\d\d/ })
+      .first()
+      .click();
+    await capture('report-builder-entries');
+    await phone.press('Done');
+    await capture('report-builder-week');
+
+    await choose(phone, 'radio', 'Dates…');
+    await capture('report-builder-dates');
+    await phone.press('Done');
+    await choose(phone, 'switch', 'Audio links');
+    await phone.press(/^Report language/);
+    await capture('report-builder-language');
+    await choose(phone, 'radio', 'Español');
+    await capture('report-builder-audio-links');
+
+    await choose(phone, 'radio', 'Last month');
+  },
+
+  'report-builder-loading': async (phone) => {
+    await phone.set('queryFaults', { heldPattern: 'select "local_date" from "entries"' });
+    await openBuilder(phone, { name: 'Dock Street Block B' });
+  },
+
+  'report-list-empty': async (phone, capture) => {
+    await openBuilder(phone, { name: 'Dock Street Block B' });
+    await phone.waitForText('Nothing to report yet');
+    await capture('report-builder-empty');
+    await phone.press('Past reports');
+    await phone.waitForText('No reports yet');
+  },
+
+  'report-builder-progress': async (phone, capture) => {
+    await phone.signIn();
+    await phone.set('device', { network: 'airplane' });
+    const entries = [{ title: 'Slab pour' }];
+    const [{ projectId }] = await phone.setUp({ projects: [{ name: 'Dock Street', entries }] });
+    await phone.open(`/projects/${projectId}/reports/new`);
+    await phone.waitForText('1 transcript isn’t ready yet');
+    await capture('report-builder-offline');
+
+    await phone.set('device', { availableBytes: 1000 });
+    await phone.press('Generate');
+    await phone.waitForText('The report wasn’t made');
+    await capture('report-builder-error');
+
+    await phone.set('device', { availableBytes: null });
+    await phone.holdRequests('/dev/print');
+    await phone.press('Generate');
+    await phone.waitForText(/^Laying out/);
+  },
+
+  'report-list-delete': async (phone, capture) => {
+    const projectId = await openBuilder(phone);
+    await choose(phone, 'radio', 'Last 7 days');
+    await phone.page.getByLabel('Title').fill('Weekly site inspection');
+    await generateReport(phone);
+    await capture('report-preview-full');
+
+    await phone.open(`/projects/${projectId}/reports/new`);
+    await phone.page.getByLabel('Title').fill(LONG_TITLE);
+    await choose(phone, 'switch', 'Audio links');
+    await phone.press('Generate');
+    await phone.waitForText(/^Audio links until/);
+    await phone.waitForText(/^Page 1 of/);
+    await capture('report-preview-audio-links');
+
+    await phone.open(`/projects/${projectId}/reports`);
+    await phone.waitForText('Past reports');
+    await capture('report-list-full');
+    await phone.set('device', { network: 'airplane' });
+    await phone.press(`Actions for ${LONG_TITLE}`);
+    await capture('report-list-actions');
+    await phone.press('Turn off audio links');
+    await phone.waitForText('Turn off audio links?');
+    await capture('report-list-turn-off-links');
+    await phone.press(/^Turn off$/);
+    await capture('report-list-offline');
+    await phone.press(`Actions for ${LONG_TITLE}`);
+    await phone.press('Delete report');
+    await phone.waitForText('Delete this report?');
+  },
+};
