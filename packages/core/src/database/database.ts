@@ -44,6 +44,9 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   // In WAL mode, anything below FULL can lose the last commits when the battery dies.
   await connection.query('PRAGMA synchronous = FULL', []);
   await connection.query('PRAGMA foreign_keys = ON', []);
+  // A sync batch touches index pages all over the file, which the default 2 MB cannot hold.
+  await connection.query('PRAGMA cache_size = -16000', []);
+  await connection.query('PRAGMA temp_store = MEMORY', []);
   await applyMigrations(connection);
 
   // Drizzle's own op-sqlite driver does not roll transactions back with op-sqlite 19.

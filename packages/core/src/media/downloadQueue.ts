@@ -1,6 +1,6 @@
 import { not } from 'drizzle-orm';
 
-import { ApiError } from '../api/apiError';
+import { ApiError, isUnreachableError } from '../api/apiError';
 import { getBackoffDelayMs } from '../api/backoff';
 import type { Database } from '../database/database';
 import { downloads } from '../database/schema';
@@ -12,6 +12,8 @@ import type { UploadDependencies } from './uploadQueue';
 
 /** Fewer than the downloader runs at once, so that what is on screen never waits for these. */
 const BATCH_SIZE = 2;
+/** After this many failures in one run, the queue assumes an outage and backs off. */
+const MAX_FAILURES_PER_RUN = 20;
 
 export interface DownloadQueueDependencies extends Omit<UploadDependencies, 'userId' | 'api'> {
   media: MediaDownloader;
@@ -24,11 +26,6 @@ async function selectNextFileIds(db: Database, excludedIds: string[]): Promise<s
     .where(not(inList(downloads.fileId, excludedIds)))
     .limit(BATCH_SIZE);
   return rows.map((row) => row.fileId);
-}
-
-/** Returns whether the other files would fail in the same way. */
-function isOutage(error: unknown): boolean {
-  return error instanceof ApiError && ['unreachable', 'unavailable'].includes(error.failure.kind);
 }
 
 /** Downloads the files of the projects that are kept on this phone. */
@@ -44,7 +41,8 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Aw
       await Promise.all(
         fileIds.map((id) => media.ensureLocalFile(id).catch((error) => errors.set(id, error))),
       );
-      if ([...errors.values()].some(isOutage)) break;
+      if (errors.size >= MAX_FAILURES_PER_RUN || [...errors.values()].some(isUnreachableError))
+        break;
     }
     for (const error of errors.values()) if (!(error instanceof ApiError)) reportError(error);
     failedRunCount = errors.size === 0 ? 0 : failedRunCount + 1;

@@ -89,6 +89,21 @@ it('syncs a new clip while photos take long', async () => {
   await expect(waitUntilSynced(phone, entryId)).resolves.toBe(true);
 });
 
+it('syncs a new clip while another clip takes long', async () => {
+  const { phone, projectId } = await createPhoneWithProject(server);
+  const longClip = await createTestClip(phone);
+  blockUploads(phone, (path) => path.includes('.jpg') || path.includes(longClip.file.id));
+  await createTestEntry(phone, projectId, {
+    clips: [longClip],
+    photos: [await createTestPhoto(phone)],
+  });
+  await waitUntil(() => phone.requests.filter(({ method }) => method === 'PUT').length === 4);
+
+  const entryId = await createTestEntry(phone, projectId);
+
+  await expect(waitUntilSynced(phone, entryId)).resolves.toBe(true);
+});
+
 describe('when photo 3 of 5 fails to upload', () => {
   async function failThirdPhoto() {
     const { phone, projectId } = await createPhoneWithProject(server);

@@ -19,8 +19,8 @@ import {
   type Upload,
 } from './uploadRecords';
 
-/** One worker takes audio only, so that a new clip never waits for a photo. */
-const WORKER_LANES = ['audio', 'any', 'any', 'any'] as const;
+/** Two workers take audio only, so that a new clip waits for neither photos nor a long clip. */
+const WORKER_LANES = ['audio', 'audio', 'any', 'any', 'any'] as const;
 type Lane = (typeof WORKER_LANES)[number];
 
 /** After this many failures in one run, the queue assumes an outage and backs off. */

@@ -1,6 +1,7 @@
 import { MUTATIONS, type ParentTableName } from '@sitelog/protocol';
 import { eq } from 'drizzle-orm';
 
+import { deleteDraft } from '../capture/closeDraft';
 import type { Database } from '../database/database';
 import { mediaFiles, rejectedMutations, SYNCED_TABLES } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
@@ -60,6 +61,7 @@ export function discardRejection(store: Store, rejectionId: string): Promise<voi
     await deleteRows(transaction, 'reports', listOwnerIds(group, 'reportId'));
     // A project that was deleted elsewhere goes by itself, unless it has a draft.
     if (group.subject === 'project' && group.reason !== 'project_deleted') {
+      await deleteDraft(transaction, group.id);
       await deleteRows(transaction, 'projects', [group.id]);
     }
   });
