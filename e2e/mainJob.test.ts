@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, it } from 'vitest';
 
 import { getSampleText } from '../apps/server/dev/fakeSpeechEngines';
+import { readPdf } from '../packages/core/test/readPdf';
 import type { Phone } from './support/phone';
 import { useTestBrowser } from './support/testBrowser';
 
@@ -38,18 +38,7 @@ async function recordEntryWithPhoto(phone: Phone) {
 async function savePdf(phone: Phone) {
   const download = phone.page.waitForEvent('download');
   await phone.press('Save to files');
-  const bytes = await readFile(await (await download).path());
-  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
-  const lastPage = await pdf.getPage(pdf.numPages);
-  const { items } = await lastPage.getTextContent();
-  const { fnArray } = await lastPage.getOperatorList();
-  return {
-    lastPageText: items
-      .map((item) => item.str)
-      .join(' ')
-      .replace(/\s+/g, ' '),
-    hasPhotoOnLastPage: fnArray.includes(OPS.paintImageXObject),
-  };
+  return readPdf(await readFile(await (await download).path()), { readsImages: true });
 }
 
 it(
@@ -68,10 +57,9 @@ it(
       .and(phone.page.locator('[aria-busy=false]'))
       .waitFor();
 
-    expect(await savePdf(phone)).toEqual({
-      lastPageText: expect.stringContaining('Crack in wall B2'),
-      hasPhotoOnLastPage: true,
-    });
+    const { pages } = await savePdf(phone);
+    expect(pages.at(-1).text).toContain(getSampleText('en'));
+    expect(pages.at(-1).images).toHaveLength(1);
   },
   TEST_TIMEOUT_MS,
 );

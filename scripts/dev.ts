@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { getDatabaseUrl } from '../apps/server/dev/databases';
 import { startDevServer } from '../apps/server/dev/devServer';
 import { parseSettings, portSchema } from '../apps/server/src/config/parseSettings';
-import { exitWithError, StartupError } from '../apps/server/src/config/startupError';
-import { findChromium } from '../packages/core/dev/chromium';
+import { exitWithError } from '../apps/server/src/config/startupError';
+import { checkChromium } from './dev/checkChromium';
 import { checkPreviewPort, startMetro, waitForBundle } from './dev/metro';
 import { registerPreviewRoutes } from './dev/previewRoutes';
 
@@ -20,14 +20,6 @@ const settingsSchema = z.object({
 interface DevOptions {
   lan?: boolean;
   fakeSpeech?: boolean;
-}
-
-function checkChromium(): void {
-  try {
-    findChromium();
-  } catch (error) {
-    throw error instanceof Error ? new StartupError(error.message) : error;
-  }
 }
 
 async function runDev({ lan: isOnLan = false, fakeSpeech }: DevOptions): Promise<void> {

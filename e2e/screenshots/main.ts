@@ -5,6 +5,7 @@ import { Command, Option } from 'commander';
 import type { Browser } from 'playwright-core';
 
 import { exitWithError, StartupError } from '../../apps/server/src/config/startupError';
+import { checkChromium } from '../../scripts/dev/checkChromium';
 import { launchBrowser } from '../support/browser';
 import { obtainPreview } from '../support/devProcess';
 import { openPhone, type PhoneOptions } from '../support/phone';
@@ -62,6 +63,7 @@ async function runScene(
 }
 
 async function takeScreenshots(options: Options) {
+  checkChromium();
   const scenes = await loadScenes(new RegExp(options.filter));
   await mkdir(options.outputDirectory, { recursive: true });
   const preview = await obtainPreview(options.previewUrl);

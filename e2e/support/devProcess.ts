@@ -6,6 +6,7 @@ import { execa } from 'execa';
 import getPort from 'get-port';
 
 import { createTemporaryDatabase } from '../../apps/server/dev/databases';
+import { StartupError } from '../../apps/server/src/config/startupError';
 
 const REPOSITORY_DIRECTORY = new URL('../..', import.meta.url);
 
@@ -58,7 +59,9 @@ async function startPreview(): Promise<Preview> {
   });
   if (url) return { url, stop };
   await stop();
-  throw new Error(`npm run dev ended before the preview was ready:\n${(await subprocess).all}`);
+  throw new StartupError(
+    `npm run dev ended before the preview was ready:\n${(await subprocess).all}`,
+  );
 }
 
 /** Uses the preview at `runningUrl` if there is one, and leaves it running. */

@@ -1,6 +1,9 @@
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { ImageProcessor, ImageSize, TemporaryImage } from '@sitelog/core';
 
 import type { AnnotationRenderer } from '../../src/services';
+import { FONTS } from '../../src/ui/tokens';
+import { encodeBase64 } from './base64';
 
 const PHOTO_QUALITY = 0.9;
 
@@ -19,9 +22,9 @@ export function toSvgUri(svg: string): string {
 async function drawJpeg(
   { width, height }: ImageSize,
   quality: number,
-  draw: (context: OffscreenCanvasRenderingContext2D) => void,
+  draw: (context: CanvasRenderingContext2D) => void,
 ): Promise<TemporaryImage> {
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   // This selects the CPU, which is faster than a GPU for a canvas that is drawn and read once.
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`no 2d context for a canvas of ${width}x${height}`);
@@ -29,7 +32,8 @@ async function drawJpeg(
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   draw(context);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  // `toBlob` encodes only in idle time, which takes seconds on a busy computer.
+  const blob = await (await fetch(canvas.toDataURL('image/jpeg', quality))).blob();
   return { width, height, uri: URL.createObjectURL(blob) };
 }
 
@@ -56,11 +60,19 @@ export const imageProcessor: ImageProcessor = {
   resize: async (uri, size, quality) => encodeJpeg(await loadImage(uri), size, quality),
 };
 
+/** An SVG that is loaded as an image cannot use the page's fonts. */
+async function embedLabelFont(svg: string): Promise<string> {
+  // In a browser, the module of an asset is its URL.
+  const font = await encodeBase64(await (await fetch(String(Inter_700Bold))).blob());
+  const rule = `@font-face { font-family: ${FONTS.bold}; src: url(data:font/ttf;base64,${font}) }`;
+  return svg.replace(/<\/svg>$/, `<style>${rule}</style></svg>`);
+}
+
 export const annotationRenderer: AnnotationRenderer = {
   Surface: () => null,
   async render({ imageUri, crop, outputSize, overlaySvg }) {
     const image = await loadImage(imageUri);
-    const overlay = await loadImage(toSvgUri(overlaySvg));
+    const overlay = await loadImage(toSvgUri(await embedLabelFont(overlaySvg)));
     const { width, height } = outputSize;
     return drawJpeg(outputSize, PHOTO_QUALITY, (context) => {
       context.drawImage(image, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);

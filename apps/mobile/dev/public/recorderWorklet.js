@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** A tenth of a second at 16 kHz, as a phone delivers it. */
 const BUFFER_LENGTH = 1600;
 

@@ -1,5 +1,6 @@
 import type { FileStore } from '@sitelog/core';
 
+import { encodeBase64 } from '../base64';
 import type { DevControls } from '../devControls';
 
 interface MovableFileHandle extends FileSystemFileHandle {
@@ -9,15 +10,6 @@ interface MovableFileHandle extends FileSystemFileHandle {
 function ignoreNotFound(error: Error): null {
   if (error.name === 'NotFoundError') return null;
   throw error;
-}
-
-function encodeBase64(blob: Blob): Promise<string> {
-  const reader = new FileReader();
-  return new Promise((resolve, reject) => {
-    reader.onload = () => resolve(String(reader.result).replace(/^.*?base64,/, ''));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 }
 
 export function createFileStore(
