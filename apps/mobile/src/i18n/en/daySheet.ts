@@ -1,0 +1,1 @@
+export const daySheet = {} as const;

@@ -1,0 +1,1 @@
+export const projectExport = {} as const;

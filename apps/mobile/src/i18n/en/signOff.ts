@@ -1,0 +1,1 @@
+export const signOff = {} as const;
