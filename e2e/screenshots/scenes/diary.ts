@@ -1,0 +1,62 @@
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  'diary-loading': async (phone, capture) => {
+    const [{ projectId }] = await phone.signIn({ projects: ['demo'], isSynced: true });
+    await phone.setUp({ projects: [{ name: 'Mill Lane Homes', siteLabel: 'Plots 1–12, Otley' }] });
+    await phone.waitForText('Mill Lane Homes');
+    await capture('projects-full');
+
+    await phone.open(`/projects/${projectId}`);
+    await phone.waitForText('Start log');
+    await capture('diary-full');
+
+    await phone.press('More actions');
+    await phone.waitForText('Past reports');
+    await capture('diary-menu');
+
+    await phone.press('Keep on this phone');
+    await phone.waitForText('Everything is on this phone');
+    await capture('diary-keep');
+    await phone.press('Close');
+
+    await phone.press('Back');
+    await phone.set('queryFaults', { heldPattern: 'from "entries"' });
+    await phone.open(`/projects/${projectId}`);
+    await phone.page.getByRole('progressbar').waitFor();
+  },
+
+  'sync-done': async (phone, capture) => {
+    await phone.signIn();
+    await phone.set('device', { network: 'airplane' });
+    const [{ projectId }] = await phone.setUp({
+      projects: [
+        {
+          name: 'Dock Street Block B',
+          client: 'Northgate Estates',
+          entries: [
+            { time: '09:15', photos: ['rebar'] },
+            { time: '07:50', title: 'Slab pour', errorCode: 'engine_failed' },
+            { daysAgo: 1, time: '16:05', text: '' },
+          ],
+        },
+      ],
+    });
+    await phone.open(`/projects/${projectId}`);
+    await phone.waitForText('Transcript pending');
+    await capture('diary-offline');
+
+    await phone.press('3 entries waiting to sync');
+    await phone.waitForText('You’re offline');
+    await capture('sync-offline');
+
+    await phone.failRequests('/sync', 'service_unavailable');
+    await phone.set('device', { network: 'wifi' });
+    await phone.waitForText('SiteLog isn’t answering');
+    await capture('sync-server-error');
+
+    await phone.page.unrouteAll();
+    await phone.press('Sync now');
+    await phone.waitForText('Everything is backed up');
+  },
+};
