@@ -1,1 +1,2 @@
-export {};
+export * from './defectLists';
+export * from './defectStatus';

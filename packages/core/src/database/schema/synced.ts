@@ -71,6 +71,18 @@ export const entries = sqliteTable(
   },
   (table) => [
     index('entries_diary_order').on(table.projectId, table.localDate, table.recordedAt, table.id),
+    index('entries_category_order').on(
+      table.projectId,
+      table.category,
+      table.localDate,
+      table.recordedAt,
+      table.id,
+    ),
+    index('entries_defect_state').on(table.projectId, table.category, table.defectClosedAt),
+    index('entries_closing_entry')
+      .on(table.defectClosingEntryId)
+      .where(sql`${table.defectClosingEntryId} is not null`),
+    index('entries_site_location').on(table.projectId, table.siteLocation, table.recordedAt),
   ],
 );
 
