@@ -20,7 +20,7 @@ export interface ServerOptions
   extendApp?: (app: App, context: ServerContext) => void | Promise<void>;
 }
 
-export interface Server {
+interface Server {
   app: App;
   context: ServerContext;
   /** Finishes the requests and jobs in progress, then closes every connection. */

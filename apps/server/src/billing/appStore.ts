@@ -21,7 +21,7 @@ import {
 
 const notificationSchema = z.object({ signedPayload: z.string() });
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   bundleId: string;
   appAppleId: number;
   rootCertificate: Buffer;
@@ -30,7 +30,7 @@ export interface AppStoreSettings {
   privateKey: string;
 }
 
-export interface AppStoreEnvironment {
+interface AppStoreEnvironment {
   name: Environment;
   verifier: SignedDataVerifier;
   api: AppStoreServerAPIClient;

@@ -31,7 +31,7 @@ const notificationSchema = z.object({
   voidedPurchaseNotification: purchaseReferenceSchema,
 });
 
-export interface GooglePlayConnection {
+interface GooglePlayConnection {
   packageName: string;
   api: androidpublisher_v3.Androidpublisher;
   idTokenVerifier: InstanceType<typeof auth.OAuth2>;
