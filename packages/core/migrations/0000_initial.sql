@@ -105,6 +105,16 @@ CREATE TABLE `uploads` (
 );
 --> statement-breakpoint
 CREATE INDEX `uploads_order` ON `uploads` (`error_code`,`failure_count`,`priority`);--> statement-breakpoint
+CREATE TABLE `search_documents` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`entry_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_documents_entryId_unique` ON `search_documents` (`entry_id`);--> statement-breakpoint
+CREATE TABLE `search_queue` (
+	`entry_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `acknowledged_mutations` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`mutation` text NOT NULL,
