@@ -212,7 +212,7 @@ CREATE TABLE `entries` (
 --> statement-breakpoint
 CREATE INDEX `entries_diary_order` ON `entries` (`project_id`,`local_date`,`recorded_at`,`id`);--> statement-breakpoint
 CREATE INDEX `entries_category_order` ON `entries` (`project_id`,`category`,`local_date`,`recorded_at`,`id`);--> statement-breakpoint
-CREATE INDEX `entries_defect_state` ON `entries` (`project_id`,`category`,`defect_closed_at`);--> statement-breakpoint
+CREATE INDEX `entries_defect_order` ON `entries` (`project_id`,`category`,`defect_closed_at`,`defect_due_date`,`recorded_at`,`id`);--> statement-breakpoint
 CREATE INDEX `entries_closing_entry` ON `entries` (`defect_closing_entry_id`) WHERE "entries"."defect_closing_entry_id" is not null;--> statement-breakpoint
 CREATE INDEX `entries_site_location` ON `entries` (`project_id`,`site_location`,`recorded_at`);--> statement-breakpoint
 CREATE TABLE `media_files` (
