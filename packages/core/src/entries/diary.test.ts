@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { createTestEntry, createTestPhoto, createTestProject } from '../../test/factories';
 import { openTestStore } from '../../test/testStore';
+import { updateDaySheet } from '../daySheet';
 import { getDiaryPage } from './diary';
 import { deleteEntry, getEntry, updateEntryTitle } from './entries';
 
@@ -37,9 +38,35 @@ it('counts the entries of each daily log', async () => {
   const { dailyLogs } = await getDiaryPage(store, projectId, null);
 
   expect(dailyLogs).toMatchObject([
-    { date: '2027-01-11', entryCount: 2 },
     { date: '2027-01-12', entryCount: 1 },
+    { date: '2027-01-11', entryCount: 2 },
   ]);
+});
+
+it('lists a day that has only a day sheet', async () => {
+  const { store, projectId } = await openDiary([MONDAY_MORNING]);
+  await updateDaySheet(store, { projectId, date: '2027-01-08' }, { isNoWorkDay: true });
+
+  const { dailyLogs } = await getDiaryPage(store, projectId, null);
+
+  expect(dailyLogs.at(-1)).toMatchObject({ date: '2027-01-08', entryCount: 0 });
+});
+
+it('starts at a given date', async () => {
+  const { store, projectId } = await openDiary([MONDAY_MORNING, TUESDAY_MORNING]);
+
+  const { entries } = await getDiaryPage(store, projectId, null, { latestDate: '2027-01-11' });
+
+  expect(entries).toMatchObject([{ recordedAt: MONDAY_MORNING }]);
+});
+
+it('filters by category', async () => {
+  const diary = await openDiary([MONDAY_MORNING]);
+  const id = await createTestEntry(diary, diary.projectId, { category: 'delay' });
+
+  const { entries } = await getDiaryPage(diary.store, diary.projectId, null, { category: 'delay' });
+
+  expect(entries).toMatchObject([{ id }]);
 });
 
 it('lowers the count when an entry is deleted', async () => {

@@ -4,11 +4,13 @@ import { desc, eq, sum } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { dailyLogs, entries, photos, projects } from '../database/schema';
 import type { Store } from '../database/store';
+import { selectOpenDefectCount } from '../defects';
 
 const COVER_PHOTO_COUNT = 3;
 
 export interface ProjectSummary extends Project {
   entryCount: number;
+  openDefectCount: number;
   lastEntry: Pick<Entry, 'recordedAt' | 'tzOffsetMin' | 'localDate'> | null;
   /** Thumbnails of the latest photos. */
   coverFileIds: string[];
@@ -37,6 +39,7 @@ async function selectSummary(db: Database, project: Project): Promise<ProjectSum
   return {
     ...project,
     entryCount: totals?.entryCount ?? 0,
+    openDefectCount: await selectOpenDefectCount(db, project.id),
     lastEntry: lastEntry ?? null,
     coverFileIds: coverPhotos.map((photo) => photo.fileId),
   };

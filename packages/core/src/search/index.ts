@@ -1,1 +1,3 @@
-export {};
+export type { Snippet } from './buildSnippet';
+export * from './searchEntries';
+export { updateSearchIndex } from './searchIndex';

@@ -7,23 +7,37 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 
-export function DayHeading({ dailyLog }: { dailyLog: DailyLog }): ReactNode {
+interface DayHeadingProps {
+  dailyLog: DailyLog;
+  /** Leaves out the count and the summary, which describe the whole day. */
+  isFiltered: boolean;
+}
+
+export function DayHeading({ dailyLog, isFiltered }: DayHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, getRelativeDay } = useFormatters();
-  const date = formatDate(dailyLog.date);
-  const day = getRelativeDay(dailyLog.date);
+  const { projectId, date, entryCount } = dailyLog;
+  const day = getRelativeDay(date);
   return (
-    <View style={styles.heading}>
-      <Text role="heading" variant="heading">
-        {day ? t('diary.relativeDate', { day, date }) : date}
-      </Text>
-      <Text variant="secondary">{t('common.entryCount', { count: dailyLog.entryCount })}</Text>
+    <View>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="heading">
+          {day ? t('diary.relativeDate', { day, date: formatDate(date) }) : formatDate(date)}
+        </Text>
+        {!isFiltered && (
+          <Text variant="secondary">
+            {entryCount === 0
+              ? t('diary.noEntries')
+              : t('common.entryCount', { count: entryCount })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -12,10 +12,21 @@ import { BottomBar } from '../../ui/Screen';
 /** Below this width, in points at normal text size, three labelled buttons do not fit one row. */
 const MIN_LABELLED_WIDTH = 360;
 
-export function DiaryActions({ projectId }: { projectId: string }): ReactNode {
+interface DiaryActionsProps {
+  projectId: string;
+  onStartLog?(): void;
+}
+
+export function DiaryActions({ projectId, onStartLog }: DiaryActionsProps): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
+
+  function openCapture(query: string): void {
+    onStartLog?.();
+    router.navigate(`/projects/${projectId}/capture${query}`);
+  }
+
   return (
     <BottomBar isRow>
       <Button
@@ -30,12 +41,12 @@ export function DiaryActions({ projectId }: { projectId: string }): ReactNode {
         variant="outline"
         icon={Camera}
         isIconOnly
-        onPress={() => router.navigate(`/projects/${projectId}/capture?start=camera`)}
+        onPress={() => openCapture('?start=camera')}
       />
       <Button
         label={t('diary.startLog')}
         icon={Mic}
-        onPress={() => router.navigate(`/projects/${projectId}/capture`)}
+        onPress={() => openCapture('')}
         style={styles.main}
       />
     </BottomBar>

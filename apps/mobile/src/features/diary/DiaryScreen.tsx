@@ -1,125 +1,100 @@
-import type { Project } from '@sitelog/protocol';
-import { router, useLocalSearchParams } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Files from 'lucide-react-native/icons/files';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { getToday, type DiaryFilter } from '@sitelog/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingScreen } from '../../shell/LoadingScreen';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
+import { useServices } from '../../shell/servicesContext';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
 import { VoiceIllustration } from '../../ui/illustrations/VoiceIllustration';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { ScreenList } from '../../ui/ScreenList';
 import { useProjectQuery } from '../projects/queries';
-import { useProjectActions } from '../projects/useProjectActions';
-import { KeepProjectSheet } from '../sync/KeepProjectSheet';
-import { SyncBanner } from '../sync/SyncBanner';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { DayHeading } from './DayHeading';
 import { DiaryActions } from './DiaryActions';
+import { DiaryHeader } from './DiaryHeader';
+import { DiaryIntro } from './DiaryIntro';
 import { buildDiaryItems, type DiaryItem } from './diaryItems';
-import { DraftNotice } from './DraftNotice';
 import { EntryCard } from './EntryCard';
-import { useDiaryQuery, useDraftSummariesQuery } from './queries';
+import { useDiaryQuery } from './queries';
 
-function renderItem({ item }: { item: DiaryItem }): ReactElement {
-  return item.type === 'day' ? (
-    <DayHeading dailyLog={item.dailyLog} />
-  ) : (
-    <EntryCard entry={item.entry} />
-  );
-}
-
-interface DiaryProps {
-  project: Project;
-  items: DiaryItem[];
-  onEndReached(): void;
-}
-
-function Diary({ project, items, onEndReached }: DiaryProps): ReactNode {
+function EmptyDiary({ isFiltered }: { isFiltered: boolean }): ReactNode {
   const { t } = useTranslation();
-  const [isKeepSheetOpen, setIsKeepSheetOpen] = useState(false);
-  const pullToRefresh = usePullToRefresh();
-  const draft = useDraftSummariesQuery().data?.find(({ projectId }) => projectId === project.id);
-  const { openMenu, overlay } = useProjectActions(project, {
-    extraActions: [
-      {
-        title: t('diary.pastReports'),
-        icon: Files,
-        onPress: () => router.navigate(`/projects/${project.id}/reports`),
-      },
-      {
-        title: t('sync.keep.title'),
-        icon: Download,
-        onPress: () => setIsKeepSheetOpen(true),
-      },
-    ],
-    onDeleted: () => router.dismissTo('/'),
-  });
-
-  const header = (
-    <>
-      <ScreenTitle
-        title={project.name}
-        subtitle={[project.client, project.siteLabel].filter(Boolean).join(' · ')}
-      />
-      <SyncBanner />
-      {project.status === 'archived' && (
-        <Notice tone="info" icon={Archive} title={t('diary.archivedTitle')} />
-      )}
-      {draft && <DraftNotice draft={draft} title={t('diary.draftTitle')} />}
-    </>
-  );
-
-  return (
-    <Screen>
-      <ScreenHeader>
-        <IconButton label={t('common.moreActions')} icon={Ellipsis} onPress={openMenu} />
-      </ScreenHeader>
-      <ScreenList
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        renderItem={renderItem}
-        header={header}
-        placeholder={
-          <EmptyState
-            illustration={<VoiceIllustration />}
-            title={t('diary.emptyTitle')}
-            message={t('diary.emptyMessage')}
-          />
-        }
-        onEndReached={onEndReached}
-        onEndReachedThreshold={2}
-        {...pullToRefresh}
-      />
-      <DiaryActions projectId={project.id} />
-      {overlay}
-      {isKeepSheetOpen && (
-        <KeepProjectSheet projectId={project.id} onClose={() => setIsKeepSheetOpen(false)} />
-      )}
-    </Screen>
+  return isFiltered ? (
+    <EmptyState
+      icon={ListFilter}
+      title={t('diary.noMatchTitle')}
+      message={t('diary.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      illustration={<VoiceIllustration />}
+      title={t('diary.emptyTitle')}
+      message={t('diary.emptyMessage')}
+    />
   );
 }
 
 export function DiaryScreen(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const today = getToday(useServices().clock);
+  const listRef = useRef<FlashListRef<DiaryItem>>(null);
+  const [filter, setFilter] = useState<DiaryFilter>({});
   const project = useProjectQuery(projectId).data;
-  const { data: diary, hasNextPage, fetchNextPage } = useDiaryQuery(projectId);
+  const {
+    data: diary,
+    isPlaceholderData,
+    hasNextPage,
+    fetchNextPage,
+  } = useDiaryQuery(projectId, filter);
+  const pullToRefresh = usePullToRefresh();
 
   if (project === null) return <NotFoundScreen />;
-  if (!project || !diary) return <LoadingScreen cardHeights={[28, 220, 110, 110]} />;
+  if (!project || !diary) return <LoadingScreen cardHeights={[40, 48, 220, 110]} />;
+
+  const isFiltered = filter.category !== undefined;
+  const hasDays = diary.pages.some((page) => page.dailyLogs.length > 0);
+  const isNewDiary = !hasDays && !isFiltered && !filter.latestDate && !isPlaceholderData;
+  const openingLog = { projectId, date: filter.latestDate ?? today, entryCount: 0 };
+
+  function jumpToDate(localDate: string): void {
+    setFilter({ ...filter, latestDate: localDate === today ? undefined : localDate });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
-    <Diary
-      project={project}
-      items={buildDiaryItems(diary.pages)}
-      onEndReached={() => hasNextPage && void fetchNextPage()}
-    />
+    <Screen>
+      <DiaryHeader project={project} latestDate={filter.latestDate} onJumpToDate={jumpToDate} />
+      <ScreenList
+        ref={listRef}
+        data={buildDiaryItems(diary.pages, isFiltered || isNewDiary ? null : openingLog)}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) =>
+          item.type === 'day' ? (
+            <DayHeading dailyLog={item.dailyLog} isFiltered={isFiltered} />
+          ) : (
+            <EntryCard entry={item.entry} />
+          )
+        }
+        header={
+          <DiaryIntro
+            project={project}
+            filter={isNewDiary ? null : filter}
+            onFilterChange={setFilter}
+          />
+        }
+        placeholder={<EmptyDiary isFiltered={isFiltered} />}
+        onEndReached={() => hasNextPage && void fetchNextPage()}
+        onEndReachedThreshold={2}
+        {...pullToRefresh}
+      />
+      {/* A new log must be in view afterwards, whatever was filtered. */}
+      <DiaryActions projectId={projectId} onStartLog={() => setFilter({})} />
+    </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { getCategoryTag } from '../details/categoryTags';
 import { getSyncTag, getTranscriptTag } from '../entry/statusTags';
 import { PhotoMosaic } from '../media/PhotoMosaic';
 import { sumDurations } from '../player/useClipPlayer';
@@ -35,14 +36,24 @@ function isSettled({ status, edited }: TranscriptView): boolean {
 export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, transcript, photos, clips, syncState } = entry;
+  const { title, transcript, photos, clips, syncState, siteLocation } = entry;
   const time = useFormatters().formatTime(entry.recordedAt, entry.tzOffsetMin);
   const excerpt = transcript ? getExcerpt(t, transcript) : '';
   const statusTag =
     transcript && !isSettled(transcript) ? getTranscriptTag(t, transcript.status) : null;
+  const categoryTag = getCategoryTag(t, entry);
   const syncTag = syncState === 'synced' ? null : getSyncTag(t, syncState);
   const photoCount = photos.length > 0 && t('common.photoCount', { count: photos.length });
-  const spokenParts = [time, title, excerpt, photoCount, statusTag?.label, syncTag?.label];
+  const spokenParts = [
+    time,
+    categoryTag?.label,
+    siteLocation,
+    title,
+    excerpt,
+    photoCount,
+    statusTag?.label,
+    syncTag?.label,
+  ];
 
   return (
     <Touchable
@@ -54,9 +65,15 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
         {time}
       </Text>
       <View style={styles.card}>
-        {statusTag && (
+        {(categoryTag ?? statusTag ?? siteLocation) !== null && (
           <TagRow>
-            <Tag {...statusTag} />
+            {categoryTag && <Tag {...categoryTag} />}
+            {statusTag && <Tag {...statusTag} />}
+            {siteLocation !== null && (
+              <Text variant="caption" numberOfLines={1}>
+                {siteLocation}
+              </Text>
+            )}
           </TagRow>
         )}
         {(title !== null || excerpt !== '') && (

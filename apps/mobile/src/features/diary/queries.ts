@@ -1,11 +1,14 @@
 import {
   getDiaryPage,
+  countDefects,
   listDraftSummaries,
   type DiaryCursor,
+  type DiaryFilter,
   type DiaryPage,
   type DraftSummary,
 } from '@sitelog/core';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -15,13 +18,25 @@ import {
 
 import { useAccount } from '../../shell/servicesContext';
 
-export function useDiaryQuery(projectId: string): UseInfiniteQueryResult<InfiniteData<DiaryPage>> {
+export function useDiaryQuery(
+  projectId: string,
+  filter: DiaryFilter = {},
+): UseInfiniteQueryResult<InfiniteData<DiaryPage>> {
   const { store } = useAccount();
   return useInfiniteQuery({
-    queryKey: ['diary', projectId],
-    queryFn: ({ pageParam }) => getDiaryPage(store, projectId, pageParam),
+    queryKey: ['diary', projectId, filter],
+    queryFn: ({ pageParam }) => getDiaryPage(store, projectId, pageParam, filter),
     initialPageParam: null as DiaryCursor | null,
     getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useOpenDefectCountQuery(projectId: string): UseQueryResult<number> {
+  const { store } = useAccount();
+  return useQuery({
+    queryKey: ['openDefectCount', projectId],
+    queryFn: async () => (await countDefects(store, projectId)).open,
   });
 }
 

@@ -1,6 +1,7 @@
 import type { ProjectSummary } from '@sitelog/core';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { DrawnCover } from '../../ui/illustrations/DrawnCover';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { SwipeRow } from '../../ui/SwipeRow';
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
@@ -37,7 +39,8 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
   const styles = useStyles();
   const { openMenu, swipeActions, overlay } = useProjectActions(project);
   const activityText = useActivityText(project);
-  const { id, name, siteLabel, client, coverFileIds } = project;
+  const { id, name, siteLabel, client, coverFileIds, openDefectCount: count } = project;
+  const defectsLabel = count > 0 && t('projects.openDefectsLabel', { count });
   const subtitle = siteLabel ?? client;
 
   return (
@@ -45,7 +48,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
       <SwipeRow actions={swipeActions}>
         <View style={styles.card}>
           <Touchable
-            label={[name, subtitle, activityText].filter(Boolean).join(', ')}
+            label={[name, subtitle, activityText, defectsLabel].filter(Boolean).join(', ')}
             onPress={() => router.navigate(`/projects/${id}`)}
             onLongPress={openMenu}
           >
@@ -70,7 +73,12 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
                   </Text>
                 ) : null}
               </View>
-              <Text variant="secondary">{activityText}</Text>
+              <View style={styles.activity}>
+                <Text variant="secondary">{activityText}</Text>
+                {count > 0 && (
+                  <Tag tone="danger" icon={Flag} label={t('projects.openDefects', { count })} />
+                )}
+              </View>
             </View>
           </Touchable>
           <View style={styles.menuButton}>
@@ -107,6 +115,13 @@ const useStyles = createStyles((colors) => ({
   cover: { flexDirection: 'row', gap: 2, height: COVER_HEIGHT },
   details: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   titles: { paddingEnd: TOUCH_TARGET_SIZE - SPACING.md },
+  activity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   menuButton: { position: 'absolute', top: COVER_HEIGHT + SPACING.xs, end: SPACING.xs },
   skeletonLines: { gap: 14, padding: SPACING.lg, paddingTop: SPACING.xs },
 }));

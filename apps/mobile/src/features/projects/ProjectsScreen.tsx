@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,6 +70,13 @@ export function ProjectsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader exit="none" title={t('projects.title')}>
+        {projects.length > 0 && (
+          <IconButton
+            label={t('search.open')}
+            icon={Search}
+            onPress={() => router.navigate('/search')}
+          />
+        )}
         <IconButton
           label={t('projects.settings')}
           icon={Settings}

@@ -1,1 +1,11 @@
-export const search = {} as const;
+export const search = {
+  open: 'Search',
+  placeholder: 'Search your diary',
+  thisProject: 'This project',
+  allProjects: 'All projects',
+  introTitle: 'Find anything you logged',
+  introMessage: 'Search titles, transcripts, photo captions and locations, in any language.',
+  noMatchTitle: 'Nothing found',
+  noMatchMessage: 'Check the spelling, or try fewer words.',
+  indexing: 'Still going through your diary. More results may appear.',
+} as const;
