@@ -1,1 +1,1 @@
-export {};
+export { getCompanyProfile, updateCompanyLogo, updateCompanyName } from './companyProfile';
