@@ -34,6 +34,6 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   projects: [createProject('ios', ALL_TESTS), createProject('android', BOTH_PLATFORM_TESTS)],
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
 };

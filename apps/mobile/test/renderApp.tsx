@@ -1,3 +1,12 @@
+// A bare import is not lazy. These compile slowly on an empty cache, and no timeout runs yet.
+import '@shopify/flash-list';
+import '@sitelog/core';
+import 'expo-image';
+import 'expo-router';
+import 'react-native-reanimated';
+import 'react-native-gesture-handler';
+import 'react-native-svg';
+
 import path from 'node:path';
 
 import type { AccountManager } from '@sitelog/core';
@@ -13,7 +22,7 @@ import { createTestPhone, type PhoneOptions, type TestPhone } from './harness/te
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 /** The first launch compiles the routes when Jest's cache is empty. */
-const LAUNCH_TIMEOUT_MS = 110_000;
+const LAUNCH_TIMEOUT_MS = 240_000;
 
 interface LaunchOptions<Data> extends PhoneOptions {
   /** The first route. A function receives what `seed` returned. */

@@ -3,8 +3,6 @@ interface NodeHost {
   fetch: typeof fetch;
   /** Loads a CommonJS module once per worker, instead of once per test file. */
   requireModule(specifier: string): unknown;
-  /** Loads a TypeScript or ES module that Jest cannot, such as one that uses pdf.js. */
-  importModule<Module>(specifier: string): Promise<Module>;
 }
 
 /** Set by `environment.js`. */
