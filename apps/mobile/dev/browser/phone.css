@@ -19,10 +19,11 @@
   padding-bottom: var(--inset-bottom) !important;
 }
 
-.system-bars {
+.status-bar {
   position: fixed;
   inset: 0;
-  z-index: 100000;
+  /* Below the app's modals, whose grey backdrop would cancel the blend. */
+  z-index: 1000;
   display: flex;
   align-items: start;
   gap: 8px;
@@ -36,22 +37,25 @@
   pointer-events: none;
 }
 
-.system-bars svg {
+.status-bar svg {
   height: 24px;
 }
 
-.system-bars::before {
+.status-bar::before {
   content: attr(data-time);
   flex: 1;
 }
 
-.system-bars::after {
+.phone body::after {
   content: '';
-  position: absolute;
+  position: fixed;
+  z-index: 100000;
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
   background: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
 }
 
 .pdf-view {

@@ -9,7 +9,7 @@ import { createApp } from '../../src/shell/createApp';
 import { useAccountManager, useServices } from '../../src/shell/servicesContext';
 import { setUpAccount } from '../demo/accountSetup';
 import { createBrowserServices } from './browserServices';
-import { SystemBars } from './components/SystemBars';
+import { StatusBar } from './components/StatusBar';
 import { fetchSignInCode } from './devApi';
 import { createDevControls, type DevControls } from './devControls';
 import { PHONE_READY_EVENT } from './phoneRemote';
@@ -45,8 +45,8 @@ export function startPhone(): void {
   controls.device.subscribe(() => document.dispatchEvent(new Event('visibilitychange')));
 
   document.documentElement.classList.add('phone');
-  const barsContainer = document.body.appendChild(document.createElement('div'));
-  createRoot(barsContainer).render(<SystemBars device={controls.device} />);
+  const statusBarContainer = document.body.appendChild(document.createElement('div'));
+  createRoot(statusBarContainer).render(<StatusBar device={controls.device} />);
 
   const services = createBrowserServices(controls, recorder);
   const bridge = <RemoteBridge controls={controls} recorder={recorder} />;

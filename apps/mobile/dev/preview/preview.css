@@ -51,7 +51,9 @@
   width: 390px;
   height: clamp(600px, 100vh - 44px, 844px);
   border: 0;
-  clip-path: inset(0 round 44px);
+  border-radius: 44px;
+  /* Without a mask, Chromium's software compositor paints outside the rounded corners. */
+  mask: linear-gradient(black, black);
 }
 
 .preview aside {

@@ -14,8 +14,8 @@ function formatClock(): string {
   return new Date().toLocaleTimeString('en-GB', { timeStyle: 'short' });
 }
 
-/** The status bar and home indicator, which show whether a screen respects the safe area. */
-export function SystemBars({ device }: Pick<DevControls, 'device'>): ReactElement {
+/** The status bar, which shows whether a screen respects the safe area. */
+export function StatusBar({ device }: Pick<DevControls, 'device'>): ReactElement {
   const NetworkIcon = NETWORK_ICONS[useStore(device).network];
   const [time, setTime] = useState(formatClock);
   useEffect(() => {
@@ -24,7 +24,7 @@ export function SystemBars({ device }: Pick<DevControls, 'device'>): ReactElemen
   }, []);
 
   return (
-    <div className="system-bars" aria-hidden data-time={time}>
+    <div className="status-bar" aria-hidden data-time={time}>
       <NetworkIcon size={18} strokeWidth={2.5} color="white" />
       <BatteryFull size={24} color="white" />
     </div>
