@@ -1,1 +1,8 @@
-export {};
+export * from './copyLastDay';
+export type { Day } from './days';
+export * from './daySheetViews';
+export * from './daySummaries';
+export * from './editDaySheet';
+export * from './parseNumber';
+export * from './suggestions';
+export * from './temperature';

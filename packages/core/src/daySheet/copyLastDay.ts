@@ -1,0 +1,102 @@
+import type { Crew, Equipment } from '@sitelog/protocol';
+import { and, desc, eq, lt, not } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import { deriveId } from '../database/deriveId';
+import { crews, equipment } from '../database/schema';
+import type { Store, Transaction } from '../database/store';
+import { foldText } from '../languages/foldText';
+import { applyChange } from '../sync/applyChange';
+import type { Day } from './days';
+import { selectDaySheet } from './daySheetViews';
+
+/** The crews and equipment of the last day with any, without those that the target day has. */
+export interface CopySource {
+  date: string;
+  crews: Crew[];
+  equipment: Equipment[];
+}
+
+async function selectLastDate(db: Database, day: Day): Promise<string | undefined> {
+  const dates: string[] = [];
+  for (const table of [crews, equipment]) {
+    const [row] = await db
+      .select({ date: table.date })
+      .from(table)
+      .where(
+        and(eq(table.projectId, day.projectId), lt(table.date, day.date), not(table.isRemoved)),
+      )
+      .orderBy(desc(table.date))
+      .limit(1);
+    if (row) dates.push(row.date);
+  }
+  return dates.sort().at(-1);
+}
+
+function getCopyId(sourceId: string, date: string): string {
+  return deriveId('copy', sourceId, date);
+}
+
+function getName(row: Crew | Equipment): string {
+  return foldText('company' in row ? `${row.company}\n${row.trade ?? ''}` : row.name);
+}
+
+/** Leaves out a row that was copied to `date` already, or was typed in there by hand. */
+function filterMissing<Row extends Crew | Equipment>(
+  sourceRows: Row[],
+  targetRows: Row[],
+  date: string,
+): Row[] {
+  const ids = new Set(targetRows.map((row) => row.id));
+  const names = new Set(targetRows.map(getName));
+  return sourceRows.filter((row) => !ids.has(getCopyId(row.id, date)) && !names.has(getName(row)));
+}
+
+async function selectCopySource(db: Database, day: Day): Promise<CopySource | null> {
+  const date = await selectLastDate(db, day);
+  if (date === undefined) return null;
+  const source = await selectDaySheet(db, { projectId: day.projectId, date });
+  const target = await selectDaySheet(db, day);
+  const missing = {
+    crews: filterMissing(source.crews, target.crews, day.date),
+    equipment: filterMissing(source.equipment, target.equipment, day.date),
+  };
+  return missing.crews.length + missing.equipment.length > 0 ? { date, ...missing } : null;
+}
+
+/** Returns null when there is nothing to copy. */
+export function getCopySource(store: Store, day: Day): Promise<CopySource | null> {
+  return store.read((db) => selectCopySource(db, day));
+}
+
+async function copyRow(
+  transaction: Transaction,
+  source: Crew | Equipment,
+  date: string,
+  createdAt: string,
+): Promise<void> {
+  const rowId = getCopyId(source.id, date);
+  const table = 'company' in source ? crews : equipment;
+  const wasRemoved = (await transaction.db.$count(table, eq(table.id, rowId))) > 0;
+  // Each mutation's schema drops the fields that it does not carry, such as the source's id.
+  const values = { ...source, date, createdAt };
+  await applyChange(
+    transaction,
+    'company' in values
+      ? { name: wasRemoved ? 'updateCrew' : 'createCrew', rowId, values }
+      : { name: wasRemoved ? 'updateEquipment' : 'createEquipment', rowId, values },
+  );
+}
+
+/** Copies crews and equipment. Weather and notes belong to their own day. */
+export function copyLastDay(store: Store, day: Day): Promise<void> {
+  return store.write(async (transaction) => {
+    const source = await selectCopySource(transaction.db, day);
+    if (!source) return;
+    for (const [index, row] of [...source.crews, ...source.equipment].entries()) {
+      // A millisecond apart, so that the copies keep their order.
+      const createdAt = new Date(Date.parse(transaction.timestamp) + index).toISOString();
+      await copyRow(transaction, row, day.date, createdAt);
+    }
+  });
+}

@@ -1,0 +1,106 @@
+import { MAX_CREW_SIZE, normalizeText, type Crew, type Equipment } from '@sitelog/protocol';
+import { eq } from 'drizzle-orm';
+
+import { crews, daySheets } from '../database/schema';
+import type { Store } from '../database/store';
+import { applyChange } from '../sync/applyChange';
+import type { Day } from './days';
+import { EMPTY_DAY_SHEET_FIELDS, getDaySheetId, type DaySheetFields } from './daySheetViews';
+
+export type CrewFields = Pick<Crew, 'company' | 'trade' | 'peopleCount' | 'hours'>;
+export type EquipmentFields = Pick<Equipment, 'name' | 'workingHours' | 'idleHours'>;
+
+/** Only changed fields are sent, so that another phone's edits of the other fields survive. */
+export function pickChangedFields<Fields extends object>(
+  previous: NoInfer<Fields>,
+  next: Fields,
+): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const key in next) {
+    if (next[key] !== previous[key]) changes[key] = next[key];
+  }
+  return changes;
+}
+
+function isEmpty(changes: object): boolean {
+  return Object.keys(changes).length === 0;
+}
+
+/** Writes nothing, not even the sheet's row, unless a field differs from what is stored. */
+export function updateDaySheet(
+  store: Store,
+  day: Day,
+  fields: Partial<DaySheetFields>,
+): Promise<void> {
+  const normalizedFields = { ...fields };
+  for (const key of ['note', 'noWorkReason'] as const) {
+    const text = fields[key];
+    if (typeof text === 'string') normalizedFields[key] = normalizeText(text) || null;
+  }
+
+  return store.write(async (transaction) => {
+    const rowId = getDaySheetId(day);
+    const row = await transaction.db.select().from(daySheets).where(eq(daySheets.id, rowId)).get();
+    const changes = pickChangedFields(row ?? EMPTY_DAY_SHEET_FIELDS, normalizedFields);
+    if (isEmpty(changes)) return;
+
+    if (!row) {
+      const values = { ...day, ...EMPTY_DAY_SHEET_FIELDS };
+      await applyChange(transaction, { name: 'createDaySheet', rowId, values });
+    }
+    await applyChange(transaction, { name: 'updateDaySheet', rowId, values: changes });
+  });
+}
+
+/** Returns the new crew's id. */
+export function addCrew(store: Store, day: Day, fields: CrewFields): Promise<string> {
+  return store.write(async (transaction) => {
+    const rowId = transaction.createId();
+    const values = { ...day, ...fields, createdAt: transaction.timestamp, isRemoved: false };
+    await applyChange(transaction, { name: 'createCrew', rowId, values });
+    return rowId;
+  });
+}
+
+export async function updateCrew(
+  store: Store,
+  crewId: string,
+  changes: Partial<CrewFields & Pick<Crew, 'isRemoved'>>,
+): Promise<void> {
+  if (isEmpty(changes)) return;
+  await store.write((transaction) =>
+    applyChange(transaction, { name: 'updateCrew', rowId: crewId, values: changes }),
+  );
+}
+
+/** Adds `delta` to the stored count, so that taps which outrun the screen all count. */
+export function adjustPeopleCount(store: Store, crewId: string, delta: number): Promise<void> {
+  return store.write(async (transaction) => {
+    const crew = await transaction.db.select().from(crews).where(eq(crews.id, crewId)).get();
+    if (!crew) throw new Error(`crews has no row ${crewId}`);
+    const peopleCount = Math.min(Math.max(crew.peopleCount + delta, 0), MAX_CREW_SIZE);
+    if (peopleCount === crew.peopleCount) return;
+    await applyChange(transaction, { name: 'updateCrew', rowId: crewId, values: { peopleCount } });
+  });
+}
+
+/** Returns the new row's id. */
+export function addEquipment(store: Store, day: Day, fields: EquipmentFields): Promise<string> {
+  return store.write(async (transaction) => {
+    const rowId = transaction.createId();
+    const values = { ...day, ...fields, createdAt: transaction.timestamp, isRemoved: false };
+    await applyChange(transaction, { name: 'createEquipment', rowId, values });
+    return rowId;
+  });
+}
+
+export async function updateEquipment(
+  store: Store,
+  equipmentId: string,
+  changes: Partial<EquipmentFields & Pick<Equipment, 'isRemoved'>>,
+): Promise<void> {
+  if (isEmpty(changes)) return;
+  await store.write((transaction) =>
+    applyChange(transaction, { name: 'updateEquipment', rowId: equipmentId, values: changes }),
+  );
+}
