@@ -5,7 +5,6 @@ import path from 'node:path';
 import { createFakeLocationProvider } from '@sitelog/core/dev/fakeLocationProvider';
 import { createFakeRecorder } from '@sitelog/core/dev/fakeRecorder';
 import { createNodeServices } from '@sitelog/core/dev/nodeServices';
-import { findChromium } from '@sitelog/core/dev/chromium';
 import {
   createProject,
   startAccountManager,
@@ -17,12 +16,13 @@ import { createTemporaryDatabase } from '@sitelog/server/dev/databases';
 import { startDevServer } from '@sitelog/server/dev/devServer';
 import { z } from 'zod';
 
-import { exitWithError, StartupError } from '../apps/server/src/config/startupError';
+import { exitWithError } from '../apps/server/src/config/startupError';
 import { convertToClips } from './demoReport/audioClips';
 import { captureEntries } from './demoReport/captureEntries';
 import { parseOptions, type DemoOptions } from './demoReport/options';
 import { syncAndTranscribe } from './demoReport/syncAndTranscribe';
 import { writeReport } from './demoReport/writeReport';
+import { checkChromium } from './dev/checkChromium';
 
 const EMAIL = 'demo@example.com';
 const PROJECT = { name: 'Demo site', client: null, siteLabel: null, vocabulary: null };
@@ -39,14 +39,6 @@ function runCleanups(): Promise<void> {
   return cleanupRun;
 }
 
-function assertChromiumInstalled(): void {
-  try {
-    findChromium();
-  } catch (error) {
-    throw error instanceof Error ? new StartupError(error.message) : error;
-  }
-}
-
 async function signIn(manager: AccountManager, apiUrl: string): Promise<Account> {
   await manager.requestCode(EMAIL, 'en');
   const response = await fetch(`${apiUrl}/dev/sign-in-code?email=${EMAIL}`);
@@ -55,7 +47,7 @@ async function signIn(manager: AccountManager, apiUrl: string): Promise<Account>
 }
 
 async function runDemo(options: DemoOptions): Promise<void> {
-  assertChromiumInstalled();
+  checkChromium();
   const directory = await mkdtemp(path.join(tmpdir(), 'sitelog-demo-'));
   cleanups.push(() => rm(directory, { recursive: true, force: true }));
   const clipFiles = await convertToClips(options.audioFiles, directory);

@@ -1,8 +1,9 @@
+import { execFileSync } from 'node:child_process';
+
 import { generateReport, getReportDefaults } from '@sitelog/core';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
 import { waitFor } from '@testing-library/react-native';
 
-import { nodeHost } from './harness/nodeHost';
 import { renderApp } from './renderApp';
 
 /** Printing launches Chromium. */
@@ -46,12 +47,24 @@ export async function seedReport(account, { services }, choices = {}) {
   return { projectId, reportId };
 }
 
-async function readPdf(bytes) {
-  return (await nodeHost.importModule('@sitelog/core/test/readPdf')).readPdf(bytes);
+/** pdf.js is an ES module that Jest cannot load, so it runs in its own process. */
+function readPdf(bytes) {
+  const script = `
+    import { buffer } from 'node:stream/consumers';
+    import { readPdf } from '@sitelog/core/test/readPdf';
+    console.log(JSON.stringify(await readPdf(await buffer(process.stdin))));`;
+  const nodeArguments = ['--import', 'tsx', '--input-type', 'module', '--eval', script];
+  return JSON.parse(
+    execFileSync(process.execPath, nodeArguments, { input: bytes, encoding: 'utf8' }),
+  );
 }
 
-/** Waits for the preview, and returns the contents of the PDF that it shows. */
-export async function readPreview({ pdfView }) {
-  await waitFor(() => expect(pdfView.isMounted()).toBe(true), { timeout: PRINT_TIMEOUT_MS });
-  return readPdf(pdfView.readBytes());
+export function waitForPreview({ pdfView }) {
+  return waitFor(() => expect(pdfView.isMounted()).toBe(true), { timeout: PRINT_TIMEOUT_MS });
+}
+
+/** Returns the contents of the PDF that the preview shows. */
+export async function readPreview(app) {
+  await waitForPreview(app);
+  return readPdf(app.pdfView.readBytes());
 }
