@@ -59,8 +59,13 @@ export function discardRejection(store: Store, rejectionId: string): Promise<voi
     }
     await deleteRows(transaction, 'entries', listOwnerIds(group, 'entryId'));
     await deleteRows(transaction, 'reports', listOwnerIds(group, 'reportId'));
-    // A project that was deleted elsewhere goes by itself, unless it has a draft.
-    if (group.subject === 'project' && group.reason !== 'project_deleted') {
+    if (group.subject !== 'project') return;
+    if (group.reason === 'project_deleted') {
+      // With nothing left to protect, the project goes by itself, unless it has a draft.
+      await transaction.db
+        .delete(rejectedMutations)
+        .where(eq(rejectedMutations.projectId, group.id));
+    } else {
       await deleteDraft(transaction, group.id);
       await deleteRows(transaction, 'projects', [group.id]);
     }

@@ -1,7 +1,13 @@
 // A mutation moves from `outbox` to `acknowledged_mutations` or `rejected_mutations`, and from
 // either back to `outbox`. It keeps its sequence, so it is always sent in its original order.
 
-import { BACKUP_RETENTION_DAYS, MUTATIONS, type Mutation } from '@sitelog/protocol';
+import {
+  BACKUP_RETENTION_DAYS,
+  entryDetailsSchema,
+  MUTATIONS,
+  type Mutation,
+  type MutationName,
+} from '@sitelog/protocol';
 import { millisecondsInDay } from 'date-fns/constants';
 import { lt, sql, type SQL } from 'drizzle-orm';
 
@@ -19,14 +25,24 @@ export type RejectedMutation = typeof rejectedMutations.$inferSelect;
 
 const SHARED_COLUMNS = sql`sequence, mutation, row_id, project_id, entry_id, report_id`;
 
+/** The app makes these by itself, or they mean nothing once their row is deleted. */
+const NAMES_WITHOUT_CONTENT: MutationName[] = [
+  'createProject',
+  'updateProject',
+  'updateEntryLocation',
+  'updateTranscript',
+  'revokeAudioLinks',
+];
+
 /**
  * Returns whether the mutation holds something that the user recorded or wrote and that no server
  * has had. Any other mutation is dropped when another phone deletes its row.
  */
 export function isUnsyncedContent({ mutation, appliedAtUs }: QueuedMutation): boolean {
-  if (appliedAtUs !== null || mutation.name === 'createProject') return false;
-  if (mutation.name === 'updateEntry') return 'title' in mutation.values;
-  return mutation.name === 'updatePhotoAnnotation' || isCreation(mutation);
+  if (appliedAtUs !== null || NAMES_WITHOUT_CONTENT.includes(mutation.name)) return false;
+  if (mutation.name !== 'updateEntry') return MUTATIONS[mutation.name].operation !== 'delete';
+  // A transcription updates an entry too, with its languages.
+  return Object.keys(mutation.values).some((field) => field in entryDetailsSchema.shape);
 }
 
 export function isCreation(mutation: Mutation): boolean {

@@ -75,7 +75,9 @@ function getSubject(problem: Problem, projectWideIds: Set<string | null>): Rejec
   if (reportId !== null || name === 'deleteReport')
     return { id: reportId ?? rowId, subject: 'report' };
   if (name === 'createSupportRequest') return { id: rowId, subject: 'supportRequest' };
-  return { id: rowId, subject: name === 'updateUser' ? 'settings' : 'project' };
+  if (projectId !== null || name === 'deleteProject')
+    return { id: projectId ?? rowId, subject: 'project' };
+  return { id: rowId, subject: 'settings' };
 }
 
 export interface ProblemGroup extends RejectionSubject {
@@ -103,7 +105,8 @@ export async function selectProblemGroups(db: Database): Promise<Map<string, Pro
       reason,
       projectId: problem.projectId,
       isSubjectUnsynced:
-        isDeleted || (problem.rowId === id && !!problem.name?.startsWith('create')),
+        isDeleted ||
+        (problem.rowId === id && subject !== 'settings' && !!problem.name?.startsWith('create')),
       problems: [],
     };
     group.problems.push(problem);

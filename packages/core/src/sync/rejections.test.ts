@@ -28,8 +28,10 @@ import {
 import { storePlan } from '../account/user';
 import { updateDraft } from '../capture/draft';
 import { drafts } from '../database/schema';
+import { updateDaySheet } from '../daySheet';
 import { deleteEntry, updateEntryTitle } from '../entries';
 import { deleteProject, getProject, updateProject } from '../projects';
+import { applyChange } from './applyChange';
 import { discardRejection, listMoveTargets, listRejections, moveRejection } from '.';
 
 const server = useTestServer({ runsWorkers: false });
@@ -167,6 +169,18 @@ describe('a project that another phone deleted', () => {
     expect(await listStoredFileNames(phone)).toEqual([]);
   });
 
+  it('stays while it has an unsynced day sheet, until that is discarded', async () => {
+    const { phone, projectId } = await deleteProjectElsewhere((phone, projectId) =>
+      updateDaySheet(phone.store, { projectId, date: '2027-01-11' }, { note: 'Pour delayed' }),
+    );
+    expect(await listRejections(phone.store)).toMatchObject([{ remedies: ['discard'] }]);
+
+    await discardRejection(phone.store, projectId);
+    await phone.syncNow();
+
+    expect(await getProject(phone.store, projectId)).toBeNull();
+  });
+
   it('stays while it has a draft', async () => {
     const { phone, projectId } = await deleteProjectElsewhere(startDraft);
 
@@ -206,6 +220,18 @@ describe('an entry that another phone deleted', () => {
     expect(await listRejections(phone.store)).toMatchObject([
       { id: entryId, reason: 'row_deleted' },
     ]);
+  });
+
+  it('stays while it has a detail that the server never had', async () => {
+    const { phone, otherPhone, entryId } = await createPhonePair(server);
+    await deleteEntry(otherPhone.store, entryId);
+    await otherPhone.syncNow();
+
+    const change = { name: 'updateEntry', rowId: entryId, values: { siteLocation: 'Level 2' } };
+    await phone.store.write((transaction) => applyChange(transaction, change));
+    await phone.syncNow();
+
+    expect(await listEntryRows(phone)).toMatchObject([{ siteLocation: 'Level 2' }]);
   });
 
   it('stays while it has an unconfirmed file', async () => {

@@ -55,13 +55,17 @@ async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejecti
       .where(inList(reports.id, listOwnerIds(group, 'reportId')))
       .orderBy(asc(reports.createdAt)),
   };
-  const isEmpty = affected.entries.length + affected.reports.length === 0;
+  const isMovable = affected.entries.length + affected.reports.length > 0;
+  const isAvailable: Record<Remedy, boolean> = {
+    retry: true,
+    move: isMovable,
+    // A deleted project that only its draft keeps here has nothing to discard.
+    discard: isMovable || problems.some((problem) => problem.name !== null),
+  };
   return {
     ...summary,
     ...affected,
-    remedies: REMEDIES[group.reason].filter(
-      (remedy) => !isEmpty || (remedy !== 'move' && group.reason !== 'project_deleted'),
-    ),
+    remedies: REMEDIES[group.reason].filter((remedy) => isAvailable[remedy]),
     projectName: project?.name ?? null,
     hasDraft:
       group.subject === 'project' && (await db.$count(drafts, eq(drafts.projectId, projectId))) > 0,

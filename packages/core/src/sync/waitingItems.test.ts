@@ -1,0 +1,51 @@
+import { expect, it } from 'vitest';
+
+import { createTestEntry, createTestProject } from '../../test/factories';
+import { openTestStore } from '../../test/testStore';
+import { deleteEntry, updateEntryTitle } from '../entries';
+import { updateProject } from '../projects';
+import { countWaitingEntries, getWaitingList, getWaitReason } from '.';
+
+async function createUnsyncedEntry() {
+  const account = await openTestStore();
+  const projectId = await createTestProject(account);
+  const entryId = await createTestEntry(account, projectId);
+  return { account, store: account.store, projectId, entryId };
+}
+
+it('counts an entry once, however many of its changes wait', async () => {
+  const { store, entryId } = await createUnsyncedEntry();
+
+  await updateEntryTitle(store, entryId, 'Crack in B2');
+
+  expect(await countWaitingEntries(store)).toBe(1);
+});
+
+it('counts a changed project and a deleted entry as two other changes', async () => {
+  const { store, projectId, entryId } = await createUnsyncedEntry();
+
+  await updateProject(store, projectId, { name: 'Block C' });
+  await deleteEntry(store, entryId);
+
+  expect(await getWaitingList(store)).toEqual({ entries: [], entryCount: 0, otherChangeCount: 2 });
+});
+
+it('lists the newest entries up to the limit, and counts them all', async () => {
+  const { account, store, projectId } = await createUnsyncedEntry();
+  const id = await createTestEntry(account, projectId, { recordedAt: '2027-02-01T08:00:00.000Z' });
+
+  expect(await getWaitingList(store, 1)).toMatchObject({ entries: [{ id }], entryCount: 2 });
+});
+
+it.each([
+  ['offline', 'offline'],
+  ['failing', 'serverFailing'],
+  ['syncing', 'queued'],
+])('explains the activity %s as %s', async (activity, type) => {
+  const { store } = await createUnsyncedEntry();
+  const { entries } = await getWaitingList(store);
+
+  const reason = getWaitReason(entries[0], { activity, isMetered: false, activeUploads: {} });
+
+  expect(reason).toEqual({ type });
+});
