@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { DaySummaryRow } from '../daySheet/DaySummaryRow';
 
 interface DayHeadingProps {
   dailyLog: DailyLog;
@@ -32,6 +33,7 @@ export function DayHeading({ dailyLog, isFiltered }: DayHeadingProps): ReactNode
           </Text>
         )}
       </View>
+      {!isFiltered && <DaySummaryRow projectId={projectId} date={date} />}
     </View>
   );
 }
