@@ -1,2 +1,3 @@
+export { closeDefect, getDefectLinks, reopenDefect, type DefectLinks } from './closeDefect';
 export * from './defectLists';
 export * from './defectStatus';

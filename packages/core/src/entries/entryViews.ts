@@ -1,5 +1,5 @@
 import type { AudioClip, Entry, Photo } from '@sitelog/protocol';
-import { asc, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { asc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import {
@@ -27,6 +27,7 @@ export interface EntrySelection {
   orderBy: SQL[];
   /** At most a few hundred, because the ids become query parameters. */
   limit: number;
+  offset?: number;
 }
 
 function groupByEntry<Row extends { entryId: string }>(rows: Row[]): Map<string, Row[]> {
@@ -41,14 +42,15 @@ function groupByEntry<Row extends { entryId: string }>(rows: Row[]): Map<string,
 
 export async function selectEntryViews(
   db: Database,
-  { where, orderBy, limit }: EntrySelection,
+  { where, orderBy, limit, offset = 0 }: EntrySelection,
 ): Promise<EntryView[]> {
   const entryRows = await db
     .select({ ...getTableColumns(entries), syncState: entrySyncState })
     .from(entries)
     .where(where)
     .orderBy(...orderBy)
-    .limit(limit);
+    .limit(limit)
+    .offset(offset);
   const entryIds = entryRows.map((entry) => entry.id);
 
   const clipGroups = groupByEntry(
@@ -86,4 +88,13 @@ export async function selectEntryViews(
       transcript: transcript ? buildTranscriptView(transcript, edits, job) : null,
     };
   });
+}
+
+export async function selectEntryView(db: Database, entryId: string): Promise<EntryView | null> {
+  const [entry] = await selectEntryViews(db, {
+    where: eq(entries.id, entryId),
+    orderBy: [],
+    limit: 1,
+  });
+  return entry ?? null;
 }

@@ -2,3 +2,6 @@ export * from './diary';
 export * from './entries';
 export type { EntryView } from './entryViews';
 export * from './formatCoordinates';
+export { updateEntryDetails, updatePhotoCaption } from './entryDetails';
+export * from './suggestions';
+export * from './delayDuration';

@@ -2,6 +2,7 @@ import { formatCoordinates, type EntryView } from '@sitelog/core';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../shell/servicesContext';
 import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { SuggestedFieldRow } from '../details/SuggestedFieldRow';
 import { getSyncTag } from './statusTags';
 
 function LocationRow({ entry }: { entry: EntryView }): ReactNode {
@@ -68,10 +70,19 @@ function BackupRow({ entry }: { entry: EntryView }): ReactNode {
 }
 
 export function EntryFacts({ entry }: { entry: EntryView }): ReactNode {
+  const { t } = useTranslation();
   return (
     <ListGroup>
+      <SuggestedFieldRow entry={entry} field="siteLocation" />
       <LocationRow entry={entry} />
       <BackupRow entry={entry} />
+      <ListRow
+        icon={RotateCcwClock}
+        title={t('history.title')}
+        subtitle={t('history.summary')}
+        isStrong
+        onPress={() => router.navigate(`/entries/${entry.id}/history`)}
+      />
     </ListGroup>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Text } from '../../ui/Text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { StoredImage } from '../media/StoredImage';
@@ -30,7 +31,10 @@ export function EntryPhotos({ entry }: { entry: EntryView }): ReactNode {
       {entry.photos.map((photo, index) => (
         <Touchable
           key={photo.id}
-          label={t('entry.photos.open', { number: index + 1, total })}
+          label={[t('entry.photos.open', { number: index + 1, total }), photo.caption]
+            .filter(Boolean)
+            .join(', ')}
+          style={{ width: rowWidth * getWidthFraction(index, total) }}
           onPress={() => router.navigate(`/entries/${entry.id}/photos?photoId=${photo.id}`)}
         >
           <StoredImage
@@ -40,9 +44,14 @@ export function EntryPhotos({ entry }: { entry: EntryView }): ReactNode {
               styles.photo,
               index === 0 && styles.first,
               index === total - 1 && styles.last,
-              { width: rowWidth * getWidthFraction(index, total), height: total === 1 ? 232 : 180 },
+              { height: total === 1 ? 232 : 180 },
             ]}
           />
+          {photo.caption !== null && (
+            <Text variant="caption" numberOfLines={2} style={styles.caption}>
+              {photo.caption}
+            </Text>
+          )}
         </Touchable>
       ))}
     </ScrollView>
@@ -53,6 +62,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   row: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
   photo: { borderRadius: 6 },
+  caption: { paddingTop: 6, paddingHorizontal: SPACING.xs },
   first: { borderTopStartRadius: RADIUS.card, borderBottomStartRadius: RADIUS.card },
   last: { borderTopEndRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
 });

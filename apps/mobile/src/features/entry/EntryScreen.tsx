@@ -16,6 +16,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen, ScreenBody } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { Touchable } from '../../ui/Touchable';
+import { CloseDefectBar } from '../defects/CloseDefectBar';
+import { getCategoryTag } from '../details/categoryTags';
+import { DetailsSection } from '../details/DetailsSection';
 import { EntryPlayer } from '../player/EntryPlayer';
 import { EntryFacts } from './EntryFacts';
 import { EntryPhotos } from './EntryPhotos';
@@ -33,7 +36,9 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
   const overlayProps = { entry, onClose: () => setOverlay(null) };
   const { recordedAt, tzOffsetMin, transcript } = entry;
   const title = entry.title ?? t('entry.untitled', { time: formatTime(recordedAt, tzOffsetMin) });
-  const dateTime = formatDateTime(recordedAt, tzOffsetMin);
+  const subtitle = [formatDateTime(recordedAt, tzOffsetMin), entry.siteLocation]
+    .filter(Boolean)
+    .join(' · ');
 
   const titleAction = {
     title: t(entry.title === null ? 'entry.addTitle' : 'entry.editTitle'),
@@ -55,7 +60,7 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader>
+      <ScreenHeader title={getCategoryTag(t, entry)?.label}>
         <IconButton
           label={t('common.moreActions')}
           icon={Ellipsis}
@@ -64,11 +69,11 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
       </ScreenHeader>
       <ScreenBody>
         <Touchable
-          label={`${title}, ${dateTime}`}
+          label={`${title}, ${subtitle}`}
           accessibilityHint={titleAction.title}
           onPress={titleAction.onPress}
         >
-          <ScreenTitle title={title} subtitle={dateTime} />
+          <ScreenTitle title={title} subtitle={subtitle} />
         </Touchable>
         {entry.photos.length > 0 && <EntryPhotos entry={entry} />}
         {transcript && (
@@ -82,8 +87,12 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
             />
           </Card>
         )}
+        <DetailsSection entry={entry} />
         <EntryFacts entry={entry} />
       </ScreenBody>
+      {entry.category === 'defect' && entry.defectClosedAt === null && (
+        <CloseDefectBar defect={entry} />
+      )}
 
       {overlay === 'menu' && (
         <ActionSheet

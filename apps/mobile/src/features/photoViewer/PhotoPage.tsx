@@ -22,6 +22,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useFileUriQuery } from '../media/queries';
+import { PhotoCaption } from './PhotoCaption';
 import { ZoomableView, type ZoomHandle } from './ZoomableView';
 
 interface PhotoPageProps {
@@ -94,6 +95,7 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
             />
           </View>
         )}
+        <PhotoCaption photo={photo} />
         <Text variant="secondary" isCentered>
           {t(photo.isImported ? 'entry.photos.imported' : 'entry.photos.taken', { dateTime })}
         </Text>

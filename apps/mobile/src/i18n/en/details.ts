@@ -1,5 +1,4 @@
 export const details = {
-  category: 'Category',
   categories: {
     progress: 'Progress',
     inspection: 'Inspection',
@@ -17,5 +16,28 @@ export const details = {
   },
   delay: {
     withDuration: 'Delay · {{duration}}',
+    prompt: 'Add how long it lasted, and why',
+    causePrompt: 'Add the cause',
+    hours: 'Hours',
+    minutes: 'Minutes',
+    hoursInvalid: 'Type a number up to {{max, number}}, such as 2 or 1.5.',
+    minutesInvalid: 'Type a number, such as 30.',
+    cause: 'Cause',
+    causePlaceholder: 'Concrete pump arrived late',
+  },
+  siteLocation: {
+    title: 'Location on site',
+    add: 'Add location on site',
+    withValue: 'Location on site: {{siteLocation}}',
+    prompt: 'Where?',
+    label: 'Level, room or grid line',
+    placeholder: 'Level 2, grid B2',
+  },
+  suggestions: 'Used on this project',
+  caption: {
+    title: 'Caption',
+    add: 'Add a caption',
+    edit: 'Edit caption',
+    placeholder: 'What does this photo show?',
   },
 } as const;

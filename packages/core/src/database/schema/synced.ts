@@ -78,7 +78,14 @@ export const entries = sqliteTable(
       table.recordedAt,
       table.id,
     ),
-    index('entries_defect_state').on(table.projectId, table.category, table.defectClosedAt),
+    index('entries_defect_order').on(
+      table.projectId,
+      table.category,
+      table.defectClosedAt,
+      table.defectDueDate,
+      table.recordedAt,
+      table.id,
+    ),
     index('entries_closing_entry')
       .on(table.defectClosingEntryId)
       .where(sql`${table.defectClosingEntryId} is not null`),

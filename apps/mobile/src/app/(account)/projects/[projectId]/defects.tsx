@@ -1,0 +1,1 @@
+export { DefectsScreen as default } from '../../../../features/defects/DefectsScreen';

@@ -1,0 +1,58 @@
+import { MAX_LINE_LENGTH, type Photo } from '@sitelog/protocol';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { TextEditSheet } from '../../ui/TextEditSheet';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useUpdateCaptionMutation } from '../details/queries';
+
+export function PhotoCaption({ photo: { id, caption } }: { photo: Photo }): ReactNode {
+  const { t } = useTranslation();
+  const updateCaption = useUpdateCaptionMutation(id);
+  const [isEditing, setIsEditing] = useState(false);
+  const action = t(caption === null ? 'details.caption.add' : 'details.caption.edit');
+
+  return (
+    <>
+      <Touchable
+        label={caption ?? action}
+        accessibilityHint={caption === null ? undefined : action}
+        onPress={() => setIsEditing(true)}
+        style={styles.row}
+      >
+        <Text variant="bodyStrong" isCentered numberOfLines={4} style={styles.text}>
+          {caption ?? action}
+        </Text>
+        <Icon icon={Pencil} size={17} color="secondaryText" />
+      </Touchable>
+      {isEditing && (
+        <TextEditSheet
+          title={action}
+          label={t('details.caption.title')}
+          placeholder={t('details.caption.placeholder')}
+          initialText={caption ?? ''}
+          maxLength={MAX_LINE_LENGTH}
+          mutation={updateCaption}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    marginBottom: -SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+});
