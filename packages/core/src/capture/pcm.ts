@@ -11,10 +11,11 @@ const FULL_LEVEL_DB = -10;
 
 /** Returns 16-bit little-endian PCM. */
 export function encodeSamples(samples: Float32Array): Uint8Array {
+  // Looked up once, because the loop runs 16,000 times for each second of audio.
+  const { max, min } = Math;
   const view = new DataView(new ArrayBuffer(samples.length * BYTES_PER_SAMPLE));
   samples.forEach((sample, index) => {
-    const value = Math.round(Math.max(-1, Math.min(1, sample)) * MAX_SAMPLE_VALUE);
-    view.setInt16(index * BYTES_PER_SAMPLE, value, true);
+    view.setInt16(index * BYTES_PER_SAMPLE, max(-1, min(1, sample)) * MAX_SAMPLE_VALUE, true);
   });
   return new Uint8Array(view.buffer);
 }
