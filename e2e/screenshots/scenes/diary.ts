@@ -11,6 +11,25 @@ export const scenes: Scenes = {
     await phone.waitForText('Start log');
     await capture('diary-full');
 
+    await phone.page.getByRole('radio', { name: 'Defects' }).click();
+    await phone.waitForText('Defect list');
+    await capture('diary-filtered');
+    await phone.page.getByRole('radio', { name: 'Visitors' }).click();
+    await phone.waitForText('Nothing in this category');
+    await capture('diary-no-match');
+    await phone.page.getByRole('radio', { name: 'All' }).click();
+
+    await phone.press('Search');
+    await phone.waitForText('Find anything you logged');
+    await capture('search-first-use');
+    await phone.page.getByRole('searchbox').fill('b2');
+    await phone.waitForText('Pęknięcie');
+    await capture('search-results');
+    await phone.page.getByRole('searchbox').fill('asbestos');
+    await phone.waitForText('Nothing found');
+    await capture('search-no-match');
+    await phone.press('Back');
+
     await phone.press('More actions');
     await phone.waitForText('Past reports');
     await capture('diary-menu');

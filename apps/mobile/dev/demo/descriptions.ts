@@ -1,12 +1,25 @@
-import type { Annotation, Entry, Language, TranscriptErrorCode } from '@sitelog/protocol';
+import type {
+  Annotation,
+  Crew,
+  DaySheet,
+  Entry,
+  EntryDetails,
+  Equipment,
+  Language,
+  TranscriptErrorCode,
+} from '@sitelog/protocol';
 
 import type { PictureName } from './pictures';
 
 /** Annotations are in pixels of the picture, which is 1600 by 1200. */
-export type PhotoDescription = PictureName | { picture: PictureName; annotation: Annotation };
+export type PhotoDescription =
+  PictureName | { picture: PictureName; annotation?: Annotation; caption?: string };
 
 export interface EntryDescription {
   title?: string;
+  details?: Partial<EntryDetails>;
+  /** A defect's due date, counted from today. */
+  dueInDays?: number;
   /** Defaults to today. */
   daysAgo?: number;
   /** Local time as `HH:MM`. Defaults to now. */
@@ -25,6 +38,15 @@ export interface EntryDescription {
   photos?: PhotoDescription[];
 }
 
+export interface DayDescription {
+  daysAgo: number;
+  sheet?: Partial<Omit<DaySheet, 'id' | 'projectId' | 'date'>>;
+  crews?: Pick<Crew, 'company' | 'trade' | 'peopleCount' | 'hours'>[];
+  equipment?: Pick<Equipment, 'name' | 'workingHours' | 'idleHours'>[];
+  /** Signs the day under this name. */
+  signerName?: string;
+}
+
 export interface ProjectDescription {
   name: string;
   client?: string;
@@ -32,4 +54,5 @@ export interface ProjectDescription {
   vocabulary?: string;
   isArchived?: boolean;
   entries?: EntryDescription[];
+  days?: DayDescription[];
 }

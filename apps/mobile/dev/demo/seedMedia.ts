@@ -54,8 +54,11 @@ export async function seedPhoto(
   takenAt: string,
 ): Promise<NewPhoto> {
   const { files, createId, annotationRenderer } = dependencies;
-  const { picture, annotation } =
-    typeof description === 'string' ? { picture: description, annotation: null } : description;
+  const {
+    picture,
+    annotation = null,
+    caption,
+  } = typeof description === 'string' ? { picture: description } : description;
   const image = await convertToJpeg(toSvgUri(drawPicture(picture)));
   const annotatedImage =
     annotation &&
@@ -72,6 +75,7 @@ export async function seedPhoto(
   return {
     id: createId(),
     takenAt,
+    caption,
     isImported: false,
     width: image.width,
     height: image.height,

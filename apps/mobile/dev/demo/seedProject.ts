@@ -1,6 +1,12 @@
 import {
+  addCrew,
+  addDays,
+  addEquipment,
   createProject,
   editTranscript,
+  getToday,
+  signDay,
+  updateDaySheet,
   updateProject,
   type Account,
   type Clock,
@@ -8,10 +14,12 @@ import {
 import { createFinishedEntry } from '@sitelog/core/dev/finishedEntry';
 
 import type { Services } from '../../src/services';
-import type { EntryDescription, ProjectDescription } from './descriptions';
+import type { DayDescription, EntryDescription, ProjectDescription } from './descriptions';
 import { seedClip, seedPhoto } from './seedMedia';
 
 const DEFAULT_CLIP_DURATION_SEC = 8;
+const SIGNATURE =
+  'M70 220Q150 20 170 90Q185 160 160 225Q230 120 255 170Q275 230 320 160Q345 130 360 185Q380 220 430 165L540 140';
 
 export interface SeededProject {
   projectId: string;
@@ -32,7 +40,12 @@ async function seedEntry(
   projectId: string,
   description: EntryDescription,
 ): Promise<SeededProject['entries'][number]> {
-  const { spokenLang = 'en', transcriptLang = 'en', locationStatus = 'ok' } = description;
+  const {
+    spokenLang = 'en',
+    transcriptLang = 'en',
+    locationStatus = 'ok',
+    dueInDays,
+  } = description;
   const recordingTime = getRecordingTime(services.clock, description);
   const recordedAt = recordingTime.toISOString();
   const dependencies = { ...services, files };
@@ -59,6 +72,8 @@ async function seedEntry(
     id: entryId,
     projectId,
     title: description.title ?? null,
+    defectDueDate: dueInDays === undefined ? null : addDays(getToday(services.clock), dueInDays),
+    ...description.details,
     recordedAt,
     tzOffsetMin: services.clock.getTzOffsetMin(recordingTime.getTime()),
     ...location,
@@ -73,6 +88,20 @@ async function seedEntry(
   return { entryId, photoIds: photos.map((photo) => photo.id) };
 }
 
+async function seedDay(
+  clock: Clock,
+  { store }: Account,
+  projectId: string,
+  description: DayDescription,
+): Promise<void> {
+  const { daysAgo, sheet, crews = [], equipment = [], signerName } = description;
+  const day = { projectId, date: addDays(getToday(clock), -daysAgo) };
+  if (sheet) await updateDaySheet(store, day, sheet);
+  for (const crew of crews) await addCrew(store, day, crew);
+  for (const item of equipment) await addEquipment(store, day, item);
+  if (signerName) await signDay(store, clock, day, { signerName, signature: SIGNATURE });
+}
+
 /** Writes the project with the same mutations as the app, so that it syncs like any other. */
 export async function seedProject(
   services: Services,
@@ -84,6 +113,7 @@ export async function seedProject(
   const entries = await Promise.all(
     (description.entries ?? []).map((entry) => seedEntry(services, account, projectId, entry)),
   );
+  for (const day of description.days ?? []) await seedDay(services.clock, account, projectId, day);
   if (description.isArchived) await updateProject(account.store, projectId, { status: 'archived' });
   return { projectId, entries };
 }
