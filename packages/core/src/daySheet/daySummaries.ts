@@ -2,21 +2,14 @@ import type { DaySheet } from '@sitelog/protocol';
 
 import type { Database } from '../database/database';
 import type { Store } from '../database/store';
-import { selectSignOffViews, type SignOffView } from '../signOff/signOffViews';
+import { getSignOffState, selectSignOffViews, type SignOffState } from '../signOff/signOffViews';
 import type { Day } from './days';
 import { EMPTY_DAY_SHEET_FIELDS, selectDaySheets } from './daySheetViews';
-
-export type SignOffState = 'unsigned' | 'signed' | 'changed';
 
 /** What the diary shows under a day's heading. */
 export interface DaySummary extends Pick<DaySheet, 'weather' | 'temperatureC' | 'isNoWorkDay'> {
   peopleCount: number;
   signOffState: SignOffState;
-}
-
-function getSignOffState(signOff: SignOffView | undefined): SignOffState {
-  if (!signOff) return 'unsigned';
-  return signOff.changes.length > 0 ? 'changed' : 'signed';
 }
 
 /** Reads the entries of a day only if that day is signed, and never those of another day. */
@@ -29,7 +22,7 @@ async function selectDaySummary(db: Database, { projectId, date }: Day): Promise
     temperatureC,
     isNoWorkDay,
     peopleCount: sheet?.totals.peopleCount ?? 0,
-    signOffState: getSignOffState(signOff),
+    signOffState: getSignOffState(signOff ?? null),
   };
 }
 

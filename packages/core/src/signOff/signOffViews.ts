@@ -16,6 +16,13 @@ export interface SignOffView extends SignOffComparison {
   earlier: SignOff[];
 }
 
+export type SignOffState = 'unsigned' | 'signed' | 'changed';
+
+export function getSignOffState(signOff: SignOffView | null): SignOffState {
+  if (!signOff) return 'unsigned';
+  return signOff.changes.length > 0 ? 'changed' : 'signed';
+}
+
 /** A removed crew or piece of equipment keeps its row, and so its name. */
 async function addRemovedNames(db: Database, changes: DayChange[]): Promise<void> {
   const deletions = changes.filter((change) => change.type === 'deleted');

@@ -1,0 +1,63 @@
+import { addDays, getToday } from '@sitelog/core';
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useServices } from '../../shell/servicesContext';
+import { IconButton } from '../../ui/IconButton';
+import { createStyles } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
+
+/** Changes the route's date in place, so that Back returns to the diary in one step. */
+export function DayPager({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { clock, DatePicker } = useServices();
+  const [isPicking, setIsPicking] = useState(false);
+  const today = getToday(clock);
+
+  function showDate(nextDate: string): void {
+    setIsPicking(false);
+    router.setParams({ date: nextDate });
+  }
+
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        label={t('daySheet.previousDay')}
+        icon={ArrowLeft}
+        isDirectional
+        onPress={() => showDate(addDays(date, -1))}
+      />
+      <IconButton
+        label={t('daySheet.chooseDay')}
+        icon={Calendar}
+        onPress={() => setIsPicking(true)}
+      />
+      <IconButton
+        label={t('daySheet.nextDay')}
+        icon={ArrowRight}
+        isDirectional
+        isDisabled={date >= today}
+        onPress={() => showDate(addDays(date, 1))}
+      />
+      {isPicking && (
+        <DatePicker
+          title={t('daySheet.chooseDay')}
+          value={date}
+          maximumDate={date > today ? date : today}
+          onSelect={showDate}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  pager: { flexDirection: 'row', borderRadius: RADIUS.full, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,81 @@
+import type { SignOffView } from '@sitelog/core';
+import type { SignOff } from '@sitelog/protocol';
+import Signature from 'lucide-react-native/icons/signature';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { Button } from '../../ui/Button';
+import { ListGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { BottomBar, ScreenBody } from '../../ui/Screen';
+import { goBack } from '../../ui/ScreenHeader';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { ChangeLists } from './ChangeLists';
+import { getSignOffTag } from './getSignOffTag';
+import { SignatureCard } from './SignatureCard';
+
+function EarlierSignOffs({ signOffs }: { signOffs: SignOff[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const [shownSignOff, setShownSignOff] = useState<SignOff | null>(null);
+  return (
+    <>
+      <ListGroup title={t('signOff.record.earlier')}>
+        {signOffs.map((signOff) => (
+          <ListRow
+            key={signOff.id}
+            icon={Signature}
+            title={signOff.signerName}
+            subtitle={formatDateTime(signOff.signedAt, signOff.tzOffsetMin)}
+            isStrong
+            onPress={() => setShownSignOff(signOff)}
+          />
+        ))}
+      </ListGroup>
+      {shownSignOff && (
+        <Sheet title={t('signOff.record.earlierTitle')} onClose={() => setShownSignOff(null)}>
+          <SignatureCard signOff={shownSignOff} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface SignOffRecordProps {
+  title: ReactNode;
+  signOff: SignOffView;
+  onSignAgain(): void;
+}
+
+export function SignOffRecord({ title, signOff, onSignAgain }: SignOffRecordProps): ReactNode {
+  const { t } = useTranslation();
+  const { current, earlier, changes, followUps } = signOff;
+  const isChanged = changes.length > 0;
+  return (
+    <>
+      <ScreenBody>
+        {title}
+        <SignatureCard signOff={current} tag={getSignOffTag(t, isChanged ? 'changed' : 'signed')} />
+        {!isChanged && (
+          <Text variant="secondary" isCentered>
+            {t('signOff.record.unchanged')}
+          </Text>
+        )}
+        <ChangeLists changes={changes} followUps={followUps} />
+        {earlier.length > 0 && <EarlierSignOffs signOffs={earlier} />}
+      </ScreenBody>
+      <BottomBar>
+        <Button
+          label={t('signOff.signAgain')}
+          icon={Signature}
+          variant={isChanged ? 'accent' : 'plain'}
+          size={isChanged ? 'large' : 'medium'}
+          onPress={onSignAgain}
+        />
+        {!isChanged && <Button label={t('common.done')} onPress={goBack} />}
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { SignOffView } from '@sitelog/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { Notice } from '../../ui/Notice';
+import { getSignOffTag } from './getSignOffTag';
+
+/** Two lines in either state, so that the first change does not move the sheet under a finger. */
+export function SignOffStatus({ signOff }: { signOff: SignOffView }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { signerName, signedAt, tzOffsetMin } = signOff.current;
+  const count = signOff.changes.length;
+  const { label, icon, tone } = getSignOffTag(t, count > 0 ? 'changed' : 'signed');
+  return (
+    <Notice
+      tone={tone}
+      icon={icon}
+      title={count > 0 ? label : t('signOff.signedBy', { name: signerName })}
+      message={
+        count > 0 ? t('signOff.changeCount', { count }) : formatDateTime(signedAt, tzOffsetMin)
+      }
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { expect, it } from 'vitest';
+
+import { useTestServer } from '../../../../apps/server/test/testServer';
+import { createTestCrew, createTestEquipment, signTestDay } from '../../test/dayFactories';
+import { createTestEntry, createTestPhoto } from '../../test/factories';
+import { createPhonePair, syncInTurn } from '../../test/syncFixtures';
+import { getEntry } from '../entries';
+import { getSignOffView } from '../signOff';
+import { listRejections } from '../sync';
+import { copyLastDay, getDaySheet, updateCrew, updateDaySheet } from '.';
+
+const server = useTestServer({ runsWorkers: false });
+
+async function createPair() {
+  const { phone, otherPhone, projectId } = await createPhonePair(server);
+  const phones = [phone, otherPhone];
+  return {
+    phone,
+    otherPhone,
+    projectId,
+    friday: { projectId, date: '2027-01-08' },
+    monday: { projectId, date: '2027-01-11' },
+    goOffline: () => phones.forEach((each) => each.setOffline(true)),
+
+    /** Syncs both phones, and returns what `read` gives on each, which must be the same. */
+    async converge(read) {
+      phones.forEach((each) => each.setOffline(false));
+      await syncInTurn(phone, otherPhone, phone);
+      const result = await read(phone.store);
+      expect(await read(otherPhone.store)).toEqual(result);
+      for (const each of phones) expect(await listRejections(each.store)).toEqual([]);
+      return result;
+    },
+  };
+}
+
+it('keeps the crews that two phones added offline', async () => {
+  const { phone, otherPhone, monday, goOffline, converge } = await createPair();
+  goOffline();
+
+  await createTestCrew(phone, monday, { company: 'Apex' });
+  await createTestCrew(otherPhone, monday, { company: 'Harlow' });
+
+  const sheet = await converge((store) => getDaySheet(store, monday));
+  expect(sheet.crews).toMatchObject([{ company: 'Apex' }, { company: 'Harlow' }]);
+});
+
+it('keeps the fields that two phones filled in offline', async () => {
+  const { phone, otherPhone, monday, goOffline, converge } = await createPair();
+  goOffline();
+
+  await updateDaySheet(phone.store, monday, { weather: 'rain' });
+  await updateDaySheet(otherPhone.store, monday, { temperatureC: -4.5, note: 'Road closed' });
+
+  const sheet = await converge((store) => getDaySheet(store, monday));
+  expect(sheet).toMatchObject({ weather: 'rain', temperatureC: -4.5, note: 'Road closed' });
+});
+
+it('makes no duplicate, and loses no edit, when two phones copy the last day', async () => {
+  const { phone, otherPhone, friday, monday, goOffline, converge } = await createPair();
+  await createTestCrew(phone, friday, { peopleCount: 9, hours: 8 });
+  await createTestEquipment(phone, friday);
+  await syncInTurn(phone, otherPhone);
+  goOffline();
+
+  await copyLastDay(phone.store, monday);
+  await copyLastDay(otherPhone.store, monday);
+  const [crew] = (await getDaySheet(phone.store, monday)).crews;
+  await updateCrew(phone.store, crew.id, { peopleCount: 5 });
+  await updateCrew(otherPhone.store, crew.id, { hours: 6 });
+
+  const sheet = await converge((store) => getDaySheet(store, monday));
+  expect(sheet.crews).toMatchObject([{ peopleCount: 5, hours: 6 }]);
+  expect(sheet.equipment).toHaveLength(1);
+});
+
+it('shows a day that was signed offline as unchanged on both phones', async () => {
+  const { phone, projectId, monday, goOffline, converge } = await createPair();
+  goOffline();
+  const photos = [await createTestPhoto(phone, { caption: 'Pęknięcie' })];
+  const defectId = await createTestEntry(phone, projectId, { category: 'defect', photos });
+  await createTestCrew(phone, monday, { hours: 7 + 20 / 60 });
+  await updateDaySheet(phone.store, monday, { temperatureC: -17.22 });
+
+  await signTestDay(phone, monday);
+
+  const view = await converge((store) => getSignOffView(store, monday));
+  expect((await getEntry(phone.store, defectId)).defectNumber).toBe(1);
+  expect(view).toMatchObject({ changes: [], followUps: [] });
+});
+
+it('reports what another phone had not synced at signing as added', async () => {
+  const { phone, otherPhone, monday, goOffline, converge } = await createPair();
+  goOffline();
+
+  await createTestCrew(otherPhone, monday, { company: 'Apex' });
+  await signTestDay(phone, monday);
+
+  const view = await converge((store) => getSignOffView(store, monday));
+  expect(view.changes).toMatchObject([{ type: 'added', kind: 'crew', name: 'Apex' }]);
+});
+
+it('keeps both sign-offs when two phones sign offline', async () => {
+  const { phone, otherPhone, monday, goOffline, converge } = await createPair();
+  goOffline();
+
+  await signTestDay(phone, monday);
+  await signTestDay(otherPhone, monday);
+
+  const view = await converge((store) => getSignOffView(store, monday));
+  expect(view.earlier).toHaveLength(1);
+});
