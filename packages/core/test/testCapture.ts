@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import { createFakeLocationProvider } from '../dev/fakeLocationProvider';
 import { createFakeRecorder } from '../dev/fakeRecorder';
@@ -65,4 +65,9 @@ export async function openTestCapture(options = {}) {
       return getEntry(store, await capture.saveDraft(projectId));
     },
   };
+}
+
+/** Like `expect.poll`, whose default timeout of one second is too short for a loaded machine. */
+export function pollValue<Value>(getValue: () => Value) {
+  return expect.poll(getValue, { timeout: 30_000 });
 }

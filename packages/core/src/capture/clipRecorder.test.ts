@@ -5,7 +5,7 @@ import { getFileName, MAX_CLIPS_PER_ENTRY } from '@sitelog/protocol';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createTestClip } from '../../test/factories';
-import { openTestCapture } from '../../test/testCapture';
+import { openTestCapture, pollValue } from '../../test/testCapture';
 import { listDraftSummaries, updateDraft } from './draft';
 
 const BYTES_PER_SEC = 32_000;
@@ -27,15 +27,13 @@ async function startRecording() {
 
 async function waitForJournal(phone, durationSec) {
   const { recordingId } = await phone.getDraft();
-  await expect
-    .poll(() => phone.files.getSizeBytes(`${recordingId}.journal`))
-    .toBe(44 + durationSec * BYTES_PER_SEC);
+  await pollValue(() => phone.files.getSizeBytes(`${recordingId}.journal`)).toBe(
+    44 + durationSec * BYTES_PER_SEC,
+  );
 }
 
 function waitUntilStopped({ capture }) {
-  return expect
-    .poll(() => capture.state.getState().recordingProjectId, { timeout: 20_000 })
-    .toBeNull();
+  return pollValue(() => capture.state.getState().recordingProjectId).toBeNull();
 }
 
 describe('recording', () => {

@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { openTestCapture } from '../../test/testCapture';
+import { openTestCapture, pollValue } from '../../test/testCapture';
 import { deleteEntry, getEntry } from '../entries/entries';
 
 async function recordWithLocationMode(mode) {
@@ -15,7 +15,7 @@ function isLocating({ capture }) {
 }
 
 function waitForSearchEnd(phone) {
-  return expect.poll(() => isLocating(phone)).toBe(false);
+  return pollValue(() => isLocating(phone)).toBe(false);
 }
 
 it('stores the fix with the entry', async () => {

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createTestJpeg } from '../../test/factories';
-import { openTestCapture } from '../../test/testCapture';
+import { openTestCapture, pollValue } from '../../test/testCapture';
 
 async function addPhoto(phone, values) {
   return phone.capture.addPhotos(phone.projectId, [await phone.createPickedPhoto(values)]);
@@ -109,9 +109,7 @@ describe('recovery', () => {
     const imageProcessor = { ...phone.imageProcessor, resize: neverSettle };
     const killed = await phone.launch({ imageProcessor });
     void killed.capture.addPhotos(phone.projectId, [await phone.createPickedPhoto()]);
-    await expect
-      .poll(async () => (await phone.getDraft()).photos)
-      .toMatchObject([{ copies: null }]);
+    await pollValue(async () => (await phone.getDraft()).photos).toMatchObject([{ copies: null }]);
 
     await phone.launch();
 

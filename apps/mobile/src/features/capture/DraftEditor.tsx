@@ -1,5 +1,5 @@
 import { hasDraftMedia, type DraftContent } from '@sitelog/core';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
@@ -42,9 +42,16 @@ export function DraftEditor({ projectId, draft, openingAction }: DraftEditorProp
   });
   useEffect(() => runOpeningAction(), []);
 
+  // On a small phone the notice may have been scrolled out of view.
+  const scrollRef = useRef<ScrollView>(null);
+  const noticeCause = problems.problem ?? recording.automaticStopReason;
+  useEffect(() => {
+    if (noticeCause) scrollRef.current?.scrollTo({ y: 0 });
+  }, [noticeCause]);
+
   return (
     <>
-      <ScrollView contentContainerStyle={styles.body}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.body}>
         <LanguageSelectors projectId={projectId} languages={draft} />
         <CaptureNotice
           problem={problems.problem}
