@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { createSession } from '../src/auth/sessions';
 import { finishRestore } from '../src/backup/finishRestore';
 
 // These copy the rows of every table as pg_dump and pg_restore would, without those programs and
@@ -46,4 +47,16 @@ export async function restoreBackup(server, backup) {
     }
   });
   return finishRestore(server.context);
+}
+
+/** Restores `backup`, and returns `account` with a new session. */
+export async function restoreAndSignIn(server, backup, { user }) {
+  await restoreBackup(server, backup);
+  const { sessionToken } = await createSession(server.context.db, user.id, new Date());
+  const headers = { authorization: `Bearer ${sessionToken}` };
+  return {
+    user,
+    sendRequest: (method, requestPath, body) =>
+      server.sendRequest(method, requestPath, body, headers),
+  };
 }

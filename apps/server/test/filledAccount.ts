@@ -2,11 +2,16 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import {
   buildAudioClip,
+  buildCrew,
+  buildDaySheet,
   buildEntry,
+  buildEquipment,
   buildMediaFile,
+  buildMutation,
   buildPhoto,
   buildProject,
   buildReport,
+  buildSignOff,
   buildSupportRequest,
   buildTranscript,
   buildTranscriptEdit,
@@ -21,7 +26,8 @@ export async function fillAccount(account) {
   const secret = `secret-${randomUUID()}`;
   const bytes = Buffer.from(secret.repeat(50));
   const project = buildProject({ name: secret });
-  const entry = buildEntry(project, { title: secret });
+  const entry = buildEntry(project, { title: secret, category: 'defect', defectCompany: secret });
+  const companyProfile = buildMutation('createCompanyProfile', randomUUID());
   const file = buildMediaFile(entry, bytes);
   const partialFile = buildMediaFile(entry, bytes);
   const rows = {
@@ -30,9 +36,15 @@ export async function fillAccount(account) {
     file,
     partialFile,
     clip: buildAudioClip(entry, { fileId: file.rowId }),
-    photo: buildPhoto(entry),
+    photo: buildPhoto(entry, { caption: secret }),
     transcript: buildTranscript(entry, { text: secret }),
     transcriptEdit: buildTranscriptEdit(entry, { text: secret }),
+    daySheet: buildDaySheet(project, { note: secret }),
+    crew: buildCrew(project, { company: secret }),
+    equipment: buildEquipment(project, { name: secret }),
+    signOff: buildSignOff(project, { signerName: secret }),
+    companyProfile,
+    companyName: buildMutation('updateCompanyProfile', companyProfile.rowId, { name: secret }),
     report: buildReport(project, {
       title: secret,
       entryIds: [entry.rowId],

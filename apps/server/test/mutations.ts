@@ -82,6 +82,57 @@ export function buildTranscriptEdit(entry, values = {}) {
   return buildEntryChild('createTranscriptEdit', entry, { ...defaults, ...values });
 }
 
+function buildDayRow(name, project, values) {
+  const day = { projectId: project.rowId, date: '2027-01-11' };
+  return buildMutation(name, randomUUID(), { ...day, ...values });
+}
+
+export function buildDaySheet(project, values = {}) {
+  return buildDayRow('createDaySheet', project, {
+    weather: 'rain',
+    temperatureC: 4,
+    note: null,
+    isNoWorkDay: false,
+    noWorkReason: null,
+    ...values,
+  });
+}
+
+export function buildCrew(project, values = {}) {
+  return buildDayRow('createCrew', project, {
+    createdAt: TIMESTAMP,
+    isRemoved: false,
+    company: 'Northern Formwork',
+    trade: null,
+    peopleCount: 4,
+    hours: 8,
+    ...values,
+  });
+}
+
+export function buildEquipment(project, values = {}) {
+  return buildDayRow('createEquipment', project, {
+    createdAt: TIMESTAMP,
+    isRemoved: false,
+    name: 'Tower crane',
+    workingHours: 6,
+    idleHours: 2,
+    ...values,
+  });
+}
+
+export function buildSignOff(project, values = {}) {
+  return buildDayRow('createSignOff', project, {
+    revision: 1,
+    signerName: 'Site manager',
+    signature: 'M10 10L200 120',
+    signedAt: TIMESTAMP,
+    tzOffsetMin: 0,
+    items: [],
+    ...values,
+  });
+}
+
 export function buildReport(project, values = {}) {
   return buildMutation('createReport', randomUUID(), {
     projectId: project.rowId,

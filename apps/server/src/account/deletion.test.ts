@@ -1,3 +1,5 @@
+import { TABLE_NAMES } from '@sitelog/protocol';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { expect, it } from 'vitest';
 
 import { fillAccount } from '../../test/filledAccount';
@@ -38,7 +40,8 @@ it('leaves nothing in any table or on disk, except the id in the deletion log', 
 
   await deleteAndPurge(account);
 
-  expect(tracesBefore.tables).toEqual(expect.arrayContaining(['public.transcripts', 'pgboss.job']));
+  const syncedTables = TABLE_NAMES.map((name) => `public.${toSnakeCase(name)}`);
+  expect(tracesBefore.tables).toEqual(expect.arrayContaining([...syncedTables, 'pgboss.job']));
   expect(await findTraces(account)).toEqual({
     tables: [],
     files: [`account-log/deleted/${account.user.id}`],

@@ -3,7 +3,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { idSchema, userSchema, type User } from '@sitelog/protocol';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import {
   createDirectoryDurably,
@@ -13,10 +13,11 @@ import {
 } from '../media/disk';
 
 // The account log holds the facts that a restore must not undo, so it is never restored itself.
-// Each fact is one file, which lets any number of processes write without a lock:
+// Each record is one file that is replaced atomically, so any number of processes can share it:
 //
 //   accounts/{userId}/account.json          an account that was created
 //   accounts/{userId}/projects/{projectId}  a project that was within the account's plan
+//   accounts/{userId}/defects/{projectId}   the entries that were given a defect number
 //   deleted/{userId}                        an account that was deleted
 
 const loggedAccountSchema = userSchema.omit({ plan: true });
@@ -64,6 +65,31 @@ export async function recordProjectCreation(
 
 export function listLoggedProjectIds(logDirectory: string, userId: string): Promise<string[]> {
   return listIds(path.join(getAccountDirectory(logDirectory, userId), 'projects'));
+}
+
+function getDefectsPath(logDirectory: string, userId: string, projectId: string): string {
+  return path.join(getAccountDirectory(logDirectory, userId), 'defects', projectId);
+}
+
+/** Returns the ids of the project's numbered entries, deleted ones included, from number 1. */
+export async function listLoggedDefectIds(
+  logDirectory: string,
+  userId: string,
+  projectId: string,
+): Promise<string[]> {
+  const filePath = getDefectsPath(logDirectory, userId, projectId);
+  const content = await ignoreMissingPath(readFile(filePath, 'utf8'));
+  return content === undefined ? [] : z.array(idSchema).parse(JSON.parse(content));
+}
+
+/** Replaces the list that `listLoggedDefectIds` returns. Hold the user's row lock across both. */
+export async function recordDefectIds(
+  logDirectory: string,
+  userId: string,
+  projectId: string,
+  entryIds: string[],
+): Promise<void> {
+  await writeRecord(getDefectsPath(logDirectory, userId, projectId), JSON.stringify(entryIds));
 }
 
 export function listDeletedAccountIds(logDirectory: string): Promise<string[]> {

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
-import { createBackup, restoreBackup } from '../../test/backup';
+import { createBackup, restoreAndSignIn, restoreBackup } from '../../test/backup';
 import { buildMutation, buildProject } from '../../test/mutations';
 import {
   acknowledgeMutations,
@@ -21,22 +21,9 @@ import { useTestServer } from '../../test/testServer';
 import { findAccount, findOrCreateAccount } from '../account/accounts';
 import { deleteAccount } from '../account/deletion';
 import { users } from '../account/schema';
-import { createSession } from '../auth/sessions';
 import { finishRestore } from './finishRestore';
 
 const server = useTestServer({ runsWorkers: false });
-
-/** Restores `backup`, and returns `account` with a new session. */
-async function restoreAndSignIn(backup, { user }) {
-  await restoreBackup(server, backup);
-  const { sessionToken } = await createSession(server.context.db, user.id, new Date());
-  const headers = { authorization: `Bearer ${sessionToken}` };
-  return {
-    user,
-    sendRequest: (method, requestPath, body) =>
-      server.sendRequest(method, requestPath, body, headers),
-  };
-}
 
 function signUp(email = `${randomUUID()}@example.com`) {
   return findOrCreateAccount(server.context, email, 'pl');
@@ -47,7 +34,7 @@ describe('phones', () => {
     const account = await server.createAccount();
     const { epoch } = await pullPage(account);
 
-    const restoredAccount = await restoreAndSignIn(await createBackup(server), account);
+    const restoredAccount = await restoreAndSignIn(server, await createBackup(server), account);
 
     const { body } = await restoredAccount.sendRequest('GET', `/sync/pull?epoch=${epoch}`);
     expect(body.code).toBe('epoch_changed');
@@ -71,7 +58,7 @@ describe('phones', () => {
       buildMutation('updateEntry', entry.rowId, { title: 'Earlier', spokenLang: 'pl' }),
       buildMutation('updateEntry', entry.rowId, { title: 'Later' }),
     ]);
-    const restoredAccount = await restoreAndSignIn(backup, account);
+    const restoredAccount = await restoreAndSignIn(server, backup, account);
 
     await applyMutations(restoredAccount, [later]);
     await applyMutations(restoredAccount, [earlier]);
@@ -86,7 +73,7 @@ describe('phones', () => {
     await server.context.db.update(users).set({ plan: 'pro' });
     const projects = [buildProject(), buildProject(), buildProject()];
     const replays = await acknowledgeMutations(account, projects);
-    const restoredAccount = await restoreAndSignIn(backup, account);
+    const restoredAccount = await restoreAndSignIn(server, backup, account);
 
     const outcomes = await pushMutations(restoredAccount, [...replays, buildProject()]);
 
@@ -101,7 +88,7 @@ describe('files', () => {
     const backup = await createBackup(server);
     await uploadFile(account, file, bytes);
 
-    const restoredAccount = await restoreAndSignIn(backup, account);
+    const restoredAccount = await restoreAndSignIn(server, backup, account);
 
     expect((await restoredAccount.sendRequest('GET', mediaPath)).body).toEqual(bytes);
   });
@@ -111,7 +98,7 @@ describe('files', () => {
     const backup = await createBackup(server);
     const { mutations, bytes, mediaPath } = await uploadRecording(account);
     const replays = await acknowledgeMutations(account, mutations);
-    const restoredAccount = await restoreAndSignIn(backup, account);
+    const restoredAccount = await restoreAndSignIn(server, backup, account);
 
     await applyMutations(restoredAccount, replays);
 
@@ -125,7 +112,7 @@ describe('files', () => {
     const directory = path.join(server.context.mediaDirectory, 'users', account.user.id);
     await rm(directory, { recursive: true });
 
-    const restoredAccount = await restoreAndSignIn(backup, account);
+    const restoredAccount = await restoreAndSignIn(server, backup, account);
 
     const status = await getUploadStatus(restoredAccount, file);
     expect(status).toEqual({ uploadedBytes: 0, uploadedAt: null });

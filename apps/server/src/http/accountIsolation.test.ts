@@ -164,14 +164,24 @@ const MUTATION_CASES = {
   deleteEntry: ['entry', {}],
   createAudioClip: ['clip', { durationSec: 1 }],
   createPhoto: ['photo', { width: 1 }],
+  updatePhotoCaption: ['photo', { caption: 'Changed' }],
   updatePhotoAnnotation: ['photo', { thumbnailFileId: crypto.randomUUID() }],
   createTranscript: ['transcript', { text: 'Changed' }],
   updateTranscript: ['transcript', { text: 'Changed' }],
   createTranscriptEdit: ['transcriptEdit', { text: 'Changed' }],
+  createDaySheet: ['daySheet', { note: 'Changed' }],
+  updateDaySheet: ['daySheet', { note: 'Changed' }],
+  createCrew: ['crew', { company: 'Changed' }],
+  updateCrew: ['crew', { company: 'Changed' }],
+  createEquipment: ['equipment', { name: 'Changed' }],
+  updateEquipment: ['equipment', { name: 'Changed' }],
+  createSignOff: ['signOff', { signerName: 'Changed' }],
   createReport: ['report', { title: 'Changed' }],
   revokeAudioLinks: ['report', { audioLinkToken: null }],
   deleteReport: ['report', {}],
   createMediaFile: ['file', { sizeBytes: 1 }],
+  createCompanyProfile: ['companyProfile', {}],
+  updateCompanyProfile: ['companyProfile', { name: 'Changed' }],
   createSupportRequest: ['supportRequest', { message: 'Changed' }],
 };
 
@@ -199,14 +209,14 @@ describe('every route', () => {
 });
 
 describe('every mutation', () => {
-  /** B's own rows under A's ids, without A's text. */
+  /** A's mutations under A's ids, without A's text. */
   function copyOwnerRows() {
-    return JSON.parse(JSON.stringify(Object.values(owner.rows)).replaceAll(owner.secret, 'Copy'));
+    return JSON.parse(JSON.stringify(owner.rows).replaceAll(owner.secret, 'Copy'));
   }
 
   function buildCaseMutation(name) {
     const [rowName, values] = MUTATION_CASES[name];
-    const row = owner.rows[rowName] ?? { rowId: owner.user.id };
+    const row = copyOwnerRows()[rowName] ?? { rowId: owner.user.id };
     return buildMutation(name, row.rowId, { ...row.values, ...values });
   }
 
@@ -216,7 +226,7 @@ describe('every mutation', () => {
 
   describe.each([
     ['no rows', () => []],
-    ['rows with the same ids', copyOwnerRows],
+    ['rows with the same ids', () => Object.values(copyOwnerRows())],
   ])('from an account with %s', (_title, createOwnRows) => {
     it.each(Object.keys(MUTATION_CASES))(
       "%s neither reads nor changes another account's data",

@@ -5,9 +5,13 @@ import { Rejection } from '../rejection';
 import type { audioClips, photos } from '../schema';
 import { matchIds } from '../tables';
 import type { CreateRule, LoadCreateRule, RuleContext } from './createRule';
+import { assignDefectNumbers } from './defectNumbers';
 
-export function loadEntryRule({ receivedAt }: RuleContext): CreateRule<Entry> {
-  return { acceptRow: (entry) => ({ ...entry, receivedAt }) };
+export function loadEntryRule(context: RuleContext): CreateRule<Entry> {
+  return {
+    acceptRow: (entry) => ({ ...entry, receivedAt: context.receivedAt }),
+    finish: () => assignDefectNumbers(context),
+  };
 }
 
 export function limitRowsPerEntry<Row extends { entryId: string }>(

@@ -18,10 +18,9 @@ import { loadProjectRule } from './projects';
 import { loadReportRule } from './reports';
 import { loadSupportRequestRule } from './supportRequests';
 
-/** A table that is not listed accepts every valid row whose parents exist. */
+/** A table without a rule accepts every valid row whose parents exist. */
 const RULE_LOADERS: { [Table in TableName]?: LoadCreateRule<Row<Table>> } = {
   projects: loadProjectRule,
-  entries: loadEntryRule,
   audioClips: limitRowsPerEntry(audioClips, MAX_CLIPS_PER_ENTRY),
   photos: limitRowsPerEntry(photos, MAX_PHOTOS_PER_ENTRY),
   signOffs: ({ receivedAt }) => ({ acceptRow: (signOff) => ({ ...signOff, receivedAt }) }),
@@ -43,7 +42,8 @@ export async function loadCreateRules(
     if (definition.operation === 'create') newRows[definition.table].push(getNewRow(mutation));
   }
 
-  const rules: CreateRules = {};
+  // An update can make an entry a defect, so every push needs this rule. Loading it makes no query.
+  const rules: CreateRules = { entries: loadEntryRule(context) };
   for (const tableName of TABLE_NAMES) {
     // A rule receives only rows that `mutationSchema` has validated for its own table.
     const loadRule = RULE_LOADERS[tableName] as LoadCreateRule<SyncedRow> | undefined;
