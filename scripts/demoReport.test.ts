@@ -4,9 +4,12 @@ import path from 'node:path';
 import { createTestJpeg } from '@sitelog/core/test/factories';
 import { createTemporaryDirectory } from '@sitelog/core/test/testStore';
 import getPort from 'get-port';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { runDemoReport } from './test/runDemoReport';
+
+// Each test starts a process that compiles the server, and some start Chromium too.
+vi.setConfig({ testTimeout: 180_000 });
 
 async function createInputDirectory() {
   const directory = await createTemporaryDirectory();
