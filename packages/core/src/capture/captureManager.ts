@@ -4,7 +4,14 @@ import type { ImageProcessor, PickedPhoto } from '../ports';
 import { createCaptureState, type CaptureStateStore } from './captureState';
 import { createClipRecorder, type ClipRecorderDependencies } from './clipRecorder';
 import { commitDraft, deleteDraft, deleteEmptyDraft } from './closeDraft';
-import { getDraftContent, getDrafts, hasDraftMedia, type DraftLanguages } from './draft';
+import {
+  getDraftContent,
+  getDrafts,
+  hasDraftMedia,
+  type DraftDetails,
+  type DraftLanguages,
+} from './draft';
+import { linkDraftToDefect } from './draftDefect';
 import {
   addDraftPhotos,
   finishDraftPhotos,
@@ -32,6 +39,9 @@ export interface CaptureManager {
   /** Works on a photo of a draft or of a saved entry. Null restores the original. */
   annotatePhoto(photoId: string, rendered: RenderedAnnotation | null): Promise<void>;
   setLanguages(projectId: string, languages: Partial<DraftLanguages>): Promise<void>;
+  setDetails(projectId: string, details: Partial<DraftDetails>): Promise<void>;
+  /** Makes an empty draft the "after" entry of the defect. */
+  linkDefect(projectId: string, defectId: string): Promise<void>;
   /** Includes a running clip. Returns the entry's id, or null when there is nothing to save. */
   saveDraft(projectId: string): Promise<string | null>;
   discardDraft(projectId: string): Promise<void>;
@@ -141,6 +151,11 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
       photoMutex.runExclusive(() => storeAnnotation(photoDependencies, photoId, rendered)),
 
     setLanguages: (projectId, languages) => writer.update(projectId, () => languages),
+
+    setDetails: (projectId, details) => writer.update(projectId, () => details),
+
+    linkDefect: (projectId, defectId) =>
+      store.write((transaction) => linkDraftToDefect(transaction, projectId, defectId)),
 
     saveDraft: (projectId) =>
       closeDraft(projectId, async () => {

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { drafts } from '../database/schema';
 import type { Transaction } from '../database/store';
+import { writeDefectClosure } from '../defects/closeDefect';
 import { createEntry, type NewPhoto } from '../entries/createEntry';
 import { queueFileDeletions } from '../media/fileDeletions';
 import { getDraftFileNames, hasDraftMedia, selectDraft, type DraftPhoto } from './draft';
@@ -18,7 +19,8 @@ export async function commitDraft(
 ): Promise<string | null> {
   const draft = await selectDraft(transaction.db, projectId);
   if (!draft || !hasDraftMedia(draft.content)) return null;
-  const { location, photos, recordingId, isAwaitingPhoto, ...values } = draft.content;
+  const { location, photos, recordingId, isAwaitingPhoto, repairedDefectId, ...values } =
+    draft.content;
   await createEntry(transaction, {
     ...values,
     ...location,
@@ -27,6 +29,7 @@ export async function commitDraft(
     title: null,
     photos: photos.map(toNewPhoto),
   });
+  if (repairedDefectId !== null) await writeDefectClosure(transaction, repairedDefectId, draft.id);
   await transaction.db.delete(drafts).where(eq(drafts.id, draft.id));
   return draft.id;
 }

@@ -12,12 +12,18 @@ import { getRecordingFileNames } from './clipFiles';
 export type EntryLocation = Pick<Entry, 'lat' | 'lng' | 'accuracyM' | 'locationStatus'>;
 export type DraftLanguages = Pick<Entry, 'spokenLang' | 'transcriptLang'>;
 
+export interface DraftDetails extends Pick<Entry, 'category' | 'siteLocation'> {
+  /** The defect that saving closes, with this draft as its "after" entry. */
+  repairedDefectId: string | null;
+}
+
 export interface DraftPhoto extends Omit<NewPhoto, keyof PhotoCopies> {
   /** Null from the moment the original is stored until its copies are made. */
   copies: PhotoCopies | null;
 }
 
-export interface DraftContent extends DraftLanguages, Pick<Entry, 'recordedAt' | 'tzOffsetMin'> {
+export interface DraftContent
+  extends DraftLanguages, DraftDetails, Pick<Entry, 'recordedAt' | 'tzOffsetMin'> {
   location: EntryLocation;
   clips: NewClip[];
   photos: DraftPhoto[];
@@ -57,6 +63,9 @@ async function createEmptyContent(db: Database): Promise<DraftContent> {
     tzOffsetMin: 0,
     spokenLang: user.defaultSpokenLang,
     transcriptLang: user.defaultTranscriptLang,
+    category: null,
+    siteLocation: null,
+    repairedDefectId: null,
     location: UNAVAILABLE_LOCATION,
     clips: [],
     photos: [],

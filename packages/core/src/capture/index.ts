@@ -6,6 +6,7 @@ export {
   hasDraftMedia,
   listDraftSummaries,
   type DraftContent,
+  type DraftDetails,
   type DraftLanguages,
   type DraftPhoto,
   type DraftSummary,

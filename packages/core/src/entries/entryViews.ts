@@ -10,6 +10,7 @@ import {
   transcriptionJobs,
   transcripts,
 } from '../database/schema';
+import { groupRows } from '../daySheet/days';
 import { entrySyncState, type SyncState } from '../sync/syncState';
 import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
 
@@ -31,13 +32,7 @@ export interface EntrySelection {
 }
 
 function groupByEntry<Row extends { entryId: string }>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.entryId);
-    if (group) group.push(row);
-    else groups.set(row.entryId, [row]);
-  }
-  return groups;
+  return groupRows(rows, (row) => row.entryId);
 }
 
 export async function selectEntryViews(

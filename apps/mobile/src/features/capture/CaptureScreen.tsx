@@ -12,9 +12,14 @@ import { useDraftQuery, useMicrophoneStatusQuery } from './queries';
 interface CaptureScreenProps {
   projectId: string;
   startsWithCamera: boolean;
+  defectId?: string;
 }
 
-export function CaptureScreen({ projectId, startsWithCamera }: CaptureScreenProps): ReactNode {
+export function CaptureScreen({
+  projectId,
+  startsWithCamera,
+  defectId,
+}: CaptureScreenProps): ReactNode {
   const project = useProjectQuery(projectId).data;
   const draft = useDraftQuery(projectId).data;
   const preferences = usePreferencesQuery().data;
@@ -33,7 +38,12 @@ export function CaptureScreen({ projectId, startsWithCamera }: CaptureScreenProp
       <Screen>
         <ScreenHeader exit="close" title={project?.name} />
         {isLoaded && (
-          <DraftEditor projectId={projectId} draft={draft} openingAction={getOpeningAction()} />
+          <DraftEditor
+            projectId={projectId}
+            draft={draft}
+            defectId={defectId}
+            openingAction={getOpeningAction()}
+          />
         )}
       </Screen>
     </ForcedDarkTheme>

@@ -7,11 +7,14 @@ import { CaptureControls } from './CaptureControls';
 import { CameraDeniedDialog, LeaveDialog } from './CaptureDialogs';
 import { CaptureNotice } from './CaptureNotice';
 import { ClipStrip } from './ClipStrip';
+import { DetailChips } from './DetailChips';
 import { LanguageSelectors } from './LanguageSelectors';
 import { LevelMeter } from './LevelMeter';
 import { LocationStatus } from './LocationStatus';
 import { PhotoStrip } from './PhotoStrip';
+import { useLinkDefectMutation } from './queries';
 import { RecordingTimer } from './RecordingTimer';
+import { RepairNotice } from './RepairNotice';
 import { useCaptureProblem } from './useCaptureProblem';
 import { useDraftClosing } from './useDraftClosing';
 import { usePhotoPicking } from './usePhotoPicking';
@@ -23,20 +26,29 @@ interface DraftEditorProps {
   projectId: string;
   draft: DraftContent;
   openingAction: OpeningAction;
+  /** The defect whose "after" photo the user came to take. */
+  defectId?: string;
 }
 
-export function DraftEditor({ projectId, draft, openingAction }: DraftEditorProps): ReactNode {
+export function DraftEditor({
+  projectId,
+  draft,
+  openingAction,
+  defectId,
+}: DraftEditorProps): ReactNode {
   const problems = useCaptureProblem();
   const recording = useRecording(projectId, problems);
   const picking = usePhotoPicking(projectId, draft.photos.length, problems);
   const hasMedia = recording.isRecording || hasDraftMedia(draft);
   const closing = useDraftClosing(projectId, hasMedia, problems);
+  const linkDefect = useLinkDefectMutation(projectId);
   const [recoveredDraftTime] = useState(hasMedia ? draft.recordedAt : null);
   const isRecovered = hasMedia && recoveredDraftTime === draft.recordedAt;
 
   // A recovered draft may be days old, so nothing is added to it unasked.
   const runOpeningAction = useEffectEvent(() => {
     if (isRecovered) return;
+    if (defectId !== undefined) linkDefect.mutate(defectId);
     if (openingAction === 'record') recording.start();
     if (openingAction === 'camera') picking.addPhotos('camera');
   });
@@ -53,6 +65,13 @@ export function DraftEditor({ projectId, draft, openingAction }: DraftEditorProp
     <>
       <ScrollView ref={scrollRef} contentContainerStyle={styles.body}>
         <LanguageSelectors projectId={projectId} languages={draft} />
+        <RepairNotice
+          projectId={projectId}
+          linkedDefectId={draft.repairedDefectId}
+          isLinkRefused={
+            isRecovered && defectId !== undefined && defectId !== draft.repairedDefectId
+          }
+        />
         <CaptureNotice
           problem={problems.problem}
           recording={recording}
@@ -73,6 +92,7 @@ export function DraftEditor({ projectId, draft, openingAction }: DraftEditorProp
           onOpenLibrary={() => picking.addPhotos('library')}
         />
       </ScrollView>
+      <DetailChips projectId={projectId} details={draft} />
       <CaptureControls
         recording={recording}
         hasClips={draft.clips.length > 0}

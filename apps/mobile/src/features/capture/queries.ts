@@ -2,6 +2,7 @@ import {
   getDraftContent,
   getStorageLevel,
   type DraftContent,
+  type DraftDetails,
   type DraftLanguages,
   type StorageLevel,
 } from '@sitelog/core';
@@ -62,6 +63,20 @@ export function useSetLanguagesMutation(
 ): UseMutationResult<void, Error, Partial<DraftLanguages>> {
   const { capture } = useAccount();
   return useMutation({ mutationFn: (languages) => capture.setLanguages(projectId, languages) });
+}
+
+/** A sheet sets `showsOwnError`, because it covers the toast. */
+export function useSetDetailsMutation(
+  projectId: string,
+  meta: { showsOwnError?: boolean } = {},
+): UseMutationResult<void, Error, Partial<DraftDetails>> {
+  const { capture } = useAccount();
+  return useMutation({ mutationFn: (details) => capture.setDetails(projectId, details), meta });
+}
+
+export function useLinkDefectMutation(projectId: string): UseMutationResult<void, Error, string> {
+  const { capture } = useAccount();
+  return useMutation({ mutationFn: (defectId) => capture.linkDefect(projectId, defectId) });
 }
 
 export function useRemoveClipMutation(projectId: string): UseMutationResult<void, Error, string> {

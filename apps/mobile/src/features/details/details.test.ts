@@ -2,6 +2,7 @@ import { getEntry, updateEntryDetails } from '@sitelog/core';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openCapture } from '../../../test/captureDriver';
 import { pressControl, typeText } from '../../../test/controls';
 import { openEntry } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
@@ -136,5 +137,28 @@ describe('caption', () => {
     expect(
       await screen.findByRole('button', { name: 'Photo 1 of 1, Missing toe board' }),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('in Capture', () => {
+  it('saves the category that is tapped while recording', async () => {
+    const app = await openCapture();
+    await app.speak(3);
+
+    await pressControl('Delivery', 'radio');
+
+    expect((await app.saveEntry()).category).toBe('delivery');
+  });
+
+  it('saves the location on site that is typed while recording', async () => {
+    const app = await openCapture();
+    await app.speak(3);
+
+    await pressControl('Add location on site');
+    await typeText('Level, room or grid line', 'Roof');
+    await pressControl('Save');
+    await waitFor(() => expect(screen.queryByLabelText('Level, room or grid line')).toBeNull());
+
+    expect((await app.saveEntry()).siteLocation).toBe('Roof');
   });
 });

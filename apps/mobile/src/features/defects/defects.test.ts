@@ -1,0 +1,169 @@
+import { getEntry } from '@sitelog/core';
+import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { layOutCanvas } from '../../../test/captureDriver';
+import { pressControl, typeText } from '../../../test/controls';
+import { openEntry } from '../../../test/diaryDriver';
+import { renderApp } from '../../../test/renderApp';
+
+const CLOSED_AT = '2027-01-08T15:00:00.000Z';
+
+function openDefect(values = {}, options = { isOffline: true }) {
+  return openEntry(() => ({ category: 'defect', ...values }), options);
+}
+
+function getDefect(app) {
+  return getEntry(app.getAccount().store, app.data);
+}
+
+function openList(defects) {
+  return renderApp({
+    async seed(account) {
+      const projectId = await createTestProject(account);
+      for (const values of defects)
+        await createTestEntry(account, projectId, { category: 'defect', ...values });
+      return projectId;
+    },
+    url: (projectId) => `/projects/${projectId}/defects`,
+  });
+}
+
+async function takeAfterPhoto(app) {
+  app.photoPicker.queueCameraPhoto();
+  await pressControl('Close defect');
+  await pressControl(/^Take an “after” photo/);
+  await layOutCanvas();
+  await pressControl('Done');
+  await screen.findByText('Saving closes this defect');
+}
+
+describe('a defect', () => {
+  it('has a pending number until the phone syncs', async () => {
+    const app = await openDefect();
+    await screen.findByText('Gets its number when this phone syncs');
+
+    app.setAirplaneMode(false);
+
+    expect(await screen.findByText('Defect 1 · Open')).toBeOnTheScreen();
+  });
+
+  it('saves the responsible company', async () => {
+    await openDefect();
+    await pressControl('Add responsible company');
+
+    await typeText('Company name', 'Apex');
+    await pressControl('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Apex, Responsible company' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is overdue once a past due date is picked', async () => {
+    const app = await openDefect();
+    await pressControl('Add due date');
+    await waitFor(() => expect(app.datePicker.isMounted()).toBe(true));
+
+    app.datePicker.selectDate('2027-01-10');
+
+    expect(await screen.findByText('Defect · Overdue')).toBeOnTheScreen();
+  });
+
+  it('can lose its due date', async () => {
+    await openDefect({ defectDueDate: '2027-01-13' });
+
+    await pressControl('Remove due date');
+
+    expect(await screen.findByText('Add due date')).toBeOnTheScreen();
+  });
+
+  it('closes without a photo and shows the time', async () => {
+    await openDefect();
+
+    await pressControl('Close defect');
+    await pressControl(/^Close without a photo/);
+
+    await screen.findByRole('heading', { name: 'Defect · Closed' });
+    expect(screen.getByText(/11 Jan 2027, 10:42\s+Gets its number/)).toBeOnTheScreen();
+  });
+
+  it('reopens after a confirmation', async () => {
+    await openDefect({ defectClosedAt: CLOSED_AT });
+
+    await pressControl('Reopen defect');
+    await screen.findByText('Reopen this defect?');
+    await pressControl('Reopen defect');
+
+    expect(await screen.findByText('Defect · Open')).toBeOnTheScreen();
+  });
+});
+
+describe('an "after" photo', () => {
+  it('closes the defect, and each entry leads to the other', async () => {
+    const app = await openDefect();
+    await takeAfterPhoto(app);
+
+    await pressControl('Save');
+    await pressControl(/^After the repair/);
+    await pressControl('Defect · Closed, This entry shows its repair');
+
+    await waitFor(() => expect(screen).toHavePathname(`/entries/${app.data}`));
+  });
+
+  it('leaves the defect open when the user removes the link', async () => {
+    const app = await openDefect();
+    await takeAfterPhoto(app);
+
+    await pressControl('Don’t link to this defect');
+    await pressControl('Save');
+
+    await waitFor(() => expect(screen).toHavePathname(`/entries/${app.data}`));
+    expect((await getDefect(app)).defectClosedAt).toBeNull();
+  });
+
+  it('waits for an unrelated unsaved log', async () => {
+    const app = await openDefect();
+    const { capture } = app.getAccount();
+    await capture.startRecording((await getDefect(app)).projectId);
+    app.recorder.feedAudio(2);
+    await capture.stopRecording();
+
+    await pressControl('Close defect');
+    await pressControl(/^Take an “after” photo/);
+
+    expect(await screen.findByText('Finish this unsaved log first')).toBeOnTheScreen();
+  });
+});
+
+describe('the defects list', () => {
+  it('says how to record the first defect', async () => {
+    await openList([]);
+
+    expect(await screen.findByText('No defects yet')).toBeOnTheScreen();
+  });
+
+  it('shows open defects, the overdue one first', async () => {
+    await openList([
+      { title: 'Loose rail' },
+      { title: 'Toe board', defectDueDate: '2027-01-08' },
+      { title: 'Crack', defectClosedAt: CLOSED_AT },
+    ]);
+
+    await screen.findByText(/^Overdue/);
+
+    const titles = screen
+      .getAllByText(/^(Loose rail|Toe board|Crack)$/)
+      .map((text) => text.props.children);
+    expect(titles).toEqual(['Toe board', 'Loose rail']);
+  });
+
+  it('shows the closed defects on request', async () => {
+    await openList([{ title: 'Crack', defectClosedAt: CLOSED_AT }]);
+    await screen.findByText('Nothing left open');
+
+    await pressControl('Closed · 1', 'radio');
+
+    expect(await screen.findByText('Crack')).toBeOnTheScreen();
+  });
+});
