@@ -1,4 +1,10 @@
-import type { CoreServices, ImageSize, PickedPhoto, TemporaryImage } from '@sitelog/core';
+import type {
+  CoreServices,
+  ImageSize,
+  LogoSource,
+  PickedPhoto,
+  TemporaryImage,
+} from '@sitelog/core';
 import type { Rectangle } from '@sitelog/protocol';
 import type { i18n } from 'i18next';
 import type { ComponentType, Ref } from 'react';
@@ -13,13 +19,15 @@ export interface Permissions {
   openSettings(): Promise<void>;
 }
 
-/** Each method resolves to an empty list when the user cancels. */
+/** Each method resolves to an empty list, or null, when the user cancels. */
 export interface PhotoPicker {
   /** The caller obtains the camera permission first. */
   takePhoto(): Promise<PickedPhoto[]>;
   pickPhotos(maxCount: number): Promise<PickedPhoto[]>;
   /** Returns, once, the result that arrived after Android destroyed the app behind the camera. */
   takePendingPhotos(): Promise<PickedPhoto[]>;
+  /** Rejects if the chosen file is not an image. */
+  pickLogo(): Promise<LogoSource | null>;
 }
 
 export interface OutgoingFile {

@@ -19,21 +19,26 @@ export function toSvgUri(svg: string): string {
   return `data:image/svg+xml,${encodeURIComponent(svg)}`;
 }
 
+function createContext({ width, height }: ImageSize): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  // This selects the CPU, which is faster than a GPU for a canvas that is drawn and read once.
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error(`no 2d context for a canvas of ${width}x${height}`);
+  context.imageSmoothingQuality = 'high';
+  return context;
+}
+
 async function drawJpeg(
   { width, height }: ImageSize,
   quality: number,
   draw: (context: CanvasRenderingContext2D) => void,
 ): Promise<TemporaryImage> {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  // This selects the CPU, which is faster than a GPU for a canvas that is drawn and read once.
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error(`no 2d context for a canvas of ${width}x${height}`);
+  const context = createContext({ width, height });
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
   draw(context);
   // `toBlob` encodes only in idle time, which takes seconds on a busy computer.
-  const blob = await (await fetch(canvas.toDataURL('image/jpeg', quality))).blob();
+  const blob = await (await fetch(context.canvas.toDataURL('image/jpeg', quality))).blob();
   return { width, height, uri: URL.createObjectURL(blob) };
 }
 
@@ -50,6 +55,12 @@ export function encodeJpeg(
 export async function convertToJpeg(uri: string): Promise<TemporaryImage> {
   const image = await loadImage(uri);
   return encodeJpeg(image, image);
+}
+
+export function encodePng(source: CanvasImageSource, { width, height }: ImageSize): string {
+  const context = createContext({ width, height });
+  context.drawImage(source, 0, 0, width, height);
+  return context.canvas.toDataURL('image/png');
 }
 
 export const imageProcessor: ImageProcessor = {

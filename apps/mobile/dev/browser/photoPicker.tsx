@@ -2,7 +2,7 @@ import type { PhotoPicker } from '../../src/services';
 import { PICTURE_NAMES } from '../demo/pictures';
 import { Camera } from './components/Camera';
 import { showOverlay } from './components/SystemDialog';
-import { choosePhotoFiles } from './photoFiles';
+import { chooseLogoFile, choosePhotoFiles } from './photoFiles';
 
 export function createPhotoPicker(): PhotoPicker {
   let openCount = 0;
@@ -18,6 +18,7 @@ export function createPhotoPicker(): PhotoPicker {
       const uris = await choosePhotoFiles(maxCount);
       return uris.map((uri) => ({ uri, isImported: true, takenAt: null }));
     },
+    pickLogo: chooseLogoFile,
     takePendingPhotos: async () => [],
   };
 }

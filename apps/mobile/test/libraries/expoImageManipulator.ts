@@ -7,7 +7,7 @@ import { createCacheFile } from './expoFileSystem';
 
 // expo-image-manipulator on sharp. It counts the native objects that are not yet released.
 
-export const SaveFormat = { JPEG: 'jpeg' };
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 export const nativeObjects = { liveCount: 0, peakCount: 0 };
 
 function createNativeObject<Members>(members: Members) {
@@ -29,10 +29,10 @@ export const ImageManipulator = {
         const size = { width: info.width, height: info.height };
         return createNativeObject({
           ...size,
-          async saveAsync({ format, compress }) {
+          async saveAsync({ format, compress = 1 }) {
             const quality = Math.round(compress * 100);
             const bytes = await sharp(data).toFormat(format, { quality }).toBuffer();
-            return { ...size, uri: createCacheFile(`${randomUUID()}.jpg`, bytes).uri };
+            return { ...size, uri: createCacheFile(`${randomUUID()}.${format}`, bytes).uri };
           },
         });
       },

@@ -1,6 +1,7 @@
 import type { PickedPhoto } from '@sitelog/core';
 import { writeTemporaryFile } from '@sitelog/core/dev/temporaryFiles';
 import { createTestJpeg } from '@sitelog/core/test/factories';
+import { createLogoSource } from '@sitelog/core/test/logoSource';
 
 import type { Permissions } from '../../src/services';
 
@@ -43,6 +44,10 @@ export function createFakePhotoPicker(temporaryDirectory: string, permissions: P
     pickPhotos: jest.fn(async (maxCount: number) => {
       if (maxCount < 1) throw new Error(`maxCount ${maxCount} would lift the selection limit`);
       return createPhotos(libraryQueue.splice(0).slice(0, maxCount), true);
+    }),
+    pickLogo: jest.fn(async () => {
+      const [photo] = libraryQueue.splice(0);
+      return photo ? createLogoSource(photo.bytes ?? (await createTestJpeg(photo))) : null;
     }),
     takePendingPhotos: () => createPhotos(pendingQueue.splice(0), false),
   };

@@ -1,1 +1,2 @@
 export { getCompanyProfile, updateCompanyLogo, updateCompanyName } from './companyProfile';
+export { encodeLogo, type LogoSource } from './logo';

@@ -5,6 +5,7 @@ import { createCacheFile, createContainer, File } from '../../../test/libraries/
 import { nativeObjects } from '../../../test/libraries/expoImageManipulator';
 import { imageProcessor } from './imageProcessor';
 
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/libraries/expoFileSystem'));
 jest.mock('expo-image-manipulator', () =>
   jest.requireActual('../../../test/libraries/expoImageManipulator'),
 );

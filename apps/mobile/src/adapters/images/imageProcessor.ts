@@ -1,7 +1,10 @@
 import type { ImageProcessor, ImageSize, TemporaryImage } from '@sitelog/core';
 import type { Rectangle } from '@sitelog/protocol';
 import { Mutex } from 'async-mutex';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import { deleteIfExists } from '../storage/deleteIfExists';
 
 interface Transforms {
   crop?: Rectangle;
@@ -44,6 +47,16 @@ export function writeJpeg(
     const options = { format: SaveFormat.JPEG, compress: quality };
     const { uri, width, height } = await image.saveAsync(options);
     return { uri, width, height };
+  });
+}
+
+/** Returns a data URI. Unlike a JPEG, which turns them black, it keeps transparent pixels. */
+export function encodePng(sourceUri: string, size: ImageSize): Promise<string> {
+  return withImage(sourceUri, { size }, async (image) => {
+    const file = new File((await image.saveAsync({ format: SaveFormat.PNG })).uri);
+    const base64 = await file.base64();
+    deleteIfExists(file);
+    return `data:image/png;base64,${base64}`;
   });
 }
 

@@ -56,6 +56,18 @@ it.each([0, 2])('picks at most %i photos', async (maxCount) => {
   expect(await photoPicker.pickPhotos(maxCount)).toHaveLength(maxCount);
 });
 
+it("keeps a logo's transparent pixels", async () => {
+  const create = { width: 40, height: 20, channels: 4, background: '#00000000' };
+  const { uri } = createCacheFile('logo.png', await sharp({ create }).png().toBuffer());
+  answerWith(launchImageLibraryAsync, { uri, mimeType: 'image/png' });
+
+  const logo = await (await photoPicker.pickLogo()).encodePng({ width: 20, height: 10 });
+
+  const png = Buffer.from(logo.replace('data:image/png;base64,', ''), 'base64');
+  expect(await sharp(png).metadata()).toMatchObject({ format: 'png', width: 20, height: 10 });
+  expect((await sharp(png).stats()).isOpaque).toBe(false);
+});
+
 it('converts another format to JPEG', async () => {
   const png = await sharp(await createTestJpeg())
     .png()

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import type { PhotoPicker } from '../../services';
 import { deleteIfExists } from '../storage/deleteIfExists';
 import { getExifTime } from './exifTime';
-import { writeJpeg } from './imageProcessor';
+import { encodePng, imageProcessor, writeJpeg } from './imageProcessor';
 
 const JPEG_QUALITY = 0.9;
 
@@ -48,6 +48,14 @@ export const photoPicker: PhotoPicker = {
     });
     const photos = await readPhotos(result);
     return photos.map((photo) => ({ ...photo, isImported: true }));
+  },
+
+  async pickLogo() {
+    // At quality 1 and without editing, both platforms keep a PNG's transparency.
+    const result = await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
+    const uri = result.assets?.[0]?.uri;
+    if (!uri) return null;
+    return { ...(await imageProcessor.getSize(uri)), encodePng: (size) => encodePng(uri, size) };
   },
 
   async takePendingPhotos() {

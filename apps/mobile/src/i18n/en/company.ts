@@ -1,1 +1,25 @@
-export const company = {} as const;
+export const company = {
+  title: 'Company',
+  subtitle: 'Your name and logo go on the cover of every new report.',
+  name: 'Company name',
+  nameNotSet: 'Not set',
+  namePlaceholder: 'As your clients know it',
+  logo: {
+    choose: 'Choose a logo',
+    replace: 'Choose another logo',
+    preparing: 'Preparing the logo…',
+    remove: 'Remove logo',
+    hint: 'Pick it from your photos. A white or transparent background looks best on paper.',
+    removeTitle: 'Remove the logo?',
+    removeMessage: 'New reports will be made without it. Reports you’ve already made keep it.',
+    removeConfirm: 'Remove',
+    failedTitle: 'That picture couldn’t be used',
+    failedMessage: 'Nothing was changed. Choose a PNG or JPEG picture and try again.',
+  },
+  preview: {
+    logo: 'Your company logo',
+    noLogo: 'Logo',
+    noName: 'Your company',
+    reportTitle: 'Daily site report',
+  },
+} as const;
