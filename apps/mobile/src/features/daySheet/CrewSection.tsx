@@ -3,7 +3,7 @@ import { MAX_CREW_SIZE, type Crew } from '@sitelog/protocol';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../shell/servicesContext';
@@ -16,6 +16,9 @@ import { Touchable } from '../../ui/Touchable';
 import { CrewSheet } from './CrewSheet';
 import { useAdjustPeopleMutation, useCopyLastDayMutation, type DayPage } from './queries';
 import { useDayFormatters } from './useDayFormatters';
+
+/** With less room than this at the user's text size, the stepper moves below the names. */
+const MIN_NAMES_WIDTH = 110;
 
 function CopyButton({ day, sourceDate }: { day: Day; sourceDate: string }): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +42,7 @@ function CrewRow({ crew, onPress }: { crew: Crew; onPress(): void }): ReactNode 
   const { playHaptic } = useServices();
   const { formatHours } = useDayFormatters();
   const adjustPeople = useAdjustPeopleMutation(crew.id);
+  const { fontScale } = useWindowDimensions();
   const { company, trade, peopleCount } = crew;
   const hours = crew.hours !== null && t('daySheet.hours', { hours: formatHours(crew.hours) });
   const details = [trade, hours].filter(Boolean).join(' · ');
@@ -49,7 +53,7 @@ function CrewRow({ crew, onPress }: { crew: Crew; onPress(): void }): ReactNode 
         label={[company, details].filter(Boolean).join(', ')}
         accessibilityHint={t('daySheet.crews.edit')}
         onPress={onPress}
-        style={styles.names}
+        style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}
       >
         <Text variant="bodyStrong">{company}</Text>
         {details ? <Text variant="secondary">{details}</Text> : null}
@@ -120,10 +124,12 @@ const styles = StyleSheet.create({
   copyButton: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', flexShrink: 1 },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
     paddingStart: SPACING.lg,
     paddingEnd: SPACING.md,
   },
-  names: { flex: 1, justifyContent: 'center', minHeight: 64, paddingVertical: SPACING.sm },
+  names: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
 });

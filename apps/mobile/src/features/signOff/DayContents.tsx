@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '../../ui/Card';
-import { IconLabel } from '../../ui/IconLabel';
-import type { IconComponent } from '../../ui/Icon';
+import { Icon, type IconComponent } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useDayFormatters } from '../daySheet/useDayFormatters';
 import { getWeatherIcon } from '../daySheet/weatherIcons';
@@ -24,9 +24,15 @@ interface DayContentsProps {
 /** One line of the summary. It is left out when all of its `parts` are. */
 function ContentLine(props: { icon: IconComponent; parts: (string | false | null)[] }): ReactNode {
   const label = props.parts.filter(Boolean).join(' · ');
-  return label ? (
-    <IconLabel icon={props.icon} label={label} variant="secondary" color="text" />
-  ) : null;
+  if (!label) return null;
+  return (
+    <View style={styles.line}>
+      <Icon icon={props.icon} size={18} />
+      <Text variant="secondary" color="text" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
 }
 
 export function DayContents({ sheet, preview }: DayContentsProps): ReactNode {
@@ -79,4 +85,6 @@ export function DayContents({ sheet, preview }: DayContentsProps): ReactNode {
 
 const styles = StyleSheet.create({
   lines: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  label: { flex: 1 },
 });

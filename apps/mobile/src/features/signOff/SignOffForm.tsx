@@ -80,6 +80,7 @@ export function SignOffForm({ title, day, sheet, preview, onSigned }: SignOffFor
             control={control}
             name="signerName"
             label={t('signOff.form.name')}
+            placeholder={t('signOff.form.namePlaceholder')}
             invalidMessage={t('signOff.form.nameInvalid', { max: MAX_LINE_LENGTH })}
             autoCapitalize="words"
             autoComplete="name"

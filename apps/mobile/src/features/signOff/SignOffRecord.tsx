@@ -3,6 +3,7 @@ import type { SignOff } from '@sitelog/protocol';
 import Signature from 'lucide-react-native/icons/signature';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { Button } from '../../ui/Button';
@@ -66,16 +67,18 @@ export function SignOffRecord({ title, signOff, onSignAgain }: SignOffRecordProp
         <ChangeLists changes={changes} followUps={followUps} />
         {earlier.length > 0 && <EarlierSignOffs signOffs={earlier} />}
       </ScreenBody>
-      <BottomBar>
+      <BottomBar isRow>
         <Button
           label={t('signOff.signAgain')}
           icon={Signature}
-          variant={isChanged ? 'accent' : 'plain'}
-          size={isChanged ? 'large' : 'medium'}
+          variant={isChanged ? 'accent' : 'outline'}
           onPress={onSignAgain}
+          style={styles.button}
         />
-        {!isChanged && <Button label={t('common.done')} onPress={goBack} />}
+        {!isChanged && <Button label={t('common.done')} onPress={goBack} style={styles.button} />}
       </BottomBar>
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -43,7 +43,7 @@ export const daySheet = {
     titleWithCount: 'People on site · {{total, number}}',
     onSite_one: '{{count, number}} on site',
     onSite_other: '{{count, number}} on site',
-    labourHours: 'Hours worked in all: {{hours}}',
+    labourHours: 'Total hours worked: {{hours}}',
     add: 'Add a crew',
     edit: 'Edit crew',
     remove: 'Remove crew',

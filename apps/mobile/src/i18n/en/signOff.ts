@@ -11,6 +11,7 @@ export const signOff = {
   changeCount_other: '{{count, number}} changes',
   form: {
     name: 'Your name',
+    namePlaceholder: 'First and last name',
     nameInvalid: 'Enter your name, in up to {{max, number}} characters.',
     typed: 'Sign with my typed name',
     typedHint: 'Instead of drawing a signature',
@@ -37,7 +38,7 @@ export const signOff = {
     signatureOf: 'Signature of {{name}}',
     typed: 'Signed with a typed name',
     received: 'Backed up {{dateTime}}',
-    notReceived: 'Saved on this phone, not backed up yet',
+    notReceived: 'Only on this phone until it syncs',
     unchanged: 'What was signed hasn’t been changed.',
     earlier: 'Earlier sign-offs',
     earlierTitle: 'Earlier sign-off',
