@@ -73,6 +73,32 @@ it('saves to the picked directory on Android', async () => {
   expect(readText(new File(Paths.document, FILE_NAME).uri)).toBe('%PDF');
 });
 
+it('saves a large file on Android in chunks', async () => {
+  setPlatform('android');
+  Directory.pickDirectoryAsync.mockResolvedValue(Paths.document);
+  const text = '0123456789'.repeat(900_000);
+  const { uri } = createCacheFile('large.zip', text);
+  const write = jest.spyOn(File.prototype, 'write');
+
+  await createFileSharing().saveFile({ ...createReport(), uri });
+
+  expect(readText(new File(Paths.document, FILE_NAME).uri) === text).toBe(true);
+  expect(write.mock.calls.every(([chunk]) => chunk.length < text.length / 2)).toBe(true);
+});
+
+it('leaves no partial file when saving fails on Android', async () => {
+  setPlatform('android');
+  Directory.pickDirectoryAsync.mockResolvedValue(Paths.document);
+  const report = createReport();
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+
+  await expect(createFileSharing().saveFile(report)).rejects.toThrow('ENOSPC');
+
+  expect(Paths.document.list()).toEqual([]);
+});
+
 it("treats closing Android's picker as a cancellation", async () => {
   setPlatform('android');
   const error = Object.assign(new Error('cancelled'), { code: 'ERR_PICKER_CANCELLED' });

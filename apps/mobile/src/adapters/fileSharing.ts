@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -8,11 +8,37 @@ import type { FileSharing, OutgoingFile } from '../services';
 import { hasErrorCode } from './errorCode';
 import { deleteIfExists } from './storage/deleteIfExists';
 
+const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
+
+/**
+ * `File.copy` deletes a document before it writes to it, and a document's handle does not keep its
+ * descriptor from the garbage collector. Each chunk is therefore a write of its own.
+ */
+async function copyToDocument(source: File, document: File): Promise<void> {
+  const sizeBytes = source.size;
+  const handle = source.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < sizeBytes; offset += COPY_CHUNK_BYTES) {
+      document.write(handle.readBytes(COPY_CHUNK_BYTES), { append: offset > 0 });
+      // The calls are synchronous, so only a timer lets the screen draw.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+    // A provider that ignores the append mode keeps only the last chunk.
+    if (document.size !== sizeBytes) {
+      throw new Error(`document size ${document.size} differs from source size ${sizeBytes}`);
+    }
+  } catch (error) {
+    deleteIfExists(document);
+    throw error;
+  } finally {
+    handle.close();
+  }
+}
+
 async function saveToPickedDirectory(file: OutgoingFile): Promise<'saved' | 'cancelled'> {
   try {
     const directory = await Directory.pickDirectoryAsync();
-    const bytes = await new File(file.uri).bytes();
-    directory.createFile(file.fileName, file.contentType).write(bytes);
+    await copyToDocument(new File(file.uri), directory.createFile(file.fileName, file.contentType));
     return 'saved';
   } catch (error) {
     if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return 'cancelled';

@@ -49,8 +49,8 @@ export class File extends Entry {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
 
-  write(content: string | Uint8Array) {
-    fs.writeFileSync(this.path, content);
+  write(content: string | Uint8Array, { append = false } = {}) {
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
 
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
@@ -73,7 +73,9 @@ export class File extends Entry {
       offset: mode === FileMode.Append ? this.size : 0,
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
-        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, handle.offset));
+        const readLength = fs.readSync(descriptor, bytes, 0, length, handle.offset);
+        handle.offset += readLength;
+        return bytes.slice(0, readLength);
       },
       writeBytes: (bytes: Uint8Array) =>
         void fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset),

@@ -4,6 +4,7 @@ import type { ApiClient } from '../api/apiClient';
 import { createCaptureManager, type CaptureManager } from '../capture/captureManager';
 import { users } from '../database/schema';
 import { openStore, type Store } from '../database/store';
+import { deleteProjectArchive } from '../export/exportProject';
 import { createMediaDownloader, type MediaDownloader } from '../media/mediaDownloader';
 import type { Billing, FileStore } from '../ports';
 import { startSyncEngine, type SyncEngine } from '../sync/syncEngine';
@@ -38,6 +39,7 @@ export async function openAccount(
   const { connection, files } = await services.accountStorage.openAccount(userId);
   const store = await openStore(connection, services.clock, services.createId);
   await store.write(({ db }) => db.insert(users).values(user).onConflictDoNothing());
+  await deleteProjectArchive(files);
 
   // Closing aborts the requests in flight, so that signing out never waits for a timeout.
   const abortController = new AbortController();
