@@ -14,7 +14,7 @@ export function PhotoMosaic({ photos }: { photos: Photo[] }): ReactNode {
   const { t } = useTranslation();
   const hiddenCount = photos.length - VISIBLE_PHOTO_COUNT;
   return (
-    <View style={[styles.row, photos.length === 1 && styles.single]}>
+    <View style={[styles.row, photos.length === 1 ? styles.single : styles.several]}>
       {photos.slice(0, VISIBLE_PHOTO_COUNT).map((photo, index) => (
         <StoredImage
           key={photo.id}
@@ -34,8 +34,9 @@ export function PhotoMosaic({ photos }: { photos: Photo[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs, height: 104 },
-  single: { height: 148 },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  several: { height: 104 },
+  single: { aspectRatio: 3 / 2 },
   photo: { flex: 2, borderRadius: RADIUS.image },
   first: { flex: 3 },
   badge: {

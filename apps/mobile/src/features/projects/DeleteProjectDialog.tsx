@@ -4,18 +4,20 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
 import { useDeleteProjectMutation, useProjectContentsQuery } from './queries';
 
 interface DeleteProjectDialogProps {
   project: Project;
+  onExport(): void;
   onDeleted(): void;
   onClose(): void;
 }
 
 export function DeleteProjectDialog(props: DeleteProjectDialogProps): ReactNode {
-  const { project, onDeleted, onClose } = props;
+  const { project, onExport, onDeleted, onClose } = props;
   const { t } = useTranslation();
   const contents = useProjectContentsQuery(project.id).data;
   const deleteProject = useDeleteProjectMutation(onDeleted);
@@ -44,6 +46,14 @@ export function DeleteProjectDialog(props: DeleteProjectDialogProps): ReactNode 
         />
       )}
       {hasDraft && <Notice tone="warning" icon={Mic} title={t('projects.deletion.draft')} />}
+      <Button
+        label={t('projects.deletion.exportFirst')}
+        variant="outline"
+        onPress={() => {
+          onClose();
+          onExport();
+        }}
+      />
     </ConfirmDialog>
   );
 }

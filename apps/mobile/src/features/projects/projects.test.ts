@@ -104,6 +104,17 @@ it('states how many entries a deletion removes, and how many have not synced', a
   expect(screen.getByText('1 entry has not synced yet')).toBeOnTheScreen();
 });
 
+it('offers the export before a deletion', async () => {
+  const app = await renderApp({ seed: seedDiary });
+  await pressControl('Actions for Dock Street');
+  await pressControl('Delete');
+
+  await pressControl('Export a copy first');
+
+  await screen.findByText('What you get');
+  expect(screen).toHavePathname(`/projects/${app.data}/export`);
+});
+
 it('returns to Projects after a project is deleted from its diary', async () => {
   await renderApp({ seed: seedDiary, url: (projectId) => `/projects/${projectId}` });
 

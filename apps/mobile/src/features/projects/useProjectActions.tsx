@@ -1,6 +1,8 @@
 import type { Project } from '@sitelog/protocol';
+import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
@@ -40,6 +42,11 @@ export function useProjectActions(
     icon: Pencil,
     onPress: () => setOpenOverlay('edit'),
   };
+  const exportAction = {
+    title: t('projectExport.title'),
+    icon: FileArchive,
+    onPress: () => router.navigate(`/projects/${project.id}/export`),
+  };
   const archiveAction = {
     title: t(isArchived ? 'projects.restore' : 'projects.archive'),
     icon: isArchived ? ArchiveRestore : Archive,
@@ -60,7 +67,7 @@ export function useProjectActions(
         {openOverlay === 'menu' && (
           <ActionSheet
             title={project.name}
-            actions={[...extraActions, editAction, archiveAction, deleteAction]}
+            actions={[...extraActions, exportAction, editAction, archiveAction, deleteAction]}
             onClose={closeOverlay}
           />
         )}
@@ -68,6 +75,7 @@ export function useProjectActions(
         {openOverlay === 'delete' && (
           <DeleteProjectDialog
             project={project}
+            onExport={exportAction.onPress}
             onDeleted={() => onDeleted?.()}
             onClose={closeOverlay}
           />

@@ -18,7 +18,7 @@ import { getCategoryTag } from '../details/categoryTags';
 import { StoredImage } from '../media/StoredImage';
 
 const FIELD_ICONS = { siteLocation: MapPin, originalText: Mic, caption: ImageIcon };
-const MAX_SNIPPET_COUNT = 3;
+const MAX_SNIPPET_COUNT = 4;
 
 function HighlightedText({ snippet }: { snippet: Snippet }): ReactNode {
   const styles = useStyles();

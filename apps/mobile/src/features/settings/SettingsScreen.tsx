@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Building2 from 'lucide-react-native/icons/building-2';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -75,6 +76,12 @@ export function SettingsScreen(): ReactNode {
           />
         </ListGroup>
         <ListGroup title={t('settings.app')}>
+          <ListRow
+            icon={Building2}
+            title={t('company.title')}
+            subtitle={t('settings.companyDetail')}
+            onPress={() => router.navigate('/settings/company')}
+          />
           <InterfaceLanguageRow />
           <ListRow
             icon={LifeBuoy}

@@ -41,13 +41,15 @@ export const projects = {
   },
   deletion: {
     title: 'Delete “{{name}}”?',
-    empty: 'This project has no entries. Deleting it can’t be undone.',
+    empty:
+      'This project has no entries. Any day sheets and reports in it will be deleted too. This can’t be undone.',
     message_one:
       'Its {{count, number}} entry, with all recordings, photos and reports, will be deleted from every phone and from your backup. This can’t be undone.',
     message_other:
       'Its {{count, number}} entries, with all recordings, photos and reports, will be deleted from every phone and from your backup. This can’t be undone.',
     unsynced_one: '{{count, number}} entry has not synced yet',
     unsynced_other: '{{count, number}} entries have not synced yet',
+    exportFirst: 'Export a copy first',
     draft: 'An unsaved log will be deleted too',
   },
 } as const;

@@ -16,6 +16,7 @@ export const settings = {
   wifiOnly: 'Photos on Wi-Fi only',
   wifiOnlyDetail: 'Text and voice always sync',
   app: 'App',
+  companyDetail: 'Name and logo on reports',
   interfaceLanguage: 'Interface language',
   account: 'Account',
   signOut: {
