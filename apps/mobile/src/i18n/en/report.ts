@@ -28,6 +28,17 @@ export const report = {
     showDay: 'Show the entries of {{date}}',
     hideDay: 'Hide the entries of {{date}}',
     voiceNote: 'Voice note',
+    daySheet: 'Day sheet',
+    dayLeftOut: 'Left out',
+  },
+  categories: {
+    title: 'Categories',
+    all: 'All categories',
+    none: 'No categories',
+    some_one: '{{includedCount, number}} of {{count, number}} category',
+    some_other: '{{includedCount, number}} of {{count, number}} categories',
+    uncategorized: 'Without a category',
+    hint: 'Your next report starts with the same choice. Select none for a report of only day sheets.',
   },
   cover: {
     heading: 'Cover',
@@ -37,6 +48,9 @@ export const report = {
   },
   include: {
     heading: 'Include',
+    daySheets: 'Day sheets and sign-offs',
+    dayCount_one: '1 day',
+    dayCount_other: '{{count, number}} days',
     photos: 'Photos',
     gps: 'GPS locations',
     audioLinks: 'Audio links',
@@ -54,7 +68,7 @@ export const report = {
     download_one: 'About {{size}}. 1 photo will be downloaded first.',
     download_other: 'About {{size}}. {{count, number}} photos will be downloaded first.',
     noEntries: 'Choose dates that have entries.',
-    noneSelected: 'Choose at least one entry.',
+    noneSelected: 'Choose at least one entry or day sheet.',
   },
   pending: {
     title_one: '1 transcript isn’t ready yet',
@@ -78,7 +92,7 @@ export const report = {
   },
   errors: {
     title: 'The report wasn’t made',
-    noEntries: 'None of the chosen entries is left. Choose others.',
+    noEntries: 'Nothing that you chose is left. Choose other entries or dates.',
     tooManyEntries: 'A report holds up to {{max, number}} entries. Choose fewer dates.',
     storageFull: 'It needs {{size}} of free space. Free some up, or choose fewer entries.',
     entriesChanged: 'An entry changed in the meantime. Generate it again.',

@@ -1,4 +1,7 @@
-import type { Language } from '@sitelog/protocol';
+import type { Category, Language, Weather } from '@sitelog/protocol';
+
+import type { DefectStatus } from '../../defects/defectStatus';
+import type { DayChange, DayFollowUp } from '../../signOff';
 
 /** One text for each CLDR plural category that the language has. */
 export type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: string };
@@ -7,6 +10,7 @@ export type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other
 export interface ReportLabels {
   /** Formats dates and numbers when the phone has no regional variant of this language. */
   defaultLocale: string;
+  direction: 'ltr' | 'rtl';
   dailyTitle: string;
   periodTitle: string;
   reference(code: string): string;
@@ -40,4 +44,59 @@ export interface ReportLabels {
   imported: string;
   markedUp: string;
   photoUnavailable: string;
+  /** Under a count on the cover. */
+  openDefects: PluralForms;
+  /** Under a duration on the cover. */
+  ofDelay: string;
+  /** Under the sum of people times hours on the cover. */
+  hoursWorked: string;
+  hours(hours: string): string;
+  minutes(minutes: string): string;
+  categories: Record<Category, string>;
+  delayCause: string;
+  defect: {
+    numbered(defectNumber: number): string;
+    statuses: Record<DefectStatus, string>;
+    company: string;
+    dueDate: string;
+    closedAt: string;
+    repairEntry: string;
+  };
+  defectTable: {
+    title: string;
+    reportScope: string;
+    volumeScope: string;
+    description: string;
+    siteLocation: string;
+    entry: string;
+  };
+  daySheet: {
+    noWork: string;
+    crew: string;
+    trade: string;
+    people: string;
+    hoursEach: string;
+    totalHours: string;
+    total: string;
+    weather: string;
+    conditions: Record<Weather, string>;
+    equipment: string;
+    working(duration: string): string;
+    idle(duration: string): string;
+    note: string;
+    /** Each form contains `{count}`. */
+    omittedEntries: PluralForms;
+  };
+  signOff: {
+    signedBy(signerName: string): string;
+    typedName: string;
+    unchanged: string;
+    changesTitle: string;
+    changes: Record<DayChange['kind'], Record<DayChange['type'], string>>;
+    /** Each form contains `{count}`. */
+    omittedChanges: PluralForms;
+    followUpsTitle: string;
+    followUps: Record<DayFollowUp['type'], string>;
+    earlier: string;
+  };
 }
