@@ -2,16 +2,17 @@ import { API_HEADER_NAME } from '../../../packages/protocol/src';
 import type { Phone } from '../../support/phone';
 import type { Scenes } from '../scene';
 
-/** Answers every push as the server does when another phone has used up the free projects. */
-function rejectProjects(phone: Phone) {
+const RAINY_DAY = { daysAgo: 0, sheet: { weather: 'rain' } } as const;
+
+/** Answers every push with the code that `getCode` gives for each mutation's name. Null applies it. */
+function rejectMutations(phone: Phone, getCode: (name: string) => string | null) {
   return phone.page.route('**/sync/push', (route) => {
     const { epoch, mutations } = route.request().postDataJSON();
-    const results = mutations.map(({ id, name }) => ({
-      id,
-      status: 'rejected',
-      code: name === 'createProject' ? 'project_limit_exceeded' : 'row_missing',
-      message: 'simulated rejection',
-    }));
+    const results = mutations.map(({ id, name }) =>
+      getCode(name) === null
+        ? { id, status: 'applied', appliedAtUs: 1 }
+        : { id, status: 'rejected', code: getCode(name), message: 'simulated rejection' },
+    );
     return route.fulfill({
       headers: { [API_HEADER_NAME]: '1', 'access-control-expose-headers': API_HEADER_NAME },
       json: { epoch, receivedAt: new Date().toISOString(), results },
@@ -33,8 +34,12 @@ export const scenes: Scenes = {
     await capture('sync-uploading');
     await phone.press('Back');
 
-    await rejectProjects(phone);
-    await phone.setUp({ projects: [{ name: 'Canal Wharf', entries: [{}, {}] }] });
+    await rejectMutations(phone, (name) =>
+      name === 'createProject' ? 'project_limit_exceeded' : 'row_missing',
+    );
+    await phone.setUp({
+      projects: [{ name: 'Canal Wharf', entries: [{}, {}], days: [RAINY_DAY] }],
+    });
     await phone.waitForText('needs your attention');
     await capture('projects-rejected');
 
@@ -49,6 +54,20 @@ export const scenes: Scenes = {
 
     await phone.press('Discard');
     await phone.waitForText('Discard this for good?');
+  },
+
+  'sync-day-rejected': async (phone, capture) => {
+    await phone.signIn();
+    await phone.set('device', { network: 'airplane' });
+    const days = [RAINY_DAY, { ...RAINY_DAY, daysAgo: 1 }];
+    await phone.setUp({ projects: [{ name: 'Canal Wharf', days }] });
+    await phone.open('/sync');
+    await phone.waitForText('Day sheet for');
+    await capture('sync-days-waiting');
+
+    await rejectMutations(phone, (name) => (name === 'updateDaySheet' ? 'invalid_mutation' : null));
+    await phone.set('device', { network: 'cellular' });
+    await phone.waitForText('Needs attention');
   },
 
   'projects-first-download': async (phone) => {

@@ -4,10 +4,12 @@ import { eq, or } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { localFiles, mediaFiles, SYNCED_TABLES, transcriptionJobs } from '../database/schema';
 import type { Transaction } from '../database/store';
+import type { Day } from '../daySheet/days';
 import { registerFile } from '../media/storedFiles';
 import { applyChange } from './applyChange';
+import { copyDay } from './copyDay';
 import { inList } from './inList';
-import { listOwnerIds, selectProblemGroups } from './problemGroups';
+import { listDates, listOwnerIds, selectProblemGroups } from './problemGroups';
 import { listFileIds } from './rowReferences';
 
 /** Parents first. */
@@ -25,6 +27,7 @@ type AnyRow = Record<string, unknown> & { id: string };
 interface Content {
   entryIds: string[];
   reportIds: string[];
+  days: Day[];
   /** Only the files that are on this phone: the server has deleted the others. */
   files: MediaFile[];
   rows: { name: MutationName; row: AnyRow }[];
@@ -34,6 +37,8 @@ export async function selectContent(db: Database, rejectionId: string): Promise<
   const group = (await selectProblemGroups(db)).get(rejectionId);
   const entryIds = group ? listOwnerIds(group, 'entryId') : [];
   const reportIds = group ? listOwnerIds(group, 'reportId') : [];
+  // Only a project's rejection can be moved and have days.
+  const days = group ? listDates(group).map((date) => ({ projectId: group.id, date })) : [];
   const fileRows = await db
     .select({ file: mediaFiles })
     .from(mediaFiles)
@@ -53,7 +58,7 @@ export async function selectContent(db: Database, rejectionId: string): Promise<
       if (listFileIds(row).every((id) => fileIds.has(id))) rows.push({ name, row });
     }
   }
-  return { entryIds, reportIds, files, rows };
+  return { entryIds, reportIds, days, files, rows };
 }
 
 /** Replaces the ids in every field of `row` whose name says that it holds ids. */
@@ -88,6 +93,7 @@ export async function writeCopies(
     const { entryId, reportId, ...copy } = replaceIds(file, newIds);
     await registerFile(transaction, copy, { projectId, entryId, reportId });
   }
+  for (const day of content.days) await copyDay(transaction, day, projectId, newIds);
   const isMoved = inList(transcriptionJobs.entryId, content.entryIds);
   for (const job of await db.select().from(transcriptionJobs).where(isMoved)) {
     await db.insert(transcriptionJobs).values(replaceIds(job, newIds));

@@ -3,13 +3,14 @@ import { eq } from 'drizzle-orm';
 
 import { deleteDraft } from '../capture/closeDraft';
 import type { Database } from '../database/database';
-import { mediaFiles, rejectedMutations, SYNCED_TABLES } from '../database/schema';
+import { mediaFiles, outbox, rejectedMutations, SYNCED_TABLES } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import { queueMediaFileDeletions } from '../media/fileDeletions';
 import { applyChange } from './applyChange';
+import { deleteDays } from './dayRows';
 import { inList } from './inList';
 import { isCreation } from './mutationLog';
-import { listOwnerIds, selectProblemGroups, type ProblemGroup } from './problemGroups';
+import { listDates, listOwnerIds, selectProblemGroups, type ProblemGroup } from './problemGroups';
 import { updatePosition } from './syncPosition';
 import { DELETE_MUTATION_NAMES } from './tombstones';
 
@@ -44,6 +45,8 @@ async function undoMutations(db: Database, { problems }: ProblemGroup): Promise<
     const table = SYNCED_TABLES[MUTATIONS[mutation.name].table];
     await queueMediaFileDeletions(db, eq(mediaFiles.id, mutation.rowId));
     await db.delete(table).where(eq(table.id, mutation.rowId));
+    // A queued update would otherwise apply to the next row that gets the same derived id.
+    await db.delete(outbox).where(eq(outbox.rowId, mutation.rowId));
   }
   await updatePosition(db, { cursor: 0 });
 }
@@ -61,6 +64,7 @@ export function discardRejection(store: Store, rejectionId: string): Promise<voi
     await deleteRows(transaction, 'reports', listOwnerIds(group, 'reportId'));
     if (group.subject !== 'project') return;
     if (group.reason === 'project_deleted') {
+      await deleteDays(transaction.db, group.id, listDates(group));
       // With nothing left to protect, the project goes by itself, unless it has a draft.
       await transaction.db
         .delete(rejectedMutations)

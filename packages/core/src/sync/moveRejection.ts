@@ -6,6 +6,7 @@ import type { Store } from '../database/store';
 import { queueFileDeletions } from '../media/fileDeletions';
 import type { FileStore } from '../ports';
 import { selectContent, writeCopies } from './copyContent';
+import { deleteDays } from './dayRows';
 import { deleteRows } from './discardRejection';
 import { selectProblemGroups } from './problemGroups';
 
@@ -32,8 +33,8 @@ async function selectMoveTargets(db: Database): Promise<{ id: string; name: stri
 }
 
 /**
- * Saves the entries and reports of a `Rejection` in the project `projectId`, under new ids, with
- * their recorded times and every file that is on this phone. A failure leaves them as they were.
+ * Saves the entries, reports and days of a `Rejection` in the project `projectId`, under new ids,
+ * with their times and every file that is on this phone. A failure leaves them as they were.
  */
 export async function moveRejection(
   { store, files }: { store: Store; files: FileStore },
@@ -60,6 +61,11 @@ export async function moveRejection(
       await writeCopies(transaction, content, projectId, newIds);
       await deleteRows(transaction, 'entries', content.entryIds);
       await deleteRows(transaction, 'reports', content.reportIds);
+      await deleteDays(
+        transaction.db,
+        rejectionId,
+        content.days.map(({ date }) => date),
+      );
     });
   } catch (error) {
     const fileNames = copies.map(({ file, id }) => getFileName({ ...file, id }));

@@ -2,6 +2,9 @@ import { asc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { deferredTombstones, mediaFiles, rejectedMutations, uploads } from '../database/schema';
+import type { Day } from '../daySheet/days';
+import { getDaySheetId } from '../daySheet/daySheetViews';
+import { selectDaysByRowId } from './dayRows';
 import type { RejectedMutation } from './mutationLog';
 
 /**
@@ -16,15 +19,26 @@ import type { RejectedMutation } from './mutationLog';
 export type RejectionReason = RejectedMutation['code'] | 'upload_refused' | 'file_damaged';
 
 export interface RejectionSubject {
-  /** The id of the subject's row. */
+  /** The id of the subject's row. `daySheet` stands for all rows of its day. */
   id: string;
-  subject: 'project' | 'entry' | 'report' | 'supportRequest' | 'settings';
+  subject:
+    'project' | 'entry' | 'report' | 'daySheet' | 'companyProfile' | 'supportRequest' | 'settings';
 }
+
+/** Not a day sheet's or the company profile's: another phone may have created the same row. */
+const SUBJECT_CREATION_NAMES: (string | null)[] = [
+  'createProject',
+  'createEntry',
+  'createReport',
+  'createSupportRequest',
+];
 
 type Problem = Pick<RejectedMutation, 'rowId' | 'projectId' | 'entryId' | 'reportId'> & {
   reason: RejectionReason;
   /** The mutation's name, or null for a file or a deferred tombstone. */
   name: string | null;
+  /** Set for a day sheet, a crew, a piece of equipment and a sign-off. */
+  day?: Day;
 };
 
 async function selectProblems(db: Database): Promise<Problem[]> {
@@ -50,6 +64,11 @@ async function selectProblems(db: Database): Promise<Problem[]> {
     .from(deferredTombstones)
     .where(eq(deferredTombstones.tableName, 'projects'));
 
+  const days = await selectDaysByRowId(
+    db,
+    mutations.map((row) => row.rowId),
+  );
+
   const noScope = { entryId: null, reportId: null, name: null };
   return [
     ...deletedProjects.map(({ id }): Problem => ({
@@ -58,7 +77,7 @@ async function selectProblems(db: Database): Promise<Problem[]> {
       projectId: id,
       reason: 'project_deleted',
     })),
-    ...mutations,
+    ...mutations.map((row) => ({ ...row, day: days.get(row.rowId) })),
     ...files.map(({ file, reason }) => ({ ...file, rowId: file.id, reason, name: null })),
   ];
 }
@@ -68,12 +87,15 @@ function isProjectWide({ reason, name }: Problem): boolean {
 }
 
 function getSubject(problem: Problem, projectWideIds: Set<string | null>): RejectionSubject {
-  const { projectId, entryId, reportId, rowId, name } = problem;
+  const { projectId, entryId, reportId, rowId, name, day } = problem;
   if (projectId !== null && projectWideIds.has(projectId))
     return { id: projectId, subject: 'project' };
   if (entryId !== null || name === 'deleteEntry') return { id: entryId ?? rowId, subject: 'entry' };
   if (reportId !== null || name === 'deleteReport')
     return { id: reportId ?? rowId, subject: 'report' };
+  if (day) return { id: getDaySheetId(day), subject: 'daySheet' };
+  if (name === 'createCompanyProfile' || name === 'updateCompanyProfile')
+    return { id: rowId, subject: 'companyProfile' };
   if (name === 'createSupportRequest') return { id: rowId, subject: 'supportRequest' };
   if (projectId !== null || name === 'deleteProject')
     return { id: projectId ?? rowId, subject: 'project' };
@@ -105,8 +127,7 @@ export async function selectProblemGroups(db: Database): Promise<Map<string, Pro
       reason,
       projectId: problem.projectId,
       isSubjectUnsynced:
-        isDeleted ||
-        (problem.rowId === id && subject !== 'settings' && !!problem.name?.startsWith('create')),
+        isDeleted || (problem.rowId === id && SUBJECT_CREATION_NAMES.includes(problem.name)),
       problems: [],
     };
     group.problems.push(problem);
@@ -117,4 +138,9 @@ export async function selectProblemGroups(db: Database): Promise<Map<string, Pro
 
 export function listOwnerIds({ problems }: ProblemGroup, field: 'entryId' | 'reportId'): string[] {
   return [...new Set(problems.map((problem) => problem[field]).filter((id) => id !== null))];
+}
+
+/** Returns the dates of the days that have a problem, oldest first. */
+export function listDates({ problems }: ProblemGroup): string[] {
+  return [...new Set(problems.flatMap((problem) => problem.day?.date ?? []))].sort();
 }

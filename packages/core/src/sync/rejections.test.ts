@@ -173,7 +173,7 @@ describe('a project that another phone deleted', () => {
     const { phone, projectId } = await deleteProjectElsewhere((phone, projectId) =>
       updateDaySheet(phone.store, { projectId, date: '2027-01-11' }, { note: 'Pour delayed' }),
     );
-    expect(await listRejections(phone.store)).toMatchObject([{ remedies: ['discard'] }]);
+    expect(await listRejections(phone.store)).toMatchObject([{ remedies: ['move', 'discard'] }]);
 
     await discardRejection(phone.store, projectId);
     await phone.syncNow();

@@ -6,6 +6,7 @@ import { drafts, entries, projects, reports } from '../database/schema';
 import type { Store } from '../database/store';
 import { inList } from './inList';
 import {
+  listDates,
   listOwnerIds,
   selectProblemGroups,
   type ProblemGroup,
@@ -34,6 +35,8 @@ export interface Rejection extends Omit<ProblemGroup, 'problems'> {
   /** The affected entries and reports, oldest first. */
   entries: Pick<Entry, 'id' | 'title' | 'recordedAt' | 'tzOffsetMin'>[];
   reports: Pick<Report, 'id' | 'title'>[];
+  /** The dates of the affected day sheets and sign-offs, oldest first. */
+  dates: string[];
   /** A deleted project stays until its draft is saved or discarded in Capture. */
   hasDraft: boolean;
 }
@@ -54,8 +57,9 @@ async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejecti
       .from(reports)
       .where(inList(reports.id, listOwnerIds(group, 'reportId')))
       .orderBy(asc(reports.createdAt)),
+    dates: listDates(group),
   };
-  const isMovable = affected.entries.length + affected.reports.length > 0;
+  const isMovable = Object.values(affected).some((items) => items.length > 0);
   const isAvailable: Record<Remedy, boolean> = {
     retry: true,
     move: isMovable,

@@ -18,6 +18,7 @@ import {
   uploads,
 } from '../database/schema';
 import type { Transaction } from '../database/store';
+import { deleteUnprotectedDays } from './dayRows';
 import { deleteRowTrees, matchParents } from './deleteRowTrees';
 import { inList } from './inList';
 import { acknowledgeMutations, isUnsyncedContent } from './mutationLog';
@@ -29,8 +30,8 @@ export const DELETE_MUTATION_NAMES = {
 } as const;
 
 /**
- * Returns the ids of the projects, entries and reports, at or below the rows `rowIds`, that hold a
- * draft, an unconfirmed file or unsynced content.
+ * Returns the ids of the rows, at or below the rows `rowIds`, that hold a draft, an unconfirmed
+ * file or unsynced content.
  */
 async function selectProtectedIds(
   db: Database,
@@ -61,18 +62,20 @@ async function selectProtectedIds(
     .from(drafts)
     .where(inList(drafts.projectId, rowIds));
 
-  const ids = [...mutations.filter(isUnsyncedContent), ...files].flatMap((row) => [
+  const contentMutations = mutations.filter(isUnsyncedContent);
+  const ids = [...contentMutations, ...files].flatMap((row) => [
     row.projectId,
     row.entryId,
     row.reportId,
   ]);
   return new Set([
     ...ids.filter((id) => id !== null),
+    ...contentMutations.map((row) => row.rowId),
     ...projectDrafts.map((row) => row.projectId),
   ]);
 }
 
-/** Deletes the entries and reports of the projects that hold nothing protected. */
+/** Deletes the projects' entries, reports and days that hold nothing protected. */
 async function deleteUnprotectedChildren(
   db: Database,
   projectIds: string[],
@@ -87,6 +90,7 @@ async function deleteUnprotectedChildren(
     const rowIds = rows.map(({ id }) => id).filter((id) => !protectedIds.has(id));
     await deleteRowTrees(db, tableName, rowIds);
   }
+  for (const projectId of projectIds) await deleteUnprotectedDays(db, projectId, protectedIds);
 }
 
 /** Deletes the rows, except what is protected, which waits for the user's decision. */

@@ -1,5 +1,5 @@
 import type { Entry } from '@sitelog/protocol';
-import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { selectPreferences } from '../account/preferences';
 import type { Database } from '../database/database';
@@ -15,6 +15,7 @@ import type { Store } from '../database/store';
 import { inList } from './inList';
 import { entrySyncState, type SyncState } from './syncState';
 import type { SyncStatus } from './syncStatus';
+import { selectWaitingChanges, type WaitingChanges } from './waitingChanges';
 
 /** The entries that this phone has something to send for. It reads the queues, not the diary. */
 const isEntryWaiting: SQL = inArray(
@@ -49,25 +50,10 @@ export interface WaitingEntry
   syncState: SyncState;
 }
 
-export interface WaitingList {
+export interface WaitingList extends WaitingChanges {
   /** The newest of the `entryCount` waiting entries. */
   entries: WaitingEntry[];
   entryCount: number;
-  /** Unsent changes outside entries: projects, deletions, reports, settings, support requests. */
-  otherChangeCount: number;
-}
-
-async function countOtherChanges(db: Database): Promise<number> {
-  const changes = await db
-    .selectDistinct({ id: sql<string>`coalesce(${outbox.reportId}, ${outbox.rowId})` })
-    .from(outbox)
-    .where(isNull(outbox.entryId));
-  const reportFiles = await db
-    .select({ id: mediaFiles.reportId })
-    .from(uploads)
-    .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
-    .where(and(eq(uploads.kind, 'report'), isNull(uploads.errorCode)));
-  return new Set([...changes, ...reportFiles].map(({ id }) => id)).size;
 }
 
 async function selectWaitingEntries(db: Database, limit: number): Promise<WaitingEntry[]> {
@@ -118,12 +104,12 @@ async function selectWaitingEntries(db: Database, limit: number): Promise<Waitin
   });
 }
 
-/** Lists what this phone has yet to send, with at most `limit` entries. */
+/** Lists what this phone has yet to send, with at most `limit` entries and `limit` days. */
 export function getWaitingList(store: Store, limit = 50): Promise<WaitingList> {
   return store.read(async (db) => ({
     entries: await selectWaitingEntries(db, limit),
     entryCount: await db.$count(entries, isEntryWaiting),
-    otherChangeCount: await countOtherChanges(db),
+    ...(await selectWaitingChanges(db, limit)),
   }));
 }
 

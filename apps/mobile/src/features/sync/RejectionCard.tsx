@@ -14,15 +14,28 @@ import { Text } from '../../ui/Text';
 import { MoveRejectionSheet } from './MoveRejectionSheet';
 import { useDiscardRejectionMutation, useRetryRejectionMutation } from './queries';
 
-function useRejectionTitle({ subject, projectName, entries, reports }: Rejection): string {
+function useRejectionTitle({ subject, projectName, entries, reports, dates }: Rejection): string {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const [entry] = entries;
+  const [date] = dates;
+  if (subject === 'daySheet' && date) return t('sync.daySheet', { date: formatDate(date) });
   if (subject === 'entry' && entry) {
     return entry.title ?? formatDateTime(entry.recordedAt, entry.tzOffsetMin);
   }
   const name = subject === 'report' ? reports[0]?.title : projectName;
   return name ?? t(`sync.rejection.subjects.${subject}`);
+}
+
+/** A project is described by what it holds, and anything else by its project. */
+function useRejectionSubtitle({ subject, projectName, entries, dates }: Rejection): string | null {
+  const { t } = useTranslation();
+  if (subject !== 'project') return projectName;
+  const counts = [
+    entries.length > 0 && t('common.entryCount', { count: entries.length }),
+    dates.length > 0 && t('sync.daySheetCount', { count: dates.length }),
+  ];
+  return counts.filter(Boolean).join(' · ');
 }
 
 /** Explains one thing that could not sync, and offers its remedies. */
@@ -31,10 +44,9 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNod
   const [overlay, setOverlay] = useState<'move' | 'discard' | null>(null);
   const retry = useRetryRejectionMutation();
   const discard = useDiscardRejectionMutation();
-  const { id, subject, reason, remedies, projectName, entries } = rejection;
+  const { id, reason, remedies } = rejection;
   const title = useRejectionTitle(rejection);
-  const subtitle =
-    subject === 'project' ? t('common.entryCount', { count: entries.length }) : projectName;
+  const subtitle = useRejectionSubtitle(rejection);
   const isOverLimit = reason === 'project_limit_exceeded';
   const closeOverlay = (): void => setOverlay(null);
 

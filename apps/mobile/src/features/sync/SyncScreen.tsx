@@ -10,18 +10,18 @@ import { LoadingScreen } from '../../shell/LoadingScreen';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { BottomBar, Screen, ScreenBody } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { useRejectionsQuery, useSyncActivity, useWaitingListQuery } from './queries';
 import { RejectionCard } from './RejectionCard';
 import { usePullToRefresh } from './usePullToRefresh';
+import { hasWaitingChanges, WaitingChangesGroup } from './WaitingChangesGroup';
 import { WaitingEntryRow } from './WaitingEntryRow';
 
 function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
   const { t } = useTranslation();
-  const { entries, entryCount, otherChangeCount } = waiting;
+  const { entries, entryCount } = waiting;
   const hiddenCount = entryCount - entries.length;
   return (
     <>
@@ -43,15 +43,7 @@ function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
           ))}
         </ListGroup>
       )}
-      {otherChangeCount > 0 && (
-        <ListGroup>
-          <ListRow
-            title={t('sync.otherChanges', { count: otherChangeCount })}
-            subtitle={t('sync.otherChangesDetail')}
-            isStrong
-          />
-        </ListGroup>
-      )}
+      {hasWaitingChanges(waiting) && <WaitingChangesGroup waiting={waiting} />}
     </>
   );
 }
@@ -64,7 +56,7 @@ export function SyncScreen(): ReactNode {
   const { refreshing, onRefresh } = usePullToRefresh();
   if (!waiting || !rejections) return <LoadingScreen cardHeights={[96, 96]} />;
 
-  const isDone = waiting.entryCount + waiting.otherChangeCount + rejections.length === 0;
+  const isDone = waiting.entryCount + rejections.length === 0 && !hasWaitingChanges(waiting);
   return (
     <Screen>
       <ScreenHeader />

@@ -1,4 +1,5 @@
-import { deleteProject, getDiaryPage, updatePreferences } from '@sitelog/core';
+import { deleteProject, getDiaryPage, updateCompanyName, updatePreferences } from '@sitelog/core';
+import { createTestCrew } from '@sitelog/core/test/dayFactories';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
 import { screen } from '@testing-library/react-native';
 
@@ -42,6 +43,19 @@ it('opens from the banner a list that says why an entry is waiting', async () =>
   await pressControl('1 entry waiting to sync');
 
   expect(await screen.findByText('Waiting for a signal')).toBeOnTheScreen();
+});
+
+it('names a waiting day sheet and company profile', async () => {
+  async function seed(account) {
+    const projectId = await createTestProject(account);
+    await createTestCrew(account, { projectId, date: '2026-03-09' });
+    await updateCompanyName(account.store, 'Apex');
+  }
+
+  await renderApp({ seed, isOffline: true, url: '/sync' });
+
+  expect(await screen.findByRole('button', { name: /^Day sheet for .*2026/ })).toBeOnTheScreen();
+  expect(screen.getByText('Company name and logo')).toBeOnTheScreen();
 });
 
 it('says that photos wait for Wi-Fi', async () => {
