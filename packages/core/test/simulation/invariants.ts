@@ -114,7 +114,11 @@ export async function checkNoEditIsLost(world) {
   }
   for (const row of rows.entries.filter(({ id }) => model.entries.has(id))) {
     const entry = model.entries.get(row.id);
-    expect(model.listFinalValues(entry, 'title'), 'title').toContain(row.title);
+    const caption = rows.photos.find((photo) => photo.entryId === row.id)?.caption ?? null;
+    const { title, siteLocation } = row;
+    for (const [field, value] of Object.entries({ title, siteLocation, caption })) {
+      expect(model.listFinalValues(entry, field), field).toContain(value);
+    }
     const texts = rows.transcriptEdits
       .filter((edit) => edit.entryId === row.id)
       .map(({ text }) => text);

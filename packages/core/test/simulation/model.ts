@@ -8,6 +8,9 @@ export function createModel() {
   /** By id. */
   const projects = new Map();
   const entries = new Map();
+  const days = new Map();
+  /** Crews, equipment and sign-offs. */
+  const dayRows = new Map();
   /** By value, which is unique. */
   const edits = new Map();
   /** The phones that deleted each row id. */
@@ -21,6 +24,14 @@ export function createModel() {
   return {
     projects,
     entries,
+    days,
+    dayRows,
+    companyProfile: { name: null },
+    /** `{ targetDay, content }` for each day that a remedy moved. */
+    movedDays: [],
+    /** By entry id, and the reverse by `{projectId}/{number}`. */
+    defectNumbers: new Map(),
+    defectIds: new Map(),
     edits,
     confirmedFileIds,
     listDeleters,
@@ -38,8 +49,10 @@ export function createModel() {
       return value;
     },
 
-    recordAppliedMutation({ values }, isResponseDelivered) {
+    recordAppliedMutation({ rowId, values }, isResponseDelivered) {
       for (const edit of Object.values(values).flatMap((value) => edits.get(value) ?? [])) {
+        // A copied crew carries its source's trade, which says nothing of the source's row.
+        if (edit.field === 'trade' && edit.row.id !== rowId) continue;
         edit.appliedStep ??= ++step;
         edit.wasApplied = true;
         edit.isAcknowledged ||= isResponseDelivered;

@@ -11,6 +11,14 @@ import {
   checkSyncedIsNotEarly,
   checkUnsyncedContentIsKept,
 } from './invariants';
+import {
+  checkDayRows,
+  checkDefectNumbers,
+  checkMovedDays,
+  checkNoSheetEditIsLost,
+  checkUnsyncedDaysAreKept,
+  readDayContent,
+} from './recordInvariants';
 import { createWorld } from './world';
 
 const MAX_ROUND_COUNT = 12;
@@ -34,11 +42,16 @@ async function syncUntilStable({ phones, syncPhone }) {
 async function applyRemedies(world) {
   const moves = [];
   for (const phone of world.phones) {
-    for (const { id, reason, remedies, entries } of await listRejections(phone.store)) {
+    for (const { id, reason, remedies, entries, dates } of await listRejections(phone.store)) {
       expect(['server_failed', 'row_deleted', 'project_deleted']).toContain(reason);
       if (remedies.includes('retry')) await retryRejection(phone.store, id);
       if (!remedies.includes('move')) continue;
-      await moveRejection(phone, id, await addProject(world, phone));
+      const projectId = await addProject(world, phone);
+      for (const date of dates) {
+        const content = await readDayContent(phone, { projectId: id, date });
+        world.model.movedDays.push({ targetDay: { projectId, date }, content });
+      }
+      await moveRejection(phone, id, projectId);
       moves.push(...entries.map((entry) => ({ phone, entry: world.model.entries.get(entry.id) })));
     }
     await world.syncPhone(phone);
@@ -49,7 +62,7 @@ async function applyRemedies(world) {
 /** Every phone starts with one project and one entry, so that short schedules have conflicts. */
 async function seedDiary(world) {
   const [phone] = world.phones;
-  await addEntry(world, phone, await addProject(world, phone), { hasPhoto: false, sizeBytes: 500 });
+  await addEntry(world, phone, await addProject(world, phone), { hasPhoto: true, sizeBytes: 500 });
   for (const seededPhone of world.phones) await world.syncPhone(seededPhone);
 }
 
@@ -63,6 +76,7 @@ export async function runSchedule(server, plan, actions) {
       await action.run(world, phone);
       await world.syncPhone(phone);
       await checkSyncedIsNotEarly(world, phone);
+      await checkDefectNumbers(world, phone);
     }
 
     await world.upgradeAccount();
@@ -71,9 +85,12 @@ export async function runSchedule(server, plan, actions) {
       phone.setOffline(false);
       await world.syncPhone(phone);
     }
-    // The defect is still there, so this proves that a mutation that always fails blocks no other.
+    // The fault is still there, so this proves that a mutation that always fails blocks no other.
     await syncUntilStable(world);
-    for (const phone of world.phones) await checkUnsyncedContentIsKept(world, phone);
+    for (const phone of world.phones) {
+      await checkUnsyncedContentIsKept(world, phone);
+      await checkUnsyncedDaysAreKept(world, phone);
+    }
 
     await world.repairServer();
     const moves = await applyRemedies(world);
@@ -82,6 +99,10 @@ export async function runSchedule(server, plan, actions) {
     await checkConvergence(world);
     await checkNothingIsLostOrResurrected(world, moves);
     await checkNoEditIsLost(world);
+    await checkNoSheetEditIsLost(world);
+    await checkDayRows(world);
+    await checkMovedDays(world);
+    await checkDefectNumbers(world, world.phones[0]);
     await checkMediaIsIdentical(world, moves);
   } finally {
     await world.close();

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { it } from 'vitest';
 
 import { useTestServer } from '../../../../apps/server/test/testServer';
+import { dayActions } from './actions/days';
 import { entryActions } from './actions/entries';
 import { phoneActions } from './actions/phones';
 import { projectActions } from './actions/projects';
@@ -14,7 +15,13 @@ const TIMEOUT_PER_RUN_MS = 60_000;
 
 const server = useTestServer({ runsWorkers: false });
 
-const action = fc.oneof(...projectActions, ...entryActions, ...phoneActions, ...serverActions);
+const action = fc.oneof(
+  ...projectActions,
+  ...entryActions,
+  ...dayActions,
+  ...phoneActions,
+  ...serverActions,
+);
 const schedule = fc.array(action, { maxLength: 40, size: 'max' });
 
 it(

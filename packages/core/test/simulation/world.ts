@@ -12,8 +12,9 @@ import { connectNetwork } from './network';
 
 export const PHONE_COUNT = 3;
 
-/** PostgreSQL fails every push that would store a title with this prefix. */
-export const FAILING_TITLE_PREFIX = 'unstorable';
+/** PostgreSQL fails every push that would store a title or a day's note with this prefix. */
+export const FAILING_TEXT_PREFIX = 'unstorable';
+const FAILING_COLUMNS = { entries: 'title', day_sheets: 'note' };
 
 /** One account with its phones, alone on `server`. */
 export async function createWorld(server, plan) {
@@ -23,11 +24,10 @@ export async function createWorld(server, plan) {
   const delayedRequests = [];
   const backups = [];
   const backupDirectory = path.join(server.dataDirectory, 'backups');
-  await db.execute(
-    sql.raw(
-      `alter table entries add constraint defect check (title !~ '^${FAILING_TITLE_PREFIX}')`,
-    ),
-  );
+  for (const [table, column] of Object.entries(FAILING_COLUMNS)) {
+    const check = `${column} !~ '^${FAILING_TEXT_PREFIX}'`;
+    await db.execute(sql.raw(`alter table ${table} add constraint fault check (${check})`));
+  }
 
   async function signIn(phone) {
     await phone.manager.close();
@@ -77,7 +77,12 @@ export async function createWorld(server, plan) {
       model.recordRestore();
     },
 
-    repairServer: () => db.execute(sql`alter table entries drop constraint if exists defect`),
+    async repairServer() {
+      for (const table of Object.keys(FAILING_COLUMNS)) {
+        await db.execute(sql.raw(`alter table ${table} drop constraint if exists fault`));
+      }
+    },
+
     upgradeAccount: () => db.execute(sql`update users set plan = 'pro'`),
 
     async close() {

@@ -2,10 +2,17 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { deleteEntry, editTranscript, updateEntryTitle } from '../../../src';
+import {
+  deleteEntry,
+  editTranscript,
+  getEntry,
+  updateEntryDetails,
+  updateEntryTitle,
+  updatePhotoCaption,
+} from '../../../src';
 import { entries, projects } from '../../../src/database/schema';
 import { createTestEntry, createTestFile } from '../../factories';
-import { FAILING_TITLE_PREFIX } from '../world';
+import { FAILING_TEXT_PREFIX } from '../world';
 import { chooseRow, defineAction, rowIndex } from './action';
 
 const PHOTO_FIELDS = {
@@ -17,7 +24,12 @@ const PHOTO_FIELDS = {
   annotated: null,
 };
 
-export async function addEntry({ model }, phone, projectId, { hasPhoto, sizeBytes }) {
+export async function addEntry(
+  { model },
+  phone,
+  projectId,
+  { hasPhoto, sizeBytes, category = null },
+) {
   const files = new Map();
   async function addFile(kind, extension) {
     const bytes = randomBytes(kind === 'audio' ? sizeBytes : 100);
@@ -44,10 +56,12 @@ export async function addEntry({ model }, phone, projectId, { hasPhoto, sizeByte
   const id = await createTestEntry(phone, projectId, {
     accuracyM,
     recordedAt,
+    category,
     clips: [clip],
     photos,
   });
-  model.entries.set(id, { id, projectId, phone, accuracyM, title: null, files });
+  const texts = { title: null, siteLocation: null, caption: null };
+  model.entries.set(id, { id, projectId, phone, accuracyM, files, ...texts });
 }
 
 function defineEntryAction(name, weight, run) {
@@ -61,7 +75,12 @@ export const entryActions = [
   defineAction(
     'createEntry',
     5,
-    { index: rowIndex, hasPhoto: fc.boolean(), sizeBytes: fc.constantFrom(500, 200_000) },
+    {
+      index: rowIndex,
+      hasPhoto: fc.boolean(),
+      sizeBytes: fc.constantFrom(500, 200_000),
+      category: fc.constantFrom(null, 'defect'),
+    },
     async (world, phone, values) => {
       const project = await chooseRow(phone, projects, world.model.projects, values.index);
       if (project) await addEntry(world, phone, project.id, values);
@@ -73,8 +92,24 @@ export const entryActions = [
   ),
 
   defineEntryAction('editTitleThatAlwaysFails', 1, (model, phone, entry) => {
-    const title = model.recordEdit(phone, entry, 'title', FAILING_TITLE_PREFIX);
+    const title = model.recordEdit(phone, entry, 'title', FAILING_TEXT_PREFIX);
     return updateEntryTitle(phone.store, entry.id, title);
+  }),
+
+  defineEntryAction('editSiteLocation', 2, (model, phone, entry) => {
+    const siteLocation = model.recordEdit(phone, entry, 'siteLocation');
+    return updateEntryDetails(phone.store, entry.id, { siteLocation });
+  }),
+
+  defineEntryAction('toggleDefect', 3, async (_model, phone, entry) => {
+    const isDefect = (await getEntry(phone.store, entry.id)).category === 'defect';
+    await updateEntryDetails(phone.store, entry.id, { category: isDefect ? 'safety' : 'defect' });
+  }),
+
+  defineEntryAction('editCaption', 2, async (model, phone, entry) => {
+    const [photo] = (await getEntry(phone.store, entry.id)).photos;
+    if (!photo) return;
+    await updatePhotoCaption(phone.store, photo.id, model.recordEdit(phone, entry, 'caption'));
   }),
 
   defineEntryAction('editTranscript', 2, (model, phone, entry) =>
