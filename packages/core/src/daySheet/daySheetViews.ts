@@ -1,6 +1,5 @@
 import type { Crew, DaySheet, Equipment } from '@sitelog/protocol';
 import { and, between, eq, not, sql } from 'drizzle-orm';
-import { union } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
@@ -137,26 +136,24 @@ export async function selectDaySheetDates(
   projectId: string,
   { fromDate, toDate }: DateBounds = ALL_DATES,
 ): Promise<string[]> {
-  const selectDates = (
-    table: typeof daySheets | typeof crews | typeof equipment | typeof signOffs,
-    condition = sql`true`,
-  ) =>
-    db
-      .select({ date: table.date })
+  const { isNoWorkDay, weather, temperatureC, note } = daySheets;
+  const hasFields = sql`(${isNoWorkDay} or coalesce(${weather}, ${temperatureC}, ${note}) is not null)`;
+  const sources = [
+    { table: daySheets, condition: hasFields },
+    { table: crews, condition: not(crews.isRemoved) },
+    { table: equipment, condition: not(equipment.isRemoved) },
+    { table: signOffs, condition: undefined },
+  ];
+
+  const dates = new Set<string>();
+  for (const { table, condition } of sources) {
+    const rows = await db
+      .selectDistinct({ date: table.date })
       .from(table)
       .where(and(eq(table.projectId, projectId), between(table.date, fromDate, toDate), condition));
-  const { isNoWorkDay, weather, temperatureC, note } = daySheets;
-
-  const rows = await union(
-    selectDates(
-      daySheets,
-      sql`(${isNoWorkDay} or coalesce(${weather}, ${temperatureC}, ${note}) is not null)`,
-    ),
-    selectDates(crews, not(crews.isRemoved)),
-    selectDates(equipment, not(equipment.isRemoved)),
-    selectDates(signOffs),
-  );
-  return rows.map((row) => row.date).sort();
+    for (const row of rows) dates.add(row.date);
+  }
+  return [...dates].sort();
 }
 
 export function getDaySheetDates(

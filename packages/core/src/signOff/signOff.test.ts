@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createTestCrew, createTestEquipment, signTestDay } from '../../test/dayFactories';
@@ -44,6 +46,19 @@ async function createSignedDay(entryValues = {}) {
 }
 
 const EDITED_ENTRY = { changes: [{ type: 'edited', kind: 'entry' }], followUps: [] };
+
+it('keeps the format of an entry’s hash, on which stored sign-offs depend', async () => {
+  const { entryId, photo, getView } = await createSignedDay({ title: 'Bay 4', clips: [] });
+  const time = '2027-01-11T10:42:00.000Z';
+  const content =
+    `["entry",["${time}",0],["Bay 4",null],null,null,[null,53.79312,-1.53874],["",null],[],` +
+    `[["${time}",null,"${photo.original.sha256}",null]]]`;
+
+  const { items } = (await getView()).current;
+
+  const sha256 = createHash('sha256').update(content).digest('hex');
+  expect(items[0]).toMatchObject({ id: entryId, sha256 });
+});
 
 describe('changes since signing', () => {
   it('leave out what happens on another day', async () => {

@@ -1,6 +1,6 @@
-import { getDaySheet, updateCrew } from '@sitelog/core';
-import { createTestCrew, createTestEquipment } from '@sitelog/core/test/dayFactories';
-import { createTestProject } from '@sitelog/core/test/factories';
+import { getDaySheet, updateCrew, updateDaySheet } from '@sitelog/core';
+import { createTestCrew, createTestEquipment, signTestDay } from '@sitelog/core/test/dayFactories';
+import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
@@ -170,6 +170,22 @@ it('saves a note', async () => {
   await saveForm();
 
   expect(await screen.findByRole('button', { name: 'Road closed' })).toBeVisible();
+});
+
+it('opens from the summary under the day’s heading in the diary', async () => {
+  const app = await openDaySheet({
+    async seedDays(account, { monday }) {
+      await createTestEntry(account, monday.projectId);
+      await updateDaySheet(account.store, monday, { weather: 'rain', temperatureC: 6 });
+      await createTestCrew(account, monday);
+      await signTestDay(account, monday);
+    },
+    url: ({ projectId }) => `/projects/${projectId}`,
+  });
+
+  await pressControl(/^Day sheet for .*, Rain, 6\s°C, 9 on site, Signed$/);
+
+  expect(screen).toHavePathname(`/projects/${app.data.projectId}/days/${MONDAY}`);
 });
 
 describe('dates', () => {
