@@ -1,7 +1,17 @@
 import type { Phone } from '../../support/phone';
 import type { Scenes } from '../scene';
 
-const DAY_MS = 86_400_000;
+const OVERDUE_DEFECT = {
+  daysAgo: 6,
+  text: 'Toe board missing on the east scaffold, bay 4.',
+  photos: ['scaffold'],
+  details: {
+    category: 'defect',
+    defectCompany: 'Apex Scaffolding',
+    siteLocation: 'Level 2, grid B2',
+  },
+  dueInDays: -2,
+};
 
 function selectChip({ page }: Phone, name: string | RegExp) {
   return page.getByRole('radio', { name, exact: true }).last().click();
@@ -18,53 +28,52 @@ async function saveText(phone: Phone, rowName: string, text: string) {
   await phone.page.getByRole('textbox').waitFor({ state: 'detached' });
 }
 
-async function setDueDate(phone: Phone, daysFromNow: number) {
-  await phone.press('Add due date');
-  const localDate = new Date(Date.now() + daysFromNow * DAY_MS).toISOString().slice(0, 10);
-  await phone.page.getByLabel('Date', { exact: true }).fill(localDate);
-  await phone.press('Done');
-  await phone.page.getByRole('button', { name: 'Remove due date' }).waitFor();
-}
-
 export const scenes: Scenes = {
+  'defect-overdue': async (phone, capture) => {
+    const [{ projectId }] = await phone.signIn({ projects: [{ name: 'Mill Lane Homes' }] });
+    await phone.open(`/projects/${projectId}/defects`);
+    await phone.waitForText('No defects yet');
+    await capture('defects-empty');
+
+    const [{ entries }] = await phone.setUp({
+      projects: [{ name: 'Dock Street Block B', entries: [OVERDUE_DEFECT, {}] }],
+      isSynced: true,
+    });
+    await phone.set('device', { network: 'airplane' });
+    await phone.open(`/entries/${entries[1].entryId}`);
+    await selectChip(phone, 'Defect');
+    await scrollToText(phone, 'Add due date');
+    await capture('defect-pending');
+    await phone.press('Add responsible company');
+    await phone.waitForText('Used on this project');
+    await capture('defect-company');
+    await phone.press(/^Apex Scaffolding$/);
+
+    await phone.open(`/entries/${entries[0].entryId}`);
+    await scrollToText(phone, /^Due date$/);
+  },
+
   'defect-reopen': async (phone, capture) => {
     const descriptions = [
-      { daysAgo: 6, text: 'Toe board missing on the east scaffold, bay 4.', photos: ['scaffold'] },
-      { daysAgo: 2, title: 'Crack in wall B2', clips: [], photos: ['crack'] },
-      { text: 'Fire stopping is missing around the riser pipes on every floor of the north core.' },
+      OVERDUE_DEFECT,
+      {
+        title: 'Crack in wall B2',
+        clips: [],
+        photos: ['crack'],
+        details: { category: 'defect', siteLocation: 'Basement plant room, north wall' },
+        dueInDays: 3,
+      },
+      {
+        text: 'Fire stopping is missing around the riser pipes on every floor of the north core.',
+        details: { category: 'defect' },
+      },
     ];
     const [{ projectId, entries }] = await phone.signIn({
       projects: [{ name: 'Dock Street Block B', entries: descriptions }],
       isSynced: true,
     });
     await phone.open(`/projects/${projectId}/defects`);
-    await phone.waitForText('No defects yet');
-    await capture('defects-empty');
-
-    await phone.open(`/entries/${entries[0].entryId}`);
-    await selectChip(phone, 'Defect');
-    await saveText(phone, 'Add responsible company', 'Apex Scaffolding');
-    await saveText(phone, 'Add location on site', 'Level 2, grid B2');
-    await setDueDate(phone, -2);
-    await capture('defect-overdue');
-    await phone.press('Back');
-
-    await phone.open(`/entries/${entries[1].entryId}`);
-    await selectChip(phone, 'Defect');
-    await phone.press('Add responsible company');
-    await phone.waitForText('Used on this project');
-    await capture('defect-company');
-    await phone.press(/^Apex Scaffolding$/);
-    await setDueDate(phone, 3);
-    await capture('defect-open');
-    await phone.press('Back');
-
-    await phone.set('device', { network: 'airplane' });
-    await phone.open(`/entries/${entries[2].entryId}`);
-    await selectChip(phone, 'Defect');
-    await capture('defect-pending');
-    await phone.press('Back');
-    await phone.waitForText('Open · 3');
+    await phone.waitForText('Crack in wall B2');
     await capture('defects-open');
     await selectChip(phone, /^Closed/);
     await capture('defects-none-closed');
@@ -75,15 +84,16 @@ export const scenes: Scenes = {
     await phone.press('Take an “after” photo');
     await phone.press('Shutter');
     await phone.press('Done');
-    await phone.waitForText('Saving closes this defect');
+    await phone.waitForText('Saving closes Defect');
     await capture('defect-capture');
     await phone.press('Save');
     await phone.press('After the repair');
     await phone.waitForText('This entry shows its repair');
     await capture('defect-repair-entry');
-    await phone.press('Back');
+    await phone.press(/^Back$/);
+    await scrollToText(phone, 'Reopen defect');
     await capture('defect-closed');
-    await phone.press('Back');
+    await phone.press(/^Back$/);
     await capture('defects-closed');
     await phone.press(/Crack in wall B2/);
     await phone.press('Reopen defect');

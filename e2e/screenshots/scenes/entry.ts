@@ -87,7 +87,7 @@ export const scenes: Scenes = {
       await phone.open(`/entries/${entries[index].entryId}`);
       await phone.waitForText('Safe on this phone');
       await capture(`entry-${state}`);
-      await phone.press('Back');
+      await phone.press(/^Back$/);
     }
 
     await phone.holdRequests('/transcribe');

@@ -6,7 +6,7 @@ import { entries } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import { applyChange } from '../sync/applyChange';
 
-const changesSchema = entryDetailsSchema.partial();
+const partialDetailsSchema = entryDetailsSchema.partial();
 const DETAIL_FIELDS = entryDetailsSchema.keyof().options;
 
 export function selectEntryRow(db: Database, entryId: string): Promise<Entry | undefined> {
@@ -22,13 +22,13 @@ export async function writeEntryDetails(
   const entry = await selectEntryRow(transaction.db, entryId);
   if (!entry) throw new Error(`entries has no row ${entryId}`);
 
-  const changes = changesSchema.parse(details);
-  for (const field of DETAIL_FIELDS) {
-    if (changes[field] === undefined || changes[field] === entry[field]) delete changes[field];
-  }
-  if (Object.keys(changes).length === 0) return;
+  const parsedDetails = partialDetailsSchema.parse(details);
+  const changes = DETAIL_FIELDS.map((field) => [field, parsedDetails[field]] as const).filter(
+    ([field, value]) => value !== undefined && value !== entry[field],
+  );
+  if (changes.length === 0) return;
 
-  const values = { ...changes, updatedAt: transaction.timestamp };
+  const values = { ...Object.fromEntries(changes), updatedAt: transaction.timestamp };
   await applyChange(transaction, { name: 'updateEntry', rowId: entryId, values });
 }
 

@@ -40,6 +40,9 @@ export function DraftEditor({
   const recording = useRecording(projectId, problems);
   const picking = usePhotoPicking(projectId, draft.photos.length, problems);
   const hasMedia = recording.isRecording || hasDraftMedia(draft);
+  // An idle meter would push these photos out of view on a small phone.
+  const hasOnlyPhotos =
+    !recording.isRecording && draft.clips.length === 0 && draft.photos.length > 0;
   const closing = useDraftClosing(projectId, hasMedia, problems);
   const linkDefect = useLinkDefectMutation(projectId);
   const [recoveredDraftTime] = useState(hasMedia ? draft.recordedAt : null);
@@ -80,7 +83,9 @@ export function DraftEditor({
         <View style={styles.status}>
           <RecordingTimer recording={recording} clips={draft.clips} />
           <LocationStatus projectId={projectId} location={hasMedia ? draft.location : null} />
-          <LevelMeter isRecording={recording.isRecording} lastClip={draft.clips.at(-1)} />
+          {!hasOnlyPhotos && (
+            <LevelMeter isRecording={recording.isRecording} lastClip={draft.clips.at(-1)} />
+          )}
         </View>
         {draft.clips.length > 0 && (
           <ClipStrip projectId={projectId} clips={draft.clips} canPlay={!recording.isRecording} />

@@ -2,11 +2,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
+import { Chip } from '../../ui/Chip';
 import { Notice } from '../../ui/Notice';
+import { SPACING } from '../../ui/tokens';
 import { getDefectName } from '../details/categoryTags';
 import { useEntryQuery } from '../entry/queries';
 import { useSetDetailsMutation } from './queries';
@@ -16,24 +16,19 @@ function LinkedDefect({ projectId, defectId }: { projectId: string; defectId: st
   const defect = useEntryQuery(defectId).data;
   const setDetails = useSetDetailsMutation(projectId);
   if (defect?.category !== 'defect') return null;
+  const label = t(`defects.repair.${defect.defectClosedAt === null ? 'closes' : 'shows'}`, {
+    name: getDefectName(t, defect.defectNumber),
+  });
   return (
-    <ListGroup>
-      <ListRow
+    <View style={styles.link}>
+      <Chip
+        label={label}
+        accessibilityLabel={`${label}, ${t('defects.repair.unlink')}`}
         icon={Flag}
-        title={getDefectName(t, defect.defectNumber)}
-        subtitle={t(
-          defect.defectClosedAt === null ? 'defects.repair.capture' : 'defects.repair.defect',
-        )}
-        isStrong
-      >
-        <IconButton
-          label={t('defects.repair.unlink')}
-          icon={X}
-          fill={null}
-          onPress={() => setDetails.mutate({ repairedDefectId: null })}
-        />
-      </ListRow>
-    </ListGroup>
+        endIcon={X}
+        onPress={() => setDetails.mutate({ repairedDefectId: null })}
+      />
+    </View>
   );
 }
 
@@ -65,3 +60,5 @@ export function RepairNotice({
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { alignItems: 'center', marginTop: -SPACING.sm } });

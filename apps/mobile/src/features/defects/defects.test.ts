@@ -35,7 +35,7 @@ async function takeAfterPhoto(app) {
   await pressControl(/^Take an “after” photo/);
   await layOutCanvas();
   await pressControl('Done');
-  await screen.findByText('Saving closes this defect');
+  await screen.findByText('Saving closes Defect');
 }
 
 describe('a defect', () => {
@@ -115,7 +115,7 @@ describe('an "after" photo', () => {
     const app = await openDefect();
     await takeAfterPhoto(app);
 
-    await pressControl('Don’t link to this defect');
+    await pressControl(/Remove this link$/);
     await pressControl('Save');
 
     await waitFor(() => expect(screen).toHavePathname(`/entries/${app.data}`));

@@ -1,6 +1,6 @@
 import { getEntry, updateEntryDetails } from '@sitelog/core';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openCapture } from '../../../test/captureDriver';
 import { pressControl, typeText } from '../../../test/controls';
@@ -118,7 +118,7 @@ describe('location on site', () => {
 
     await typeText('Level, room or grid line', 'pietro');
 
-    await waitFor(() => expect(screen.queryByText('Roof')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Roof')).not.toBeOnTheScreen());
     expect(screen.getByText('Piętro 2')).toBeOnTheScreen();
   });
 });
@@ -156,8 +156,8 @@ describe('in Capture', () => {
 
     await pressControl('Add location on site');
     await typeText('Level, room or grid line', 'Roof');
-    await pressControl('Save');
-    await waitFor(() => expect(screen.queryByLabelText('Level, room or grid line')).toBeNull());
+    fireEvent(screen.getByLabelText('Level, room or grid line'), 'submitEditing');
+    await screen.findByRole('button', { name: 'Location on site: Roof' });
 
     expect((await app.saveEntry()).siteLocation).toBe('Roof');
   });

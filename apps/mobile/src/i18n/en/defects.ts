@@ -35,8 +35,9 @@ export const defects = {
   repair: {
     entry: 'After the repair',
     defect: 'This entry shows its repair',
-    capture: 'Saving closes this defect',
-    unlink: 'Don’t link to this defect',
+    closes: 'Saving closes {{name}}',
+    shows: 'Shows the repair of {{name}}',
+    unlink: 'Remove this link',
     draftTitle: 'Finish this unsaved log first',
     draftMessage: 'It isn’t linked to the defect. Save or discard it, then take the “after” photo.',
   },
