@@ -54,6 +54,7 @@ export const scenes: Scenes = {
     await phone.page.mouse.move(250, swipeY);
     await phone.page.mouse.down();
     await phone.page.mouse.move(40, swipeY, { steps: 8 });
+    await phone.page.getByRole('button', { name: 'Archive', exact: true }).waitFor();
     await phone.page.mouse.up();
     await capture('projects-swiped');
 

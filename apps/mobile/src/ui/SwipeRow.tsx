@@ -15,7 +15,8 @@ import { Touchable } from './Touchable';
 interface SwipeRowProps {
   /** Each must also be reachable without a swipe. */
   actions: SheetAction[];
-  children: ReactNode;
+  /** While `isOpen`, the card must ignore presses: a tap then only closes the row. */
+  children(isOpen: boolean): ReactNode;
 }
 
 /** Reveals buttons when its card is swiped towards the start of the line. */
@@ -62,15 +63,13 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      {/* A tap on an open row closes it, and must not open the card too. */}
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  inert: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row', gap: SPACING.sm, paddingStart: SPACING.sm },
   action: {
     minWidth: 84,

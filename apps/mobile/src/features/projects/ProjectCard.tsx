@@ -46,50 +46,52 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
   return (
     <>
       <SwipeRow actions={swipeActions}>
-        <View style={styles.card}>
-          <Touchable
-            label={[name, subtitle, activityText, defectsLabel].filter(Boolean).join(', ')}
-            onPress={() => router.navigate(`/projects/${id}`)}
-            onLongPress={openMenu}
-          >
-            <View style={styles.cover}>
-              {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(0, 6), 16)} />}
-              {coverFileIds.map((fileId, index) => (
-                <StoredImage
-                  key={fileId}
-                  source={{ fileId }}
-                  style={{ flex: index === 0 ? 2 : 1 }}
-                />
-              ))}
-            </View>
-            <View style={styles.details}>
-              <View style={styles.titles}>
-                <Text variant="heading" numberOfLines={2}>
-                  {name}
-                </Text>
-                {subtitle ? (
-                  <Text variant="secondary" numberOfLines={1}>
-                    {subtitle}
+        {(isOpen) => (
+          <View style={styles.card}>
+            <Touchable
+              label={[name, subtitle, activityText, defectsLabel].filter(Boolean).join(', ')}
+              onPress={isOpen ? undefined : () => router.navigate(`/projects/${id}`)}
+              onLongPress={isOpen ? undefined : openMenu}
+            >
+              <View style={styles.cover}>
+                {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(0, 6), 16)} />}
+                {coverFileIds.map((fileId, index) => (
+                  <StoredImage
+                    key={fileId}
+                    source={{ fileId }}
+                    style={{ flex: index === 0 ? 2 : 1 }}
+                  />
+                ))}
+              </View>
+              <View style={styles.details}>
+                <View style={styles.titles}>
+                  <Text variant="heading" numberOfLines={2}>
+                    {name}
                   </Text>
-                ) : null}
+                  {subtitle ? (
+                    <Text variant="secondary" numberOfLines={1}>
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </View>
+                <View style={styles.activity}>
+                  <Text variant="secondary">{activityText}</Text>
+                  {count > 0 && (
+                    <Tag tone="danger" icon={Flag} label={t('projects.openDefects', { count })} />
+                  )}
+                </View>
               </View>
-              <View style={styles.activity}>
-                <Text variant="secondary">{activityText}</Text>
-                {count > 0 && (
-                  <Tag tone="danger" icon={Flag} label={t('projects.openDefects', { count })} />
-                )}
-              </View>
+            </Touchable>
+            <View style={styles.menuButton}>
+              <IconButton
+                label={t('projects.actionsFor', { name })}
+                icon={Ellipsis}
+                fill={null}
+                onPress={openMenu}
+              />
             </View>
-          </Touchable>
-          <View style={styles.menuButton}>
-            <IconButton
-              label={t('projects.actionsFor', { name })}
-              icon={Ellipsis}
-              fill={null}
-              onPress={openMenu}
-            />
           </View>
-        </View>
+        )}
       </SwipeRow>
       {overlay}
     </>
