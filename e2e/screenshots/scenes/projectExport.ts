@@ -1,3 +1,4 @@
+import type { Phone } from '../../support/phone';
 import type { Scenes } from '../scene';
 
 const PROJECT = {
@@ -7,6 +8,15 @@ const PROJECT = {
     { daysAgo: 0, time: '07:40', text: 'Crack in wall B2.', photos: ['crack'] },
   ],
 };
+
+/** After the next sign-in and sync, the phone has the account's rows without their files. */
+async function reinstallApp({ page, restart }: Phone) {
+  const { origin } = new URL(page.url());
+  await page.goto('about:blank');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await restart();
+}
 
 export const scenes: Scenes = {
   'export-ready-missing-files': async (phone, capture) => {
@@ -24,11 +34,7 @@ export const scenes: Scenes = {
     await phone.waitForText('Your export is ready');
     await capture('export-ready');
 
-    // Signing out and in leaves the rows on the phone, without their files.
-    await phone.open('/settings');
-    await phone.press(/^Sign out/);
-    await phone.press(/^Sign out/);
-    await phone.page.getByRole('textbox').waitFor();
+    await reinstallApp(phone);
     await phone.signIn({ isSynced: true });
     await phone.open(`/projects/${projectId}/export`);
     await phone.waitForText(/^SiteLog will download/);
@@ -60,6 +66,6 @@ export const scenes: Scenes = {
     const [{ projectId }] = await phone.signIn({ projects: [{ name: 'Canal Wharf' }] });
     await phone.set('queryFaults', { heldPattern: 'filter \\(where "local_files"' });
     await phone.open(`/projects/${projectId}/export`);
-    await phone.waitForText('Export project');
+    await phone.page.getByLabel('Loading').last().waitFor();
   },
 };

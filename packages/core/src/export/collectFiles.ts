@@ -48,13 +48,20 @@ export async function collectFiles(
   const missingReasons = new Map<string, MissingReason>();
   const limit = pLimit(COLLECTION_CONCURRENCY);
   let completedCount = 0;
+  function reportProgress(): void {
+    // A download can outlast a cancelled export.
+    if (signal?.aborted || archiveFiles.length === 0) return;
+    onProgress?.({ stage: 'collecting', completedCount, totalCount: archiveFiles.length });
+  }
+
   throwIfCancelled(signal);
+  reportProgress();
   try {
     const collection = limit.map(archiveFiles, async ({ fileId, file }) => {
-      onProgress?.({ stage: 'collecting', completedCount, totalCount: archiveFiles.length });
       const reason = await collectFile(file);
       if (reason) missingReasons.set(fileId, reason);
       completedCount += 1;
+      reportProgress();
     });
     await raceCancellation(collection, signal);
     return missingReasons;

@@ -37,9 +37,9 @@ export function CompanyScreen(): ReactNode {
     <Screen>
       <ScreenHeader />
       <ScreenBody>
-        <ScreenTitle title={t('company.title')} subtitle={t('company.subtitle')} />
         {profile ? (
           <>
+            <ScreenTitle title={t('company.title')} subtitle={t('company.subtitle')} />
             <CoverPreview profile={profile} />
             <ListGroup>
               <ListRow

@@ -44,7 +44,11 @@ export function CoverPreview({ profile: { name, logo } }: { profile: CompanyProf
               </Text>
             </View>
           )}
-          <Text variant="secondaryStrong" style={[styles.name, isBlank && styles.placeholderText]}>
+          <Text
+            variant="tag"
+            numberOfLines={3}
+            style={[styles.name, isBlank && styles.placeholderText]}
+          >
             {isBlank ? t('company.preview.noName') : name}
           </Text>
         </View>

@@ -39,7 +39,7 @@ export function ExportForm(props: ExportFormProps): ReactNode {
       <Screen>
         <ScreenHeader />
         <ScreenBody>
-          {title}
+          {summary && title}
           {summary ? (
             <EmptyState
               illustration={<ExportIllustration />}

@@ -8,7 +8,7 @@ import { useColors } from '../../ui/theme';
 export function ExportIllustration({ isClosed = false }: { isClosed?: boolean }): ReactNode {
   const { surface } = useColors();
   return (
-    <Illustration width={isClosed ? 200 : 240}>
+    <Illustration width={isClosed ? 140 : 240}>
       <Path d="M10 204H270" />
       {isClosed ? (
         <>

@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { Button } from '../../ui/Button';
@@ -51,14 +51,17 @@ export function ExportReadyScreen({ archive }: { archive: ProjectArchive }): Rea
           illustration={archive.missingFileCount === 0 && <ExportIllustration isClosed />}
           title={title}
           message={t('projectExport.ready.message')}
-        />
-        <ListGroup>
-          <ListRow
-            icon={FileArchive}
-            title={archive.fileName}
-            subtitle={formatSize(archive.sizeBytes)}
-          />
-        </ListGroup>
+        >
+          <View style={styles.file}>
+            <ListGroup>
+              <ListRow
+                icon={FileArchive}
+                title={archive.fileName}
+                subtitle={formatSize(archive.sizeBytes)}
+              />
+            </ListGroup>
+          </View>
+        </EmptyState>
       </ScreenBody>
       <BottomBar isRow>
         <Button
@@ -83,4 +86,4 @@ export function ExportReadyScreen({ archive }: { archive: ProjectArchive }): Rea
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ file: { alignSelf: 'stretch' }, button: { flexGrow: 1 } });
