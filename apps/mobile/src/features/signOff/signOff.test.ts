@@ -64,7 +64,7 @@ it('asks for the name and for a signature that was cleared', async () => {
   await openSignOff();
   await drawSignature();
 
-  await pressControl('Clear signature');
+  await pressControl('Clear');
   await pressControl('Sign');
 
   expect(await screen.findByText(/Enter your name/)).toBeVisible();

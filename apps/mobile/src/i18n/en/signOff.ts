@@ -18,7 +18,7 @@ export const signOff = {
     signature: 'Signature',
     padLabel: 'Signature pad. Draw with one finger, or turn on “Sign with my typed name”.',
     padPrompt: 'Sign here with your finger',
-    clear: 'Clear signature',
+    clear: 'Clear',
     signatureMissing: 'Draw your signature above the line.',
   },
   contents: {
