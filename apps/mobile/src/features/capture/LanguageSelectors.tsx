@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
 });
