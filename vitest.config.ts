@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {

@@ -34,6 +34,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   projects: [createProject('ios', ALL_TESTS), createProject('android', BOTH_PLATFORM_TESTS)],
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -129,9 +129,9 @@ export const scenes: Scenes = {
     await scrollTo(phone, '2 changes');
     await capture('day-sheet-changed');
     await phone.open(`/projects/${projectId}`);
-    await phone.page.getByRole('button', { name: /^Day sheet for .*Changed/ }).waitFor();
+    await phone.page.getByRole('button', { name: /Changed.*Day sheet for/ }).waitFor();
     await capture('day-sheet-diary-summary');
-    await phone.press(/^Day sheet for/);
+    await phone.press(/Day sheet for/);
     await phone.press('Review and sign again');
     await phone.set('device', { network: 'cellular' });
     await phone.waitForText('Transcript arrived');

@@ -36,6 +36,7 @@ export function ScreenBody({ children }: ChildrenProps): ReactNode {
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { paddingBottom }]}

@@ -50,7 +50,7 @@ export function DaySummaryRow({ projectId, date }: Day): ReactNode {
 
   return (
     <Touchable
-      label={[t('daySheet.openLabel', { date: formatDate(date) }), ...labels].join(', ')}
+      label={[...labels, t('daySheet.openLabel', { date: formatDate(date) })].join(', ')}
       onPress={() => router.navigate(`/projects/${projectId}/days/${date}`)}
       style={styles.row}
     >

@@ -183,7 +183,7 @@ it('opens from the summary under the day’s heading in the diary', async () => 
     url: ({ projectId }) => `/projects/${projectId}`,
   });
 
-  await pressControl(/^Day sheet for .*, Rain, 6\s°C, 9 on site, Signed$/);
+  await pressControl(/^Rain, 6\s°C, 9 on site, Signed, Day sheet for /);
 
   expect(screen).toHavePathname(`/projects/${app.data.projectId}/days/${MONDAY}`);
 });

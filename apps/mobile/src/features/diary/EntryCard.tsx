@@ -44,15 +44,18 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
   const categoryTag = getCategoryTag(t, entry);
   const syncTag = syncState === 'synced' ? null : getSyncTag(t, syncState);
   const photoCount = photos.length > 0 && t('common.photoCount', { count: photos.length });
+  const duration = clips.length > 0 && formatDuration(sumDurations(clips));
+  // In the order of the visible text, which is how voice control users name the card.
   const spokenParts = [
     time,
     categoryTag?.label,
+    statusTag?.label,
     siteLocation,
     title,
     excerpt,
-    photoCount,
-    statusTag?.label,
+    duration,
     syncTag?.label,
+    photoCount,
   ];
 
   return (
@@ -93,11 +96,9 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
           </>
         )}
         {photos.length > 0 && <PhotoMosaic photos={photos} />}
-        {(clips.length > 0 || syncTag) && (
+        {(duration || syncTag) && (
           <View style={styles.footer}>
-            {clips.length > 0 && (
-              <IconLabel icon={Mic} label={formatDuration(sumDurations(clips))} />
-            )}
+            {duration && <IconLabel icon={Mic} label={duration} />}
             {syncTag && (
               <IconLabel icon={syncTag.icon} label={syncTag.label} color={syncTag.tone} />
             )}
