@@ -45,6 +45,7 @@ export async function writeReport(
     projectId,
     fromDate: addDays(today, -1),
     toDate: today,
+    exclusions: {},
   });
   const selection = {
     projectId,

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { generateReport, getReportDefaults } from '@sitelog/core';
+import { closeChromium } from '@sitelog/core/dev/chromiumPrinter';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
 import { waitFor } from '@testing-library/react-native';
 
@@ -8,6 +9,9 @@ import { renderApp } from './renderApp';
 
 /** Printing launches Chromium. */
 const PRINT_TIMEOUT_MS = 45_000;
+
+// Jest ends a worker sooner than an idle Chromium closes itself.
+afterAll(closeChromium);
 
 /** Returns the id of a project with two entries today, 11 January, and one on 8 January. */
 export async function seedDiary(account) {

@@ -9,7 +9,9 @@ const POINTS_PER_INCH = 72;
 /** Long enough for one browser to print all the chunks of a report. */
 const IDLE_TIMEOUT_MS = 1500;
 
-type RenderPdf = (html: string, layout: PageLayout) => Promise<Uint8Array>;
+let launch: Promise<Browser> | null = null;
+let activeCallCount = 0;
+let idleTimer: NodeJS.Timeout | undefined;
 
 function toInches(points: number): string {
   return `${points / POINTS_PER_INCH}in`;
@@ -36,33 +38,31 @@ async function printPage(browser: Browser, html: string, layout: PageLayout): Pr
   }
 }
 
-/** Launches Chromium on demand and closes it when idle, so that callers have nothing to close. */
-function createPdfRenderer(): RenderPdf {
-  let launch: Promise<Browser> | null = null;
-  let activeCallCount = 0;
-  let idleTimer: NodeJS.Timeout | undefined;
-
-  function closeBrowser(): void {
-    // A failed launch has already rejected the call that started it.
-    void Promise.allSettled([launch?.then((browser) => browser.close())]);
-    launch = null;
-  }
-
-  return async (html, layout) => {
-    clearTimeout(idleTimer);
-    activeCallCount += 1;
-    try {
-      launch ??= launchChromium();
-      return await printPage(await launch, html, layout);
-    } finally {
-      activeCallCount -= 1;
-      if (activeCallCount === 0) idleTimer = setTimeout(closeBrowser, IDLE_TIMEOUT_MS);
-    }
-  };
+/** Closes the shared Chromium now, for a caller that cannot wait for `IDLE_TIMEOUT_MS`. */
+export async function closeChromium(): Promise<void> {
+  clearTimeout(idleTimer);
+  const closing = launch?.then((browser) => browser.close());
+  launch = null;
+  // A failed launch has already rejected the call that started it.
+  await Promise.allSettled([closing]);
 }
 
-/** Stands in for expo-print. Like it, this loads nothing that is not inside the HTML. */
-export const renderPdf = createPdfRenderer();
+/**
+ * Stands in for expo-print. Like it, this loads nothing that is not inside the HTML. Chromium is
+ * launched on demand and closed when idle.
+ */
+export async function renderPdf(html: string, layout: PageLayout): Promise<Uint8Array> {
+  clearTimeout(idleTimer);
+  activeCallCount += 1;
+  try {
+    launch ??= launchChromium();
+    return await printPage(await launch, html, layout);
+  } finally {
+    activeCallCount -= 1;
+    if (activeCallCount === 0 && launch)
+      idleTimer = setTimeout(() => void closeChromium(), IDLE_TIMEOUT_MS);
+  }
+}
 
 export function createChromiumPrinter(temporaryDirectory: string): Printer {
   return {

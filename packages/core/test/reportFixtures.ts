@@ -14,6 +14,7 @@ import { openTestStore } from './testStore';
 const DEFAULT_CHOICES = {
   title: 'Weekly site inspection',
   inspectorName: 'A. Inspector',
+  includeDaySheets: true,
   includePhotos: true,
   includeGps: true,
   includeAudioLinks: false,

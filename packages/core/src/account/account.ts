@@ -7,6 +7,7 @@ import { openStore, type Store } from '../database/store';
 import { deleteProjectArchive } from '../export/exportProject';
 import { createMediaDownloader, type MediaDownloader } from '../media/mediaDownloader';
 import type { Billing, FileStore } from '../ports';
+import { queueUnfinishedReportFiles } from '../report/unfinishedFiles';
 import { startSyncEngine, type SyncEngine } from '../sync/syncEngine';
 import {
   startTranscriptionQueue,
@@ -40,6 +41,7 @@ export async function openAccount(
   const store = await openStore(connection, services.clock, services.createId);
   await store.write(({ db }) => db.insert(users).values(user).onConflictDoNothing());
   await deleteProjectArchive(files);
+  await store.write(({ db }) => queueUnfinishedReportFiles(db));
 
   // Closing aborts the requests in flight, so that signing out never waits for a timeout.
   const abortController = new AbortController();

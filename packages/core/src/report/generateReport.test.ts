@@ -4,6 +4,7 @@ import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
+import { createTestCrew, signTestDay } from '../../test/dayFactories';
 import { readPdf } from '../../test/readPdf';
 import {
   addEntry,
@@ -17,11 +18,13 @@ import {
 import { ApiError } from '../api/apiError';
 import { localFiles, mediaFiles, outbox } from '../database/schema';
 import { deleteEntry } from '../entries';
+import { deleteQueuedFiles } from '../media/fileDeletions';
 import { generateReport } from './generateReport';
 import { getReportDefaults } from './reportChoices';
 import { estimateReportSize } from './reportPlan';
 import { deleteReport, getReport, listReports, revokeAudioLinks } from './reports';
 import { getReportSummary } from './reportSummary';
+import { queueUnfinishedReportFiles } from './unfinishedFiles';
 
 const UNREACHABLE = new ApiError({ kind: 'unreachable' }, 'the network is off');
 
@@ -46,6 +49,11 @@ function enlargePrintCopies({ store }) {
   );
 }
 
+async function cleanUpAsAtStart({ store, files }) {
+  await store.write(({ db }) => queueUnfinishedReportFiles(db));
+  await deleteQueuedFiles(store, files);
+}
+
 async function openPhoneWithRemotePhotos(photoCount, ensureLocalFile) {
   const phone = { ...(await openReportPhone()), media: { ensureLocalFile } };
   await addEntry(phone, { photos: await createPhotos(phone, photoCount) });
@@ -63,6 +71,41 @@ describe('a large report', () => {
     expect(text.match(/Photo \d+\.\d+/g)).toHaveLength(60);
     expect(text).toMatch(/11 January 2027 continued · times in UTC 12:00 No. 3/);
     expect(pages.at(-1).text).toContain(`${pages.length} / ${pages.length}`);
+  });
+
+  it('prints the sheet and the sign-off of a day that spans chunks once each', async () => {
+    const phone = await openReportPhone();
+    const day = { projectId: phone.projectId, date: '2027-01-11' };
+    await addLargeDay(phone);
+    await createTestCrew(phone, day);
+    await signTestDay(phone, day);
+
+    const { text } = await readReport(phone);
+
+    expect(text.match(/Harlow|continued|Signed off/g)).toEqual([
+      'Harlow',
+      'continued',
+      'Signed off',
+    ]);
+  });
+
+  it('has its files deleted at the next start when the process is killed', async () => {
+    const phone = await openReportPhone();
+    await addLargeDay(phone);
+    await enlargePrintCopies(phone);
+    const fileNames = await listFileNames(phone);
+    // The second volume's chunk is never read, as if the process had ended there.
+    await new Promise((onStall) => {
+      const readBytes = vi
+        .fn(() => new Promise(() => onStall()))
+        .mockImplementationOnce(phone.files.readBytes);
+      void generateReport({ ...phone, files: { ...phone.files, readBytes } }, createRequest(phone));
+    });
+    expect(await listFileNames(phone)).toHaveLength(fileNames.length + 2);
+
+    await cleanUpAsAtStart(phone);
+
+    expect(await listFileNames(phone)).toEqual(fileNames);
   });
 
   it('splits into volumes that each have a cover', async () => {
@@ -170,6 +213,24 @@ describe('a generated report', () => {
       { name: 'createReport', rowId: report.id },
       { name: 'createMediaFile', rowId: report.fileIds[0], values: { reportId: report.id } },
     ]);
+  });
+
+  it('keeps its file at the next start', async () => {
+    const phone = await openPhoneWithReport();
+
+    await cleanUpAsAtStart(phone);
+
+    expect(await listFileNames(phone)).toContain(`${phone.report.fileIds[0]}.pdf`);
+  });
+
+  it('passes its categories on to the next report', async () => {
+    const { store, projectId } = await openPhoneWithReport({
+      selection: { excludedCategories: ['safety'] },
+    });
+
+    const defaults = await getReportDefaults(store, projectId, '2027-01-11');
+
+    expect(defaults.excludedCategories).toEqual(['safety']);
   });
 
   it('is within a factor of two of its estimated size', async () => {

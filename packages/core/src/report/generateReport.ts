@@ -15,11 +15,12 @@ import { prepareReport, type PreparationDependencies, type ReportRequest } from 
 import { printVolume, type PrintDependencies } from './printVolume';
 import { writeReportChoices } from './reportChoices';
 import { ReportGenerationError, throwIfCancelled } from './reportError';
-import { listOutlinePhotos, type OutlineEntry } from './reportOutline';
+import { listOutlineEntries, listOutlinePhotos } from './reportOutline';
 import { downloadPhotos } from './reportPhotos';
 import { estimateOutlineSize, planVolumes, type Chunk } from './reportPlan';
 import type { GenerationControls } from './reportProgress';
 import type { ReportContent } from './template/reportContent';
+import { clearUnfinishedFiles, recordUnfinishedFiles } from './unfinishedFiles';
 
 /** Covers the downloaded photos, the volumes and the printer's temporary files. */
 const STORAGE_FACTOR = 3;
@@ -31,14 +32,13 @@ export interface ReportDependencies extends PreparationDependencies, PrintDepend
 async function insertReport(
   transaction: Transaction,
   { id: reportId, ...details }: ReportContent['report'],
-  outline: OutlineEntry[],
+  entryIds: string[],
   volumeFiles: StoredFile[],
 ): Promise<void> {
   const { projectId } = details;
   if ((await transaction.db.$count(projects, eq(projects.id, projectId))) === 0) {
     throw new ReportGenerationError({ kind: 'entries_changed' });
   }
-  const entryIds = outline.map((entry) => entry.id);
   const fileIds = volumeFiles.map((file) => file.id);
   await applyChange(transaction, {
     name: 'createReport',
@@ -52,7 +52,7 @@ async function insertReport(
 
 /**
  * Prints the report, stores it for syncing and returns its id. Rejects with
- * `ReportGenerationError` for a cause that the user can act on. A failure leaves no row or file.
+ * `ReportGenerationError` for a cause that the user can act on. A failure leaves no report or file.
  */
 export async function generateReport(
   dependencies: ReportDependencies,
@@ -61,7 +61,8 @@ export async function generateReport(
 ): Promise<string> {
   const { store, files, media, createId } = dependencies;
   const content = await prepareReport(dependencies, request);
-  const outline = [...content.days.values()].flat();
+  const outline = [...content.days.values()];
+  const entryIds = [...content.entryNumbers.keys()];
 
   const requiredBytes = STORAGE_FACTOR * estimateOutlineSize(outline).sizeBytes;
   if ((await files.getAvailableBytes()) < requiredBytes) {
@@ -75,30 +76,34 @@ export async function generateReport(
   let completedCount = 0;
   function onChunkStart(chunk: Chunk): void {
     throwIfCancelled(controls.signal);
-    controls.onProgress?.({ stage: 'printing', completedCount, totalCount: outline.length });
-    completedCount += chunk.length;
+    controls.onProgress?.({ stage: 'printing', completedCount, totalCount: entryIds.length });
+    completedCount += listOutlineEntries(chunk).length;
   }
 
   const volumes = planVolumes(outline).map((chunks) => {
     const identity: FileIdentity = { id: createId(), kind: 'report', extension: 'pdf' };
-    return { chunks, identity };
+    return { chunks, identity, fileName: getFileName(identity) };
   });
+  const fileNames = volumes.map((volume) => volume.fileName);
+  await store.write(({ db }) => recordUnfinishedFiles(db, content.report.id, fileNames));
   try {
     const volumeFiles: StoredFile[] = [];
-    for (const [volumeIndex, { chunks, identity }] of volumes.entries()) {
+    for (const [volumeIndex, { chunks, identity, fileName }] of volumes.entries()) {
       const position = { volumeNumber: volumeIndex + 1, volumeCount: volumes.length };
-      const job = { ...position, chunks, missingFileIds, onChunkStart };
-      await files.appendBytes(getFileName(identity), await printVolume(dependencies, content, job));
+      const job = { ...position, chunks, fileName, missingFileIds, onChunkStart };
+      await files.appendBytes(fileName, await printVolume(dependencies, content, job));
       volumeFiles.push(await describeFile(files, identity));
     }
     await store.write(async (transaction) => {
       throwIfCancelled(controls.signal);
-      await insertReport(transaction, content.report, outline, volumeFiles);
-      await writeReportChoices(transaction.db, content.project.id, request.choices);
+      await insertReport(transaction, content.report, entryIds, volumeFiles);
+      await writeReportChoices(transaction.db, request.selection, request.choices);
+      await clearUnfinishedFiles(transaction.db, content.report.id);
     });
     return content.report.id;
   } catch (error) {
-    for (const { identity } of volumes) await files.deleteFile(getFileName(identity));
+    // The record stays until the next start, because a full disk can refuse another write.
+    for (const fileName of fileNames) await files.deleteFile(fileName);
     throw error;
   }
 }

@@ -1,13 +1,16 @@
 import { MAX_REPORT_ENTRY_COUNT, normalizeText, reportSchema } from '@sitelog/protocol';
 
+import { selectCompanyProfile } from '../company/companyProfile';
 import type { Store } from '../database/store';
+import { selectDaySheets } from '../daySheet/daySheetViews';
 import type { Clock, CreateId } from '../ports';
 import { getProject } from '../projects';
+import { toLocalDate } from '../time/localTime';
 import type { ReportChoices } from './reportChoices';
 import { ReportGenerationError } from './reportError';
 import { createReportLocale } from './reportLocale';
 import { getDefaultReportTitle } from './reportNames';
-import { groupByDate, selectOutline } from './reportOutline';
+import { listOutlineEntries, selectOutline } from './reportOutline';
 import type { ReportSelection } from './reportSelection';
 import { selectReportSummary } from './reportSummary';
 import type { ReportContent } from './template/reportContent';
@@ -41,11 +44,18 @@ export async function prepareReport(
   { selection, choices }: ReportRequest,
 ): Promise<ReportContent> {
   const project = await getProject(store, selection.projectId);
-  const { summary, outline } = await store.read(async (db) => {
+  const { summary, outline, labourHours, company } = await store.read(async (db) => {
     const summary = await selectReportSummary(db, selection);
     if (summary.entryCount > MAX_REPORT_ENTRY_COUNT)
       throw new ReportGenerationError({ kind: 'too_many_entries' });
-    return { summary, outline: await selectOutline(db, selection, choices.includePhotos) };
+    const outline = await selectOutline(db, selection, choices);
+    const sheetDates = choices.includeDaySheets ? outline.map((day) => day.date) : [];
+    const sheets = await selectDaySheets(db, selection.projectId, sheetDates);
+    const labourHours = [...sheets.values()].reduce(
+      (sum, sheet) => sum + sheet.totals.labourHours,
+      0,
+    );
+    return { summary, outline, labourHours, company: await selectCompanyProfile(db) };
   });
   if (!project || outline.length === 0) throw new ReportGenerationError({ kind: 'no_entries' });
 
@@ -62,10 +72,16 @@ export async function prepareReport(
   return {
     report,
     project,
+    company,
+    includeDaySheets: choices.includeDaySheets,
     locale: createReportLocale(language, deviceLocales),
-    tzOffsetMin: clock.getTzOffsetMin(timeMs),
+    issueDate: toLocalDate(report.createdAt, clock.getTzOffsetMin(timeMs)),
     apiUrl,
-    days: groupByDate(outline),
+    days: new Map(outline.map((day) => [day.date, day])),
+    entryNumbers: new Map(
+      listOutlineEntries(outline).map((entry) => [entry.id, entry.entryNumber]),
+    ),
+    labourHours,
     omittedEntryCount: summary.omittedEntryCount,
   };
 }

@@ -1,63 +1,31 @@
-import { getFileName } from '@sitelog/protocol';
-import { inArray } from 'drizzle-orm';
-
-import { entries } from '../database/schema';
 import type { Store } from '../database/store';
-import { selectEntryViews } from '../entries/entryViews';
-import type { CreateId, FileStore, Printer } from '../ports';
-import { ReportGenerationError } from './reportError';
-import { groupByDate, listOutlinePhotos } from './reportOutline';
+import { getPartialFileName } from '../media/fileDeletions';
+import type { FileStore, Printer } from '../ports';
+import { readPhotoSource, selectDayContents, selectNumberedEntries } from './loadChunk';
+import { isOpenDefect, listOutlineEntries, listOutlinePhotos } from './reportOutline';
 import type { Chunk, Volume } from './reportPlan';
 import { renderCover } from './template/cover';
-import { renderDay } from './template/day';
+import { renderDays } from './template/day';
+import { renderDefectTable } from './template/defectTable';
 import { renderDocument, renderFooterPage } from './template/document';
 import type { Html } from './template/html';
-import type {
-  NumberedEntry,
-  PhotoSources,
-  ReportContent,
-  VolumeContent,
-} from './template/reportContent';
+import type { PhotoSources, ReportContent, VolumeContent } from './template/reportContent';
 import { createVolumePdf } from './volumePdf';
 
 export interface PrintDependencies {
   store: Store;
   files: FileStore;
   printer: Printer;
-  createId: CreateId;
 }
 
 export interface VolumeJob extends Omit<VolumeContent, 'outline'> {
   chunks: Volume;
+  /** The volume's file. Each printed chunk is held under its partial name. */
+  fileName: string;
   /** The print copies that could not be downloaded. Each is printed as a notice. */
   missingFileIds: Set<string>;
   /** Called before each chunk is printed. It can throw to stop the job. */
   onChunkStart(chunk: Chunk): void;
-}
-
-async function readPhotoSource(files: FileStore, fileId: string): Promise<string> {
-  const base64 = await files.readBase64(getFileName({ id: fileId, extension: 'jpg' }));
-  return `data:image/jpeg;base64,${base64}`;
-}
-
-async function loadEntries(store: Store, chunk: Chunk): Promise<NumberedEntry[]> {
-  const entryIds = chunk.map((entry) => entry.id);
-  const views = await store.read((db) =>
-    selectEntryViews(db, {
-      where: inArray(entries.id, entryIds),
-      orderBy: [],
-      limit: chunk.length,
-    }),
-  );
-  const viewsById = new Map(views.map((view) => [view.id, view]));
-  return chunk.map(({ id, entryNumber, photos }) => {
-    const view = viewsById.get(id);
-    const hasNewMarkup = photos.some(
-      ({ fileId }, index) => view?.photos[index]?.printFileId !== fileId,
-    );
-    if (!view || hasNewMarkup) throw new ReportGenerationError({ kind: 'entries_changed' });
-    return { ...view, entryNumber };
-  });
 }
 
 async function renderFrontPages(
@@ -74,27 +42,38 @@ async function renderFrontPages(
   return [renderFooterPage(content, volume), renderCover(content, volume, photoSource)];
 }
 
-async function renderDays(
+async function renderDayPages(
   { store, files }: PrintDependencies,
   content: ReportContent,
   chunk: Chunk,
   missingFileIds: Set<string>,
 ): Promise<Html[]> {
-  const days = groupByDate(await loadEntries(store, chunk));
+  const days = await store.read((db) => selectDayContents(db, content, chunk));
   const sources: PhotoSources = new Map();
   for (const { fileId } of listOutlinePhotos(chunk)) {
     if (!missingFileIds.has(fileId)) sources.set(fileId, await readPhotoSource(files, fileId));
   }
-  return [...days].map(([date, dayEntries]) => renderDay(content, date, dayEntries, sources));
+  return renderDays(content, days, sources);
+}
+
+async function renderBackPages(
+  store: Store,
+  content: ReportContent,
+  job: VolumeJob,
+): Promise<Html[]> {
+  const outline = listOutlineEntries(job.chunks.flat()).filter(isOpenDefect);
+  if (outline.length === 0) return [];
+  const defects = await store.read((db) => selectNumberedEntries(db, outline));
+  return [renderDefectTable(content, defects, job.volumeCount)];
 }
 
 async function printPages(
-  { files, printer, createId }: PrintDependencies,
+  { files, printer }: PrintDependencies,
   content: ReportContent,
   pages: Html[],
+  fileName: string,
 ): Promise<Uint8Array> {
   const uri = await printer.printToFile(renderDocument(content, pages), content.locale.layout);
-  const fileName = getFileName({ id: createId(), extension: 'pdf' });
   try {
     await files.importFile(uri, fileName);
     return await files.readBytes(fileName, 0, (await files.getSizeBytes(fileName)) ?? 0);
@@ -118,10 +97,15 @@ export async function printVolume(
   });
   for (const [chunkIndex, chunk] of job.chunks.entries()) {
     job.onChunkStart(chunk);
-    const frontPages =
-      chunkIndex === 0 ? await renderFrontPages(dependencies.files, content, job) : [];
-    const dayPages = await renderDays(dependencies, content, chunk, job.missingFileIds);
-    await pdf.appendChunk(await printPages(dependencies, content, [...frontPages, ...dayPages]));
+    const isLast = chunkIndex === job.chunks.length - 1;
+    const pages = [
+      ...(chunkIndex === 0 ? await renderFrontPages(dependencies.files, content, job) : []),
+      ...(await renderDayPages(dependencies, content, chunk, job.missingFileIds)),
+      ...(isLast ? await renderBackPages(dependencies.store, content, job) : []),
+    ];
+    await pdf.appendChunk(
+      await printPages(dependencies, content, pages, getPartialFileName(job.fileName)),
+    );
   }
   return pdf.finish();
 }

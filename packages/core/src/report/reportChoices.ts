@@ -8,15 +8,22 @@ import type { Store } from '../database/store';
 import { reportLanguageSchema } from './labels';
 import type { DateRange } from './reportLocale';
 import { selectInitialRange } from './reportPeriods';
+import { categoryOptionSchema, type CategoryOption, type ReportSelection } from './reportSelection';
 
 /** What a project's next report starts from. Audio links are absent, so they always start off. */
 const projectChoicesSchema = z.object({
   /** Empty means the default title of the report's language. */
   title: z.string().default(''),
+  /** Covers sign-offs too. */
+  includeDaySheets: z.boolean().default(true),
   includePhotos: z.boolean().default(true),
   includeGps: z.boolean().default(true),
   /** Null means the language of the transcripts. */
   language: reportLanguageSchema.nullable().default(null),
+});
+
+const preferenceSchema = projectChoicesSchema.extend({
+  excludedCategories: z.array(categoryOptionSchema).default([]),
 });
 
 export interface ReportChoices extends z.infer<typeof projectChoicesSchema> {
@@ -26,7 +33,8 @@ export interface ReportChoices extends z.infer<typeof projectChoicesSchema> {
 
 export interface ReportDefaults {
   choices: ReportChoices;
-  /** Null when the project has no entries. */
+  excludedCategories: CategoryOption[];
+  /** Null when the project has no entries and no day sheets. */
   range: DateRange | null;
 }
 
@@ -43,12 +51,10 @@ export function getReportDefaults(
     const key = getPreferenceKey(projectId);
     const row = await db.select().from(preferences).where(eq(preferences.key, key)).get();
     const { inspectorName } = await selectPreferences(db);
+    const { excludedCategories, ...choices } = preferenceSchema.parse(row?.value ?? {});
     return {
-      choices: {
-        ...projectChoicesSchema.parse(row?.value ?? {}),
-        inspectorName,
-        includeAudioLinks: false,
-      },
+      choices: { ...choices, inspectorName, includeAudioLinks: false },
+      excludedCategories,
       range: await selectInitialRange(db, projectId, today),
     };
   });
@@ -56,10 +62,10 @@ export function getReportDefaults(
 
 export async function writeReportChoices(
   db: Database,
-  projectId: string,
+  { projectId, excludedCategories }: ReportSelection,
   choices: ReportChoices,
 ): Promise<void> {
-  const value = projectChoicesSchema.parse(choices);
+  const value = preferenceSchema.parse({ ...choices, excludedCategories });
   await db
     .insert(preferences)
     .values({ key: getPreferenceKey(projectId), value })

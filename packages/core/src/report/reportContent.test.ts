@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createTestEntry } from '../../test/factories';
+import { createTestEntry, createTestJpeg } from '../../test/factories';
 import { addEntry, createPhotos, openReportPhone, readReport } from '../../test/reportFixtures';
+import { updateCompanyLogo, updateCompanyName } from '../company/companyProfile';
 import { editTranscript } from '../transcription';
 
 const TRANSLATION = {
@@ -10,7 +11,25 @@ const TRANSLATION = {
   transcript: { originalText: 'Pęknięcie w ścianie B2' },
 };
 
+async function addCompany({ store }, name) {
+  const logo = await createTestJpeg({ width: 400, height: 100 });
+  await updateCompanyName(store, name);
+  await updateCompanyLogo(store, `data:image/jpeg;base64,${logo.toString('base64')}`);
+}
+
 describe('the cover', () => {
+  it("starts with the company's name and its logo in proportion", async () => {
+    const phone = await openReportPhone();
+    await addCompany(phone, 'Calder & Sons');
+    await addEntry(phone);
+
+    const { pages } = await readReport(phone, { readsImages: true });
+
+    const [logo] = pages[0].images;
+    expect(pages[0].text).toMatch(/^Calder & Sons/);
+    expect(Math.abs(logo.width / logo.height)).toBeCloseTo(4, 0);
+  });
+
   it('names the title, project, client, site, period and inspector', async () => {
     const phone = await openReportPhone({ client: 'Northgate Estates', siteLabel: 'Leeds' });
     await addEntry(phone);
@@ -40,6 +59,7 @@ describe('the cover', () => {
     const longText = 'Northgate Western Extension '.repeat(7);
     const details = { name: longText.slice(0, 80), client: longText, siteLabel: longText };
     const phone = { ...(await openReportPhone(details)), deviceLocales: ['en-US'] };
+    await addCompany(phone, longText);
     await addEntry(phone, { photos: await createPhotos(phone, 1) });
 
     const { pages } = await readReport(phone, { title: longText, inspectorName: longText });

@@ -5,7 +5,7 @@ export type ReportFailure =
   | { kind: 'storage_full'; requiredBytes: number }
   /** The caller can ask again with `allowsMissingPhotos`. */
   | { kind: 'photos_missing'; photoCount: number }
-  /** An entry or the project was deleted, or a photo marked up, during generation. */
+  /** During generation an entry or the project was deleted, or a photo or cover figure changed. */
   | { kind: 'entries_changed' };
 
 export class ReportGenerationError extends Error {

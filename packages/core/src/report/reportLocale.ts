@@ -1,5 +1,6 @@
 import { findLanguage } from '@sitelog/protocol';
 
+import { convertFromCelsius, getTemperatureUnit } from '../daySheet/temperature';
 import type { PageLayout } from '../ports';
 import { formatLocalDate } from '../time/localTime';
 import { REPORT_LABELS, type ReportLanguage } from './labels';
@@ -12,6 +13,8 @@ const LETTER_LAYOUT: PageLayout = { widthPt: 612, heightPt: 792, marginsPt: MARG
 
 export const LONG_DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
+export const SHORT_DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+
 export interface DateRange {
   fromDate: string;
   toDate: string;
@@ -23,6 +26,11 @@ export interface ReportLocale {
   labels: ReportLabels;
   layout: PageLayout;
   formatCount(count: number): string;
+  /** Returns `7.5 h`. */
+  formatHours(hours: number): string;
+  /** Returns `45 min`, `2 h` or `1 h 30 min`. */
+  formatDelay(delayMin: number): string;
+  formatTemperature(temperatureC: number): string;
   /** Returns the form for `count`, with `{count}` replaced. */
   selectPlural(forms: PluralForms, count: number): string;
 }
@@ -43,13 +51,28 @@ export function createReportLocale(
       ? `${language}-${region}`
       : labels.defaultLocale;
   const pluralRules = new Intl.PluralRules(language);
-  const numberFormat = new Intl.NumberFormat(tag);
+  const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 2 });
+  const temperatureUnit = getTemperatureUnit(deviceLocale);
+  const formatHours = (hours: number): string => labels.hours(numberFormat.format(hours));
 
   return {
     tag,
     labels,
     layout: region && LETTER_REGIONS.includes(region) ? LETTER_LAYOUT : A4_LAYOUT,
     formatCount: (count) => numberFormat.format(count),
+    formatHours,
+    formatDelay(delayMin) {
+      const [hours, minutes] = [Math.floor(delayMin / 60), delayMin % 60];
+      const parts = [
+        hours > 0 && formatHours(hours),
+        minutes > 0 && labels.minutes(numberFormat.format(minutes)),
+      ];
+      return parts.filter(Boolean).join(' ');
+    },
+    formatTemperature(temperatureC) {
+      const degrees = numberFormat.format(convertFromCelsius(temperatureC, temperatureUnit));
+      return `${degrees}\u00a0${temperatureUnit === 'celsius' ? '°C' : '°F'}`;
+    },
     selectPlural: (forms, count) =>
       (forms[pluralRules.select(count)] ?? forms.other).replace(
         '{count}',

@@ -3,7 +3,15 @@ import { asc, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { audioClips, entries, localFiles, mediaFiles, photos } from '../database/schema';
-import { matchSelection, type ReportSelection } from './reportSelection';
+import { groupRows } from '../daySheet/days';
+import type { ReportChoices } from './reportChoices';
+import { countEntriesByDate } from './reportDays';
+import {
+  matchRange,
+  matchSelection,
+  selectIncludedSheetDates,
+  type ReportSelection,
+} from './reportSelection';
 
 export interface OutlinePhoto {
   fileId: string;
@@ -13,18 +21,25 @@ export interface OutlinePhoto {
   suitsCover: boolean;
 }
 
-export interface OutlineEntry extends Pick<Entry, 'id' | 'localDate' | 'tzOffsetMin'> {
+export interface OutlineEntry extends Pick<
+  Entry,
+  'id' | 'localDate' | 'tzOffsetMin' | 'category' | 'delayMin' | 'defectClosedAt'
+> {
   /** Counts from 1 through the whole report. */
   entryNumber: number;
   clipCount: number;
   photos: OutlinePhoto[];
 }
 
-/**
- * Returns the selected entries in print order, without their text. That is enough to number them
- * and to plan the volumes, and the content is then loaded one chunk at a time.
- */
-export async function selectOutline(
+/** A day of the report, or the part of it that one chunk prints. It can have no entries. */
+export interface OutlineDay {
+  date: string;
+  entries: OutlineEntry[];
+  /** Entries of the whole day that are not selected. */
+  omittedEntryCount: number;
+}
+
+async function selectOutlineEntries(
   db: Database,
   selection: ReportSelection,
   includePhotos: boolean,
@@ -35,6 +50,9 @@ export async function selectOutline(
       id: entries.id,
       localDate: entries.localDate,
       tzOffsetMin: entries.tzOffsetMin,
+      category: entries.category,
+      delayMin: entries.delayMin,
+      defectClosedAt: entries.defectClosedAt,
       clipCount: db.$count(audioClips, eq(audioClips.entryId, entries.id)),
     })
     .from(entries)
@@ -75,19 +93,37 @@ export async function selectOutline(
   return outline;
 }
 
-export function listOutlinePhotos(outline: OutlineEntry[]): OutlinePhoto[] {
-  return outline.flatMap((entry) => entry.photos);
+/**
+ * Returns the selected days and entries in print order, without their text. That is enough to
+ * number them and to plan the volumes, and the content is then loaded one chunk at a time.
+ */
+export async function selectOutline(
+  db: Database,
+  selection: ReportSelection,
+  { includePhotos, includeDaySheets }: ReportChoices,
+): Promise<OutlineDay[]> {
+  const entryGroups = groupRows(
+    await selectOutlineEntries(db, selection, includePhotos),
+    (entry) => entry.localDate,
+  );
+  const sheetDates = includeDaySheets ? await selectIncludedSheetDates(db, selection) : [];
+  const totalCounts = await countEntriesByDate(db, matchRange(selection));
+
+  return [...new Set([...entryGroups.keys(), ...sheetDates])].sort().map((date) => {
+    const dayEntries = entryGroups.get(date) ?? [];
+    const omittedEntryCount = (totalCounts.get(date) ?? 0) - dayEntries.length;
+    return { date, entries: dayEntries, omittedEntryCount };
+  });
 }
 
-/** Groups items by local date, keeping their order. */
-export function groupByDate<Item extends Pick<Entry, 'localDate'>>(
-  items: Item[],
-): Map<string, Item[]> {
-  const days = new Map<string, Item[]>();
-  for (const item of items) {
-    const day = days.get(item.localDate);
-    if (day) day.push(item);
-    else days.set(item.localDate, [item]);
-  }
-  return days;
+export function listOutlineEntries(days: OutlineDay[]): OutlineEntry[] {
+  return days.flatMap((day) => day.entries);
+}
+
+export function listOutlinePhotos(days: OutlineDay[]): OutlinePhoto[] {
+  return listOutlineEntries(days).flatMap((entry) => entry.photos);
+}
+
+export function isOpenDefect(entry: Pick<Entry, 'category' | 'defectClosedAt'>): boolean {
+  return entry.category === 'defect' && entry.defectClosedAt === null;
 }

@@ -1,12 +1,10 @@
-import { and, between, desc, eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
-import { dailyLogs, entries } from '../database/schema';
-import type { Store } from '../database/store';
-import type { DailyLog } from '../entries';
+import { entries } from '../database/schema';
+import { selectDaySheetDates } from '../daySheet/daySheetViews';
 import { addDays } from '../time/localTime';
 import type { DateRange } from './reportLocale';
-import type { ReportRange } from './reportSelection';
 
 export const PERIOD_PRESETS = ['today', 'last7Days', 'thisMonth', 'lastMonth'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
@@ -36,7 +34,7 @@ export function moveRangeEnd(range: DateRange, end: keyof DateRange, date: strin
   return moved.fromDate <= moved.toDate ? moved : { fromDate: date, toDate: date };
 }
 
-/** Returns the shortest recent period that has entries, or null when the project has none. */
+/** Returns the shortest recent period that has entries or day sheets, or null when the project has none. */
 export async function selectInitialRange(
   db: Database,
   projectId: string,
@@ -49,28 +47,14 @@ export async function selectInitialRange(
     .orderBy(desc(entries.localDate))
     .limit(1)
     .get();
-  if (!latest) return null;
+  // A sheet can be filled in ahead, such as for a public holiday.
+  const pastSheetDates = (await selectDaySheetDates(db, projectId)).filter((date) => date <= today);
+  const date = [...pastSheetDates, ...(latest ? [latest.date] : [])].sort().at(-1);
+  if (!date) return null;
 
-  const { date } = latest;
   const recentRanges = [getPresetRange('today', today), getPresetRange('last7Days', today)];
   const recentRange = recentRanges.find(
     ({ fromDate, toDate }) => fromDate <= date && date <= toDate,
   );
   return recentRange ?? { fromDate: date, toDate: date };
-}
-
-/** Returns the days of `range` that have entries, newest first. */
-export function listReportDays(store: Store, range: ReportRange): Promise<DailyLog[]> {
-  return store.read((db) =>
-    db
-      .select()
-      .from(dailyLogs)
-      .where(
-        and(
-          eq(dailyLogs.projectId, range.projectId),
-          between(dailyLogs.date, range.fromDate, range.toDate),
-        ),
-      )
-      .orderBy(desc(dailyLogs.date)),
-  );
 }

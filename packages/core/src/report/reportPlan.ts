@@ -1,9 +1,10 @@
-import { groupByDate, listOutlinePhotos, type OutlineEntry } from './reportOutline';
+import { listOutlineEntries, listOutlinePhotos, type OutlineDay } from './reportOutline';
 import type { ReportSummary } from './reportSummary';
 
 /** A print engine holds a whole chunk's decoded photos and layout in memory. */
 const MAX_CHUNK_PHOTO_COUNT = 40;
 const MAX_CHUNK_ENTRY_COUNT = 200;
+const MAX_CHUNK_DAY_COUNT = 62;
 
 /** A volume is merged in memory. After base 64 encoding this size fits a 25 MB e-mail. */
 const MAX_VOLUME_BYTES = 18_000_000;
@@ -12,8 +13,8 @@ const MAX_VOLUME_ENTRY_COUNT = 2000;
 const ESTIMATED_COVER_BYTES = 30_000;
 const ESTIMATED_ENTRY_BYTES = 1500;
 
-/** The entries of one call to the printer. A chunk starts on a new page. */
-export type Chunk = OutlineEntry[];
+/** The days of one call to the printer. A chunk starts on a new page. */
+export type Chunk = OutlineDay[];
 
 /** The chunks of one PDF file. */
 export type Volume = Chunk[];
@@ -33,17 +34,18 @@ export function estimateReportSize(summary: ReportSummary, includePhotos: boolea
   return estimateSize(summary.entryCount, includePhotos ? summary.photoBytes : 0);
 }
 
-export function estimateOutlineSize(outline: OutlineEntry[]): SizeEstimate {
+export function estimateOutlineSize(outline: OutlineDay[]): SizeEstimate {
   const photoBytes = listOutlinePhotos(outline).reduce(
     (sum, photo) => sum + (photo.sizeBytes ?? 0),
     0,
   );
-  return estimateSize(outline.length, photoBytes);
+  return estimateSize(listOutlineEntries(outline).length, photoBytes);
 }
 
-function fitsChunk(outline: OutlineEntry[]): boolean {
+function fitsChunk(outline: OutlineDay[]): boolean {
   return (
-    outline.length <= MAX_CHUNK_ENTRY_COUNT &&
+    outline.length <= MAX_CHUNK_DAY_COUNT &&
+    listOutlineEntries(outline).length <= MAX_CHUNK_ENTRY_COUNT &&
     listOutlinePhotos(outline).length <= MAX_CHUNK_PHOTO_COUNT
   );
 }
@@ -60,10 +62,13 @@ function packItems<Item>(items: Item[], fits: (group: Item[]) => boolean): Item[
 }
 
 /** A day is divided between chunks only when it is too large for one. */
-export function planVolumes(outline: OutlineEntry[]): Volume[] {
-  const dayParts = [...groupByDate(outline).values()].flatMap((day) => packItems(day, fitsChunk));
-  const chunks = packItems(dayParts, (parts) => fitsChunk(parts.flat())).map((parts) =>
-    parts.flat(),
-  );
+function splitDay(day: OutlineDay): OutlineDay[] {
+  if (fitsChunk([day])) return [day];
+  const groups = packItems(day.entries, (entries) => fitsChunk([{ ...day, entries }]));
+  return groups.map((entries) => ({ ...day, entries }));
+}
+
+export function planVolumes(outline: OutlineDay[]): Volume[] {
+  const chunks = packItems(outline.flatMap(splitDay), fitsChunk);
   return packItems(chunks, (volume) => !estimateOutlineSize(volume.flat()).hasSeveralVolumes);
 }

@@ -1,19 +1,38 @@
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { categorySchema, type Entry } from '@sitelog/protocol';
+import { and, between, eq, not, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 
+import type { Database } from '../database/database';
 import { entries } from '../database/schema';
+import { selectDaySheetDates } from '../daySheet/daySheetViews';
+import { inList } from '../sync/inList';
 import type { DateRange } from './reportLocale';
+
+export const categoryOptionSchema = z.enum([...categorySchema.options, 'uncategorized']);
+export type CategoryOption = z.infer<typeof categoryOptionSchema>;
 
 export interface ReportRange extends DateRange {
   projectId: string;
 }
 
-/** For each local date, the ids of the entries that are left out, or `all`. */
+/** For each local date, the ids of the entries that are left out, or `all` with the day's sheet. */
 export type Exclusions = Record<string, string[] | 'all'>;
 
 /** Lists what is left out, so that selecting 20,000 entries needs none of their ids. */
 export interface ReportSelection extends ReportRange {
   exclusions: Exclusions;
+  excludedCategories?: CategoryOption[];
+}
+
+export function isCategoryIncluded(
+  { excludedCategories = [] }: ReportSelection,
+  category: Entry['category'],
+): boolean {
+  return !excludedCategories.includes(category ?? 'uncategorized');
+}
+
+export function isDayIncluded(exclusions: Exclusions, date: string): boolean {
+  return exclusions[date] !== 'all';
 }
 
 export function isEntryIncluded(exclusions: Exclusions, date: string, entryId: string): boolean {
@@ -21,19 +40,12 @@ export function isEntryIncluded(exclusions: Exclusions, date: string, entryId: s
   return exclusion !== 'all' && !exclusion.includes(entryId);
 }
 
-export function countIncludedEntries(
+export function setDayIncluded(
   exclusions: Exclusions,
   date: string,
-  entryCount: number,
-): number {
-  const exclusion = exclusions[date] ?? [];
-  return exclusion === 'all' ? 0 : Math.max(0, entryCount - exclusion.length);
-}
-
-/** Includes the whole day, or leaves it out if it was wholly included. */
-export function toggleDay(exclusions: Exclusions, date: string): Exclusions {
-  const exclusion = exclusions[date] ?? [];
-  return { ...exclusions, [date]: exclusion === 'all' || exclusion.length > 0 ? [] : 'all' };
+  isIncluded: boolean,
+): Exclusions {
+  return { ...exclusions, [date]: isIncluded ? [] : 'all' };
 }
 
 export function toggleEntry(
@@ -48,22 +60,31 @@ export function toggleEntry(
   return { ...exclusions, [date]: excludedIds };
 }
 
-/** The values are one JSON parameter, because SQLite limits the number of parameters. */
-function matchNoneOf(column: SQLiteColumn, values: string[]): SQL {
-  return sql`${column} not in (select value from json_each(${JSON.stringify(values)}))`;
-}
-
 export function matchRange({ projectId, fromDate, toDate }: ReportRange): SQL | undefined {
   return and(eq(entries.projectId, projectId), between(entries.localDate, fromDate, toDate));
 }
 
+export function matchCategories({ excludedCategories = [] }: ReportSelection): SQL {
+  return not(inList(sql`coalesce(${entries.category}, 'uncategorized')`, excludedCategories));
+}
+
 export function matchSelection(selection: ReportSelection): SQL | undefined {
   const { exclusions } = selection;
-  const excludedDates = Object.keys(exclusions).filter((date) => exclusions[date] === 'all');
+  const excludedDates = Object.keys(exclusions).filter((date) => !isDayIncluded(exclusions, date));
   const excludedIds = Object.values(exclusions).flatMap((ids) => (ids === 'all' ? [] : ids));
   return and(
     matchRange(selection),
-    matchNoneOf(entries.localDate, excludedDates),
-    matchNoneOf(entries.id, excludedIds),
+    matchCategories(selection),
+    not(inList(entries.localDate, excludedDates)),
+    not(inList(entries.id, excludedIds)),
   );
+}
+
+/** Returns the selected dates that have a day sheet or a sign-off, oldest first. */
+export async function selectIncludedSheetDates(
+  db: Database,
+  selection: ReportSelection,
+): Promise<string[]> {
+  const dates = await selectDaySheetDates(db, selection.projectId, selection);
+  return dates.filter((date) => isDayIncluded(selection.exclusions, date));
 }

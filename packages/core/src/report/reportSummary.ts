@@ -3,18 +3,21 @@ import { and, asc, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { entries, localFiles, mediaFiles, photos, transcripts } from '../database/schema';
 import type { Store } from '../database/store';
-import { selectEntryViews, type EntryView } from '../entries/entryViews';
 import { REPORT_LANGUAGES, reportLanguageSchema, type ReportLanguage } from './labels';
-import { matchRange, matchSelection, type ReportSelection } from './reportSelection';
-
-/** Above any day on a site, and below SQLite's limit on query parameters. */
-const MAX_LISTED_DAY_ENTRY_COUNT = 2000;
+import {
+  matchRange,
+  matchSelection,
+  selectIncludedSheetDates,
+  type ReportSelection,
+} from './reportSelection';
 
 /** What a report of a selection would hold. */
 export interface ReportSummary {
   entryCount: number;
   /** Entries of the date range that are not selected. */
   omittedEntryCount: number;
+  /** Selected days that have a day sheet or a sign-off. */
+  sheetCount: number;
   pendingTranscriptCount: number;
   photoCount: number;
   photoBytes: number;
@@ -58,6 +61,7 @@ export async function selectReportSummary(
     ...photoTotals,
     entryCount,
     omittedEntryCount: (await db.$count(entries, matchRange(selection))) - entryCount,
+    sheetCount: (await selectIncludedSheetDates(db, selection)).length,
     pendingTranscriptCount: await db.$count(
       transcripts,
       and(
@@ -73,17 +77,6 @@ export function getReportSummary(store: Store, selection: ReportSelection): Prom
   return store.read((db) => selectReportSummary(db, selection));
 }
 
-/** Returns one day's entries to choose from, newest first. */
-export function listDayEntries(
-  store: Store,
-  projectId: string,
-  date: string,
-): Promise<EntryView[]> {
-  return store.read((db) =>
-    selectEntryViews(db, {
-      where: matchRange({ projectId, fromDate: date, toDate: date }),
-      orderBy: [desc(entries.recordedAt), desc(entries.id)],
-      limit: MAX_LISTED_DAY_ENTRY_COUNT,
-    }),
-  );
+export function hasReportContent(summary: ReportSummary, includeDaySheets: boolean): boolean {
+  return summary.entryCount > 0 || (includeDaySheets && summary.sheetCount > 0);
 }

@@ -1,4 +1,9 @@
-import { estimateReportSize, type ReportSummary } from '@sitelog/core';
+import {
+  estimateReportSize,
+  hasReportContent,
+  type ReportChoices,
+  type ReportSummary,
+} from '@sitelog/core';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -11,18 +16,18 @@ import { Text } from '../../ui/Text';
 
 interface BuilderStatusProps {
   summary: ReportSummary | undefined;
-  includePhotos: boolean;
+  choices: ReportChoices;
 }
 
 /** Says, before generating, what the report would lack. */
-export function BuilderNotices({ summary, includePhotos }: BuilderStatusProps): ReactNode {
+export function BuilderNotices({ summary, choices }: BuilderStatusProps): ReactNode {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   if (!summary) return null;
   const { remotePhotoCount, pendingTranscriptCount } = summary;
   return (
     <>
-      {includePhotos && remotePhotoCount > 0 && !isConnected && (
+      {choices.includePhotos && remotePhotoCount > 0 && !isConnected && (
         <Notice
           tone="warning"
           icon={CloudOff}
@@ -42,15 +47,16 @@ export function BuilderNotices({ summary, includePhotos }: BuilderStatusProps): 
   );
 }
 
-export function SizeEstimate({ summary, includePhotos }: BuilderStatusProps): ReactNode {
+export function SizeEstimate({ summary, choices }: BuilderStatusProps): ReactNode {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
+  const { includePhotos, includeDaySheets } = choices;
 
   function describeEstimate(): string {
     if (!summary) return t('common.loading');
-    if (summary.entryCount === 0) {
+    if (!hasReportContent(summary, includeDaySheets)) {
       return t(
-        summary.omittedEntryCount > 0
+        summary.omittedEntryCount + summary.sheetCount > 0
           ? 'report.estimate.noneSelected'
           : 'report.estimate.noEntries',
       );

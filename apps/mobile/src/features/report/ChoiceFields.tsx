@@ -1,6 +1,7 @@
 import type { ReportChoices } from '@sitelog/core';
 import { AUDIO_LINK_LIFETIME_DAYS, MAX_LINE_LENGTH } from '@sitelog/protocol';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -45,11 +46,22 @@ export function CoverFields({
   );
 }
 
-export function IncludeSwitches({ choices, onChange }: ChoiceFieldsProps): ReactNode {
+export function IncludeSwitches({
+  choices,
+  sheetCount,
+  onChange,
+}: ChoiceFieldsProps & { sheetCount: number }): ReactNode {
   const { t } = useTranslation();
   const audioLinksHint = t('report.include.audioLinksHint', { dayCount: AUDIO_LINK_LIFETIME_DAYS });
   return (
     <ListGroup title={t('report.include.heading')}>
+      <SwitchRow
+        icon={ClipboardList}
+        title={t('report.include.daySheets')}
+        subtitle={sheetCount > 0 ? t('report.include.dayCount', { count: sheetCount }) : undefined}
+        isOn={choices.includeDaySheets}
+        onChange={(includeDaySheets) => onChange({ includeDaySheets })}
+      />
       <SwitchRow
         icon={Image}
         title={t('report.include.photos')}

@@ -1,11 +1,12 @@
 import {
-  countIncludedEntries,
+  isCategoryIncluded,
+  isDayIncluded,
   isEntryIncluded,
-  toggleDay,
+  setDayIncluded,
   toggleEntry,
-  type DailyLog,
   type EntryView,
   type Exclusions,
+  type ReportDay,
   type ReportSelection,
 } from '@sitelog/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -18,10 +19,11 @@ import { BottomBar, Screen } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { ScreenList } from '../../ui/ScreenList';
 import { DayRow, EntryRow } from './EntryPickerRows';
-import { useDayEntriesQuery, useReportDaysQuery } from './queries';
+import { useDayEntriesQuery } from './queries';
 
 interface EntryPickerProps {
   selection: ReportSelection;
+  days: ReportDay[];
   /** Says how many entries are chosen. */
   description: string;
   onChange(exclusions: Exclusions): void;
@@ -31,6 +33,7 @@ interface EntryPickerProps {
 /** Lists the days of the range. Only the expanded day's entries are loaded. */
 export function EntryPicker({
   selection,
+  days,
   description,
   onChange,
   onClose,
@@ -38,18 +41,18 @@ export function EntryPicker({
   const { t } = useTranslation();
   const { projectId, fromDate, toDate, exclusions } = selection;
   const [expandedDate, setExpandedDate] = useState(fromDate === toDate ? fromDate : null);
-  const { data: days = [] } = useReportDaysQuery(selection);
-  const { data: entries = [] } = useDayEntriesQuery(projectId, expandedDate);
+  const { data: dayEntries = [] } = useDayEntriesQuery(projectId, expandedDate);
+  const entries = dayEntries.filter((entry) => isCategoryIncluded(selection, entry.category));
   const rows = days.flatMap((day) => (day.date === expandedDate ? [day, ...entries] : [day]));
-  const countIncluded = (day: DailyLog): number =>
-    countIncludedEntries(exclusions, day.date, day.entryCount);
-  const isAllIncluded = days.every((day) => countIncluded(day) === day.entryCount);
+  const isWhollyIncluded = (day: ReportDay): boolean =>
+    isDayIncluded(exclusions, day.date) && day.includedCount === day.entryCount;
+  const isAllIncluded = days.every(isWhollyIncluded);
 
   function toggleAll(): void {
     onChange(isAllIncluded ? Object.fromEntries(days.map(({ date }) => [date, 'all'])) : {});
   }
 
-  function renderRow({ item }: { item: DailyLog | EntryView }): ReactElement {
+  function renderRow({ item }: { item: ReportDay | EntryView }): ReactElement {
     if ('id' in item) {
       return (
         <EntryRow
@@ -62,20 +65,21 @@ export function EntryPicker({
                 exclusions,
                 item.localDate,
                 item.id,
-                entries.map(({ id }) => id),
+                dayEntries.map(({ id }) => id),
               ),
             )
           }
         />
       );
     }
-    const isExpanded = item.date === expandedDate;
+    const isExpanded = item.date === expandedDate && item.entryCount > 0;
     return (
       <DayRow
         day={item}
-        includedCount={countIncluded(item)}
+        isIncluded={isDayIncluded(exclusions, item.date)}
+        isChecked={isWhollyIncluded(item)}
         isExpanded={isExpanded}
-        onToggle={() => onChange(toggleDay(exclusions, item.date))}
+        onToggle={() => onChange(setDayIncluded(exclusions, item.date, !isWhollyIncluded(item)))}
         onToggleExpanded={() => setExpandedDate(isExpanded ? null : item.date)}
       />
     );

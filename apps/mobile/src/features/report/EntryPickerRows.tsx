@@ -1,22 +1,27 @@
-import type { DailyLog, EntryView } from '@sitelog/core';
+import type { EntryView, ReportDay } from '@sitelog/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { Divider } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { OptionRow } from '../../ui/ListRow';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { getCategoryTag } from '../details/categoryTags';
 
 const MAX_EXCERPT_LENGTH = 56;
 
 interface DayRowProps {
-  day: DailyLog;
-  includedCount: number;
+  day: ReportDay;
+  /** Whether any of the day can be printed. */
+  isIncluded: boolean;
+  isChecked: boolean;
   isExpanded: boolean;
   onToggle(): void;
   onToggleExpanded(): void;
@@ -24,7 +29,8 @@ interface DayRowProps {
 
 export function DayRow({
   day,
-  includedCount,
+  isIncluded,
+  isChecked,
   isExpanded,
   onToggle,
   onToggleExpanded,
@@ -32,27 +38,35 @@ export function DayRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const date = useFormatters().formatDate(day.date);
-  const count = day.entryCount;
-  const isAllIncluded = includedCount === count;
+  const { entryCount: count, includedCount } = day;
+  const entries =
+    includedCount === count
+      ? t('common.entryCount', { count })
+      : t('report.entries.some', { count, includedCount });
+  const contents = [count > 0 && entries, day.hasSheet && t('report.entries.daySheet')]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View style={[styles.day, !isExpanded && styles.cardEnd]}>
-      <IconButton
-        label={t(isExpanded ? 'report.entries.hideDay' : 'report.entries.showDay', { date })}
-        icon={isExpanded ? ChevronUp : ChevronDown}
-        fill="fill"
-        onPress={onToggleExpanded}
-      />
+      {count > 0 ? (
+        <IconButton
+          label={t(isExpanded ? 'report.entries.hideDay' : 'report.entries.showDay', { date })}
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          fill="fill"
+          onPress={onToggleExpanded}
+        />
+      ) : (
+        <View style={styles.sheetIcon}>
+          <Icon icon={ClipboardList} color="secondaryText" />
+        </View>
+      )}
       <View style={styles.option}>
         <OptionRow
           role="checkbox"
           isStrong
           title={date}
-          subtitle={
-            isAllIncluded
-              ? t('common.entryCount', { count })
-              : t('report.entries.some', { count, includedCount })
-          }
-          isChecked={isAllIncluded}
+          subtitle={isIncluded ? contents : t('report.entries.dayLeftOut')}
+          isChecked={isChecked}
           onPress={onToggle}
         />
       </View>
@@ -86,7 +100,9 @@ export function EntryRow({ entry, isIncluded, isLast, onToggle }: EntryRowProps)
       <OptionRow
         role="checkbox"
         title={text || (photos ?? t('report.entries.voiceNote'))}
-        subtitle={text && photos ? `${time} · ${photos}` : time}
+        subtitle={[time, getCategoryTag(t, entry)?.label, text && photos]
+          .filter(Boolean)
+          .join(' · ')}
         isChecked={isIncluded}
         onPress={onToggle}
       />
@@ -105,6 +121,7 @@ const useStyles = createStyles((colors) => ({
     borderTopEndRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  sheetIcon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
   option: { flex: 1 },
   entry: { paddingStart: SPACING.md + TOUCH_TARGET_SIZE, backgroundColor: colors.surface },
   cardEnd: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },

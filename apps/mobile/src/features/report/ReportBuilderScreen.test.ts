@@ -1,8 +1,9 @@
+import { createTestCrew } from '@sitelog/core/test/dayFactories';
 import { createTestProject } from '@sitelog/core/test/factories';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
-import { readPreview, renderBuilder, seedReport } from '../../../test/reportScreens';
+import { readPreview, renderBuilder, seedDiary, seedReport } from '../../../test/reportScreens';
 
 it("generates today's report with one tap", async () => {
   const app = await renderBuilder();
@@ -40,6 +41,37 @@ it('leaves out an entry that is unticked', async () => {
   await pressControl('Generate');
 
   expect((await readPreview(app)).text).not.toContain('Slab pour');
+});
+
+async function seedDiaryWithSheet(account) {
+  const projectId = await seedDiary(account);
+  await createTestCrew(account, { projectId, date: '2027-01-11' });
+  return projectId;
+}
+
+it('prints only day sheets when no category is chosen', async () => {
+  const app = await renderBuilder({ seed: seedDiaryWithSheet });
+
+  await pressControl('All categories');
+  await pressControl('Select none');
+  await pressControl('Done');
+  await screen.findByRole('button', { name: /^0 of 2 entries/ });
+  await pressControl('Generate');
+
+  const { text } = await readPreview(app);
+  expect(text).toContain('Harlow Concrete');
+  expect(text).not.toContain('Slab pour');
+});
+
+it('leaves out the sheet of a day that is unticked', async () => {
+  await renderBuilder({ seed: seedDiaryWithSheet });
+
+  await pressControl(/^All 2 entries/);
+  await pressControl(/2 entries · Day sheet/, 'checkbox');
+  await pressControl('Done');
+
+  expect(await screen.findByText('Choose at least one entry or day sheet.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
 });
 
 it('takes its first day from the date picker', async () => {

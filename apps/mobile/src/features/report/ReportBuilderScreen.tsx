@@ -34,8 +34,12 @@ export function ReportBuilderScreen(): ReactNode {
   if (defaults.range) {
     return (
       <ReportForm
-        projectId={projectId}
-        initialRange={defaults.range}
+        initialSelection={{
+          projectId,
+          ...defaults.range,
+          exclusions: {},
+          excludedCategories: defaults.excludedCategories,
+        }}
         initialChoices={defaults.choices}
       />
     );

@@ -25,7 +25,10 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
   const volumeCount = report.fileIds.length;
   const period = formatDateRange(report, locale);
   const facts = t('report.list.facts', {
-    entries: t('common.entryCount', { count: report.entryCount }),
+    entries:
+      report.entryCount > 0
+        ? t('common.entryCount', { count: report.entryCount })
+        : t('report.include.daySheets'),
     size: formatSize(report.sizeBytes),
     reference: getReportReference(report.id),
   });

@@ -1,6 +1,6 @@
 import {
   getDefaultReportTitle,
-  type DateRange,
+  hasReportContent,
   type ReportChoices,
   type ReportSelection,
 } from '@sitelog/core';
@@ -24,22 +24,13 @@ import { SelectionFields } from './SelectionFields';
 import { useReportGeneration } from './useReportGeneration';
 
 interface ReportFormProps {
-  projectId: string;
-  initialRange: DateRange;
+  initialSelection: ReportSelection;
   initialChoices: ReportChoices;
 }
 
-export function ReportForm({
-  projectId,
-  initialRange,
-  initialChoices,
-}: ReportFormProps): ReactNode {
+export function ReportForm({ initialSelection, initialChoices }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState<ReportSelection>({
-    projectId,
-    ...initialRange,
-    exclusions: {},
-  });
+  const [selection, setSelection] = useState(initialSelection);
   const [choices, setChoices] = useState(initialChoices);
   const { data: summary } = useReportSummaryQuery(selection);
   const generation = useReportGeneration();
@@ -63,7 +54,7 @@ export function ReportForm({
   }
   return (
     <Screen>
-      <BuilderHeader projectId={projectId} />
+      <BuilderHeader projectId={selection.projectId} />
       <ScreenBody>
         <ScreenTitle title={t('report.builder.title')} />
         <GenerationFailureNotice
@@ -71,14 +62,23 @@ export function ReportForm({
           onAllowMissingPhotos={() => startGeneration(true)}
           onDismiss={generation.cancel}
         />
-        <SelectionFields selection={selection} summary={summary} onChange={setSelection} />
-        <BuilderNotices summary={summary} includePhotos={choices.includePhotos} />
+        <SelectionFields
+          selection={selection}
+          summary={summary}
+          includeDaySheets={choices.includeDaySheets}
+          onChange={setSelection}
+        />
+        <BuilderNotices summary={summary} choices={choices} />
         <CoverFields
           choices={choices}
           defaultTitle={getDefaultReportTitle(language, selection)}
           onChange={changeChoices}
         />
-        <IncludeSwitches choices={choices} onChange={changeChoices} />
+        <IncludeSwitches
+          choices={choices}
+          sheetCount={summary?.sheetCount ?? 0}
+          onChange={changeChoices}
+        />
         <ReportLanguageField
           choice={choices.language}
           language={language}
@@ -86,11 +86,11 @@ export function ReportForm({
         />
       </ScreenBody>
       <BottomBar>
-        <SizeEstimate summary={summary} includePhotos={choices.includePhotos} />
+        <SizeEstimate summary={summary} choices={choices} />
         <Button
           label={t('report.builder.generate')}
           icon={FileText}
-          isDisabled={summary?.entryCount === 0}
+          isDisabled={summary && !hasReportContent(summary, choices.includeDaySheets)}
           onPress={() => startGeneration(false)}
         />
       </BottomBar>

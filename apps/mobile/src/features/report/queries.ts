@@ -10,10 +10,9 @@ import {
   listReportDays,
   listReports,
   revokeAudioLinks,
-  type DailyLog,
   type EntryView,
+  type ReportDay,
   type ReportDefaults,
-  type ReportRange,
   type ReportSelection,
   type ReportSummary,
   type ReportView,
@@ -49,14 +48,13 @@ export function useReportSummaryQuery(selection: ReportSelection): UseQueryResul
   });
 }
 
-export function useReportDaysQuery({
-  projectId,
-  fromDate,
-  toDate,
-}: ReportRange): UseQueryResult<DailyLog[]> {
+export function useReportDaysQuery(selection: ReportSelection): UseQueryResult<ReportDay[]> {
   const { store } = useAccount();
-  const range = { projectId, fromDate, toDate };
-  return useQuery({ queryKey: ['reportDays', range], queryFn: () => listReportDays(store, range) });
+  return useQuery({
+    queryKey: ['reportDays', selection],
+    queryFn: () => listReportDays(store, selection),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useDayEntriesQuery(

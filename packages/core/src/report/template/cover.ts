@@ -1,8 +1,8 @@
-import { formatLocalDate, toLocalDate } from '../../time/localTime';
-import type { PluralForms } from '../labels/reportLabels';
+import { formatLocalDate } from '../../time/localTime';
 import { formatDateRange, LONG_DATE_FORMAT } from '../reportLocale';
 import { getReportReference } from '../reportNames';
-import { listOutlinePhotos } from '../reportOutline';
+import { listOutlineEntries } from '../reportOutline';
+import { renderFigures } from './figures';
 import { html, joinParts, type Html } from './html';
 import type { ReportContent, VolumeContent } from './reportContent';
 
@@ -22,53 +22,45 @@ export function formatReference({ report, locale }: ReportContent, volume: Volum
 }
 
 function describeVolume({ locale }: ReportContent, volume: VolumeContent): string | null {
-  const [first, last] = [volume.outline.at(0), volume.outline.at(-1)];
-  if (volume.volumeCount === 1 || !first || !last) return null;
+  const [firstDay, lastDay] = [volume.outline.at(0), volume.outline.at(-1)];
+  if (volume.volumeCount === 1 || !firstDay || !lastDay) return null;
+  const entries = listOutlineEntries(volume.outline);
+  const [first, last] = [entries.at(0), entries.at(-1)];
   return joinParts([
-    formatDateRange({ fromDate: first.localDate, toDate: last.localDate }, locale.tag),
-    locale.labels.entryRange(first.entryNumber, last.entryNumber),
+    formatDateRange({ fromDate: firstDay.date, toDate: lastDay.date }, locale.tag),
+    first && last ? locale.labels.entryRange(first.entryNumber, last.entryNumber) : null,
   ]);
+}
+
+function renderLetterhead(content: ReportContent, volume: VolumeContent): Html {
+  const { name, logo } = content.company;
+  return html`<div class="letterhead">
+    ${logo && html`<img src="${logo}" />`}
+    <p class="company-name"><bdi>${name}</bdi></p>
+    <p class="cover-reference">${formatReference(content, volume)}</p>
+  </div>`;
 }
 
 function renderDetails(content: ReportContent, volume: VolumeContent): Html {
   const { report, project, locale } = content;
   const { labels, tag } = locale;
-  const issueDate = toLocalDate(report.createdAt, content.tzOffsetMin);
   const details: [string, string | null][] = [
     [labels.client, project.client],
     [labels.site, project.siteLabel],
     [labels.period, formatDateRange(report, tag)],
     [labels.thisVolume, describeVolume(content, volume)],
     [labels.inspector, report.inspectorName],
-    [labels.issued, formatLocalDate(issueDate, tag, LONG_DATE_FORMAT)],
+    [labels.issued, formatLocalDate(content.issueDate, tag, LONG_DATE_FORMAT)],
   ];
   const rows = details.map(
     ([label, value]) =>
       value &&
       html`<div class="detail keep">
         <dt>${label}</dt>
-        <dd dir="auto">${value}</dd>
+        <dd><bdi>${value}</bdi></dd>
       </div>`,
   );
   return html`<dl>${rows}</dl>`;
-}
-
-function renderFigures({ days, locale }: ReportContent): Html {
-  const outline = [...days.values()].flat();
-  const figures: [number, PluralForms][] = [
-    [outline.length, locale.labels.entries],
-    [days.size, locale.labels.days],
-    [listOutlinePhotos(outline).length, locale.labels.photos],
-    [outline.reduce((sum, entry) => sum + entry.clipCount, 0), locale.labels.recordings],
-  ];
-  const cells = figures.map(
-    ([count, forms]) =>
-      count > 0 &&
-      html`<p class="figure">
-        <b>${locale.formatCount(count)}</b> ${locale.selectPlural(forms, count)}
-      </p>`,
-  );
-  return html`<div class="figures keep">${cells}</div>`;
 }
 
 export function renderCover(
@@ -78,6 +70,7 @@ export function renderCover(
 ): Html {
   const { report, project, locale, omittedEntryCount } = content;
   const texts = [
+    content.company.name,
     report.title,
     report.inspectorName,
     project.name,
@@ -92,10 +85,10 @@ export function renderCover(
   const variants = `${isCompact ? 'cover-compact' : ''} ${photoSource ? '' : 'cover-without-photo'}`;
 
   return html`<section class="page cover ${variants}" style="max-height: ${maxHeightPt}pt">
-    <p class="cover-reference">${formatReference(content, volume)}</p>
+    ${renderLetterhead(content, volume)}
     <div class="cover-accent"></div>
-    <h1 dir="auto">${report.title}</h1>
-    <p class="cover-project" dir="auto">${project.name}</p>
+    <h1><bdi>${report.title}</bdi></h1>
+    <p class="cover-project"><bdi>${project.name}</bdi></p>
     ${photoSource && html`<img class="cover-photo" src="${photoSource}" />`}
     ${renderDetails(content, volume)} ${renderFigures(content)}
     ${omittedEntryCount > 0 && html`<p class="cover-omission">${locale.selectPlural(locale.labels.omittedEntries, omittedEntryCount)}</p>`}

@@ -1,16 +1,11 @@
 import { AUDIO_LINK_LIFETIME_DAYS, getAudioLinkPath } from '@sitelog/protocol';
 
 import { formatCoordinates, type EntryView } from '../../entries';
-import {
-  addDays,
-  formatDuration,
-  formatLocalDate,
-  formatTime,
-  toLocalDate,
-} from '../../time/localTime';
+import { addDays, formatDuration, formatLocalDate, formatTime } from '../../time/localTime';
 import { formatUtcOffset, LONG_DATE_FORMAT, type ReportLocale } from '../reportLocale';
+import { renderCategoryFields, renderCategoryTag } from './category';
 import { formatEntryTime } from './entryTime';
-import { html, joinParts, type Html } from './html';
+import { html, renderParts, type Html } from './html';
 import { renderPhotoRows } from './photos';
 import type { NumberedEntry, PhotoSources, ReportContent } from './reportContent';
 import { isShortTranscript, renderTranscript } from './transcript';
@@ -29,11 +24,12 @@ function describeEditing({ labels, tag }: ReportLocale, entry: EntryView): strin
 }
 
 function renderFacts({ report, locale }: ReportContent, entry: EntryView): Html | null {
-  const facts = joinParts([
+  const facts = renderParts([
+    entry.siteLocation,
     report.includeGps && describeLocation(locale, entry),
     describeEditing(locale, entry),
   ]);
-  return facts ? html`<p class="entry-facts note">${facts}</p>` : null;
+  return facts && html`<p class="entry-facts note">${facts}</p>`;
 }
 
 /** The URL is printed in full, because a link in a PDF from iOS may not be clickable. */
@@ -42,15 +38,12 @@ function renderAudioLink(content: ReportContent, entry: EntryView): Html | null 
   if (report.audioLinkToken === null || entry.clips.length === 0) return null;
   const url = content.apiUrl + getAudioLinkPath(report.audioLinkToken, entry.id);
   const duration = formatDuration(entry.clips.reduce((sum, clip) => sum + clip.durationSec, 0));
-  const expiryDate = addDays(
-    toLocalDate(report.createdAt, content.tzOffsetMin),
-    AUDIO_LINK_LIFETIME_DAYS,
-  );
+  const expiryDate = addDays(content.issueDate, AUDIO_LINK_LIFETIME_DAYS);
   const label = locale.labels.audioLink(
     duration,
     formatLocalDate(expiryDate, locale.tag, LONG_DATE_FORMAT),
   );
-  return html`<p class="audio-link note keep">${label} <a href="${url}">${url}</a></p>`;
+  return html`<p class="audio-link note keep">${label} <a dir="ltr" href="${url}">${url}</a></p>`;
 }
 
 function renderTime(locale: ReportLocale, entry: NumberedEntry, showsUtcOffset: boolean): Html {
@@ -61,6 +54,14 @@ function renderTime(locale: ReportLocale, entry: NumberedEntry, showsUtcOffset: 
   </div>`;
 }
 
+function renderHeading(content: ReportContent, entry: EntryView): Html | null {
+  const tag = renderCategoryTag(content, entry);
+  if (!entry.title && !tag) return null;
+  return html`<h3>
+    ${entry.title && html`<span class="entry-title"><bdi>${entry.title}</bdi></span>`} ${tag}
+  </h3>`;
+}
+
 export function renderEntry(
   content: ReportContent,
   entry: NumberedEntry,
@@ -69,11 +70,12 @@ export function renderEntry(
 ): Html {
   const { report, locale } = content;
   const time = renderTime(locale, entry, showsUtcOffset);
-  const title = entry.title && html`<h3 dir="auto">${entry.title}</h3>`;
+  const title = renderHeading(content, entry);
   const hasNothingToShow = !entry.transcript && !report.includePhotos;
   const text = [
     hasNothingToShow && html`<p class="transcript-status">${locale.labels.photosNotIncluded}</p>`,
     renderTranscript(locale.labels, entry),
+    renderCategoryFields(content, entry),
     renderFacts(content, entry),
     renderAudioLink(content, entry),
   ];

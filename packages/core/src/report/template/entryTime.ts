@@ -1,12 +1,15 @@
 import type { Entry } from '@sitelog/protocol';
 
 import { formatLocalDate, formatTime, toLocalDate } from '../../time/localTime';
+import { SHORT_DATE_FORMAT } from '../reportLocale';
+
+export function formatDateTime(timestamp: string, tzOffsetMin: number, locale: string): string {
+  const date = formatLocalDate(toLocalDate(timestamp, tzOffsetMin), locale, SHORT_DATE_FORMAT);
+  return `${date}, ${formatTime(timestamp, tzOffsetMin, locale)}`;
+}
 
 /** Formats an instant in the entry's own time zone, with its date when that is another day. */
 export function formatEntryTime(entry: Entry, timestamp: string, locale: string): string {
-  const time = formatTime(timestamp, entry.tzOffsetMin, locale);
-  const localDate = toLocalDate(timestamp, entry.tzOffsetMin);
-  if (localDate === entry.localDate) return time;
-  const dateFormat = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-  return `${formatLocalDate(localDate, locale, dateFormat)}, ${time}`;
+  const isSameDay = toLocalDate(timestamp, entry.tzOffsetMin) === entry.localDate;
+  return (isSameDay ? formatTime : formatDateTime)(timestamp, entry.tzOffsetMin, locale);
 }

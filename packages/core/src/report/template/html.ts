@@ -24,3 +24,11 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ht
 export function joinParts(parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Like `joinParts`, but each part keeps its own direction, as a user's text and coordinates must. */
+export function renderParts(parts: HtmlValue[]): Html | null {
+  const items = parts
+    .filter(Boolean)
+    .map((part, index) => html`${index > 0 && ' · '}<bdi>${part}</bdi>`);
+  return items.length > 0 ? html`${items}` : null;
+}

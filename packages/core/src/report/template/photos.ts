@@ -29,7 +29,11 @@ function getRowHeightPercent(row: Photo[]): number {
   return Math.min(MAX_HEIGHT_PERCENT, PAIR_WIDTH_PERCENT / (2 * meanAspectRatio));
 }
 
-function formatCaption({ labels, tag }: ReportLocale, entry: NumberedEntry, photo: Photo): string {
+function formatPhotoFacts(
+  { labels, tag }: ReportLocale,
+  entry: NumberedEntry,
+  photo: Photo,
+): string {
   return joinParts([
     labels.photoNumber(`${entry.entryNumber}.${entry.photos.indexOf(photo) + 1}`),
     formatEntryTime(entry, photo.takenAt, tag),
@@ -58,7 +62,8 @@ export function renderPhotoRows(
       (photo) =>
         html`<div class="photo" style="width: ${heightPercent * getCellAspectRatio(photo)}%">
           ${renderImage(locale, photo, sources.get(photo.printFileId))}
-          <p class="note">${formatCaption(locale, entry, photo)}</p>
+          ${photo.caption && html`<p class="photo-caption" dir="auto">${photo.caption}</p>`}
+          <p class="note">${formatPhotoFacts(locale, entry, photo)}</p>
         </div>`,
     );
     return html`<div class="keep"><div class="photo-row">${cells}</div></div>`;

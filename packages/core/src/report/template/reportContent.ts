@@ -1,29 +1,43 @@
-import type { Project, Report } from '@sitelog/protocol';
+import type { CompanyProfile, Project, Report } from '@sitelog/protocol';
 
+import type { DaySheetView } from '../../daySheet/daySheetViews';
 import type { EntryView } from '../../entries';
+import type { SignOffView } from '../../signOff';
 import type { ReportLocale } from '../reportLocale';
-import type { OutlineEntry } from '../reportOutline';
+import type { OutlineDay, OutlineEntry } from '../reportOutline';
 
 /** What every part of the template can print, apart from the entries of the current chunk. */
 export interface ReportContent {
   report: Omit<Report, 'entryIds' | 'fileIds'>;
   project: Project;
+  company: CompanyProfile;
+  includeDaySheets: boolean;
   locale: ReportLocale;
-  /** The device's offset when the report was issued. */
-  tzOffsetMin: number;
+  issueDate: string;
   apiUrl: string;
-  /** Every entry of the report, by local date. */
-  days: Map<string, OutlineEntry[]>;
+  /** Every day of the report, in order, by local date. */
+  days: Map<string, OutlineDay>;
+  /** By entry id. An entry that is not in the report is absent. */
+  entryNumbers: Map<string, number>;
+  labourHours: number;
   omittedEntryCount: number;
 }
 
 export interface VolumeContent {
   volumeNumber: number;
   volumeCount: number;
-  outline: OutlineEntry[];
+  outline: OutlineDay[];
 }
 
 /** Data URIs by file id. Neither print engine can load a local file. */
 export type PhotoSources = Map<string, string>;
 
 export type NumberedEntry = EntryView & Pick<OutlineEntry, 'entryNumber'>;
+
+/** All of a day, or the part of it that one chunk prints. */
+export interface DayContent {
+  date: string;
+  entries: NumberedEntry[];
+  sheet: DaySheetView | null;
+  signOff: SignOffView | null;
+}

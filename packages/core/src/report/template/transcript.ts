@@ -12,7 +12,7 @@ function splitParagraphs(text: string): string[] {
 }
 
 /** Each paragraph takes its direction from its own text. */
-function renderParagraphs(text: string, language: string): Html[] {
+export function renderParagraphs(text: string, language = ''): Html[] {
   return splitParagraphs(text).map(
     (paragraph) => html`<p class="paragraph" dir="auto" lang="${language}">${paragraph}</p>`,
   );

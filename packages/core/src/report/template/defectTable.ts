@@ -1,0 +1,68 @@
+import { getDefectStatus } from '../../defects/defectStatus';
+import { formatLocalDate } from '../../time/localTime';
+import { SHORT_DATE_FORMAT } from '../reportLocale';
+import { html, type Html } from './html';
+import type { NumberedEntry, ReportContent } from './reportContent';
+
+const MAX_DESCRIPTION_LENGTH = 120;
+
+/** Sorts after every date, so that defects without a due date come last. */
+const NO_DUE_DATE = '9999-99-99';
+
+function describeDefect({ title, transcript }: NumberedEntry): string {
+  const characters = [...(title ?? transcript?.text ?? '')];
+  const ellipsis = characters.length > MAX_DESCRIPTION_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_DESCRIPTION_LENGTH).join('').trimEnd() + ellipsis || '–';
+}
+
+function compareDefects(a: NumberedEntry, b: NumberedEntry): number {
+  const [dueDateA, dueDateB] = [a.defectDueDate ?? NO_DUE_DATE, b.defectDueDate ?? NO_DUE_DATE];
+  if (dueDateA === dueDateB) return a.entryNumber - b.entryNumber;
+  return dueDateA < dueDateB ? -1 : 1;
+}
+
+function renderRow({ locale, issueDate }: ReportContent, defect: NumberedEntry): Html {
+  const { labels, tag } = locale;
+  const formatDate = (date: string): string => formatLocalDate(date, tag, SHORT_DATE_FORMAT);
+  const isOverdue = getDefectStatus(defect, issueDate) === 'overdue';
+  return html`<tr>
+    <td><b>${defect.defectNumber ?? '–'}</b></td>
+    <td><bdi>${describeDefect(defect)}</bdi></td>
+    <td><bdi>${defect.siteLocation ?? '–'}</bdi></td>
+    <td><bdi>${defect.defectCompany ?? '–'}</bdi></td>
+    <td>
+      ${defect.defectDueDate ? formatDate(defect.defectDueDate) : '–'}
+      ${isOverdue && html`<p class="overdue">${labels.defect.statuses.overdue}</p>`}
+    </td>
+    <td>
+      ${labels.entryNumber(defect.entryNumber)}
+      <p class="note">${formatDate(defect.localDate)}</p>
+    </td>
+  </tr>`;
+}
+
+/** Lists `defects` with the earliest due date first. */
+export function renderDefectTable(
+  content: ReportContent,
+  defects: NumberedEntry[],
+  volumeCount: number,
+): Html {
+  const { defectTable, defect, categories } = content.locale.labels;
+  return html`<section class="continuation defects keep">
+    <header class="day-heading"><h2>${defectTable.title}</h2></header>
+    <p class="note">${volumeCount > 1 ? defectTable.volumeScope : defectTable.reportScope}</p>
+    <table>
+      <thead>
+        <tr>
+          <th style="width: 9%">${categories.defect}</th>
+          <th>${defectTable.description}</th>
+          <th style="width: 17%">${defectTable.siteLocation}</th>
+          <th style="width: 18%">${defect.company}</th>
+          <th style="width: 14%">${defect.dueDate}</th>
+          <th style="width: 12%">${defectTable.entry}</th>
+        </tr>
+      </thead>
+      ${[...defects].sort(compareDefects).map((entry) => renderRow(content, entry))}
+    </table>
+  </section>`;
+}
