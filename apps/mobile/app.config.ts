@@ -8,7 +8,7 @@ const LIGHT_BACKGROUND_COLOR = '#F4F4F1';
 const DARK_BACKGROUND_COLOR = '#101214';
 
 /** Each needs its permission texts in assets/locales. */
-const LANGUAGES = ['en'];
+const LANGUAGES = ['en', 'de', 'es', 'fr', 'pl', 'ar'];
 
 const { env } = process;
 const applicationId = env.SITELOG_APPLICATION_ID || 'app.sitelog';

@@ -93,10 +93,14 @@ export interface AnnotationRenderer {
 
 export type HapticEvent = 'start' | 'stop' | 'success' | 'warning' | 'selection';
 
+export type LayoutDirection = 'ltr' | 'rtl';
+
 /** Everything that the app needs from the platform. An entry point creates it once. */
 export interface Services extends CoreServices {
   /** BCP-47 tags from the phone's settings, the preferred one first. */
   deviceLocales: string[];
+  /** A phone reloads the app to change the direction, so never call this during a recording. */
+  applyLayoutDirection(direction: LayoutDirection): Promise<void>;
   legalUrls: { terms: string; privacy: string };
   permissions: Permissions;
   photoPicker: PhotoPicker;

@@ -12,6 +12,7 @@ import { API_URL, printPdf } from './devApi';
 import type { DevControls } from './devControls';
 import { fileSharing } from './fileSharing';
 import { annotationRenderer, imageProcessor } from './images';
+import { applyLayoutDirection } from './layoutDirection';
 import { createNetwork } from './network';
 import { createLocationProvider, createPermissions } from './permissions';
 import { createPhotoPicker } from './photoPicker';
@@ -35,6 +36,7 @@ export function createBrowserServices(controls: DevControls, recorder: Recorder)
     createId,
     reportError,
     deviceLocales: [...navigator.languages],
+    applyLayoutDirection,
     legalUrls: LEGAL_URLS,
 
     accountStorage: createAccountStorage(controls),

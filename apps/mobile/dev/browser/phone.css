@@ -157,3 +157,8 @@
   border-radius: 50%;
   background: white content-box;
 }
+
+/* A phone swaps left and right alignment in a right-to-left layout. */
+html[dir='rtl'] [style*='text-align: left'] {
+  text-align: right !important;
+}

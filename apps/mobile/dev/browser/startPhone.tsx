@@ -12,6 +12,7 @@ import { createBrowserServices } from './browserServices';
 import { StatusBar } from './components/StatusBar';
 import { fetchSignInCode } from './devApi';
 import { createDevControls, type DevControls } from './devControls';
+import { DirectionRoot } from './layoutDirection';
 import { PHONE_READY_EVENT } from './phoneRemote';
 import { createRecorder, type BrowserRecorder } from './recorder';
 
@@ -50,5 +51,10 @@ export function startPhone(): void {
 
   const services = createBrowserServices(controls, recorder);
   const bridge = <RemoteBridge controls={controls} recorder={recorder} />;
-  registerRootComponent(createApp(async () => services, bridge));
+  const App = createApp(async () => services, bridge);
+  registerRootComponent(() => (
+    <DirectionRoot>
+      <App />
+    </DirectionRoot>
+  ));
 }

@@ -20,6 +20,7 @@ import { createAnnotationRenderer } from './images/annotationRenderer';
 import { imageProcessor } from './images/imageProcessor';
 import { photoPicker } from './images/photoPicker';
 import { keepScreenAwake } from './keepAwake';
+import { applyLayoutDirection } from './layoutDirection';
 import { openMap, openSubscriptionSettings, openUrl } from './links';
 import { createLocationProvider } from './locationProvider';
 import { PdfView } from './PdfView';
@@ -52,6 +53,7 @@ async function createServices({ t }: i18n, settings: DeviceSettings): Promise<Se
     createTranscriber: createHttpTranscriber,
     createBilling: (account) => createStoreBilling(account, reportError),
     deviceLocales: getLocales().map(({ languageTag }) => languageTag),
+    applyLayoutDirection: (direction) => applyLayoutDirection(secureStorage, direction),
     permissions,
     photoPicker,
     fileSharing: createFileSharing(),

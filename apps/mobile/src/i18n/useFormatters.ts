@@ -1,8 +1,8 @@
 import { addDays, formatLocalDate, formatTime, getToday, toLocalDate } from '@sitelog/core';
-import { findLanguage } from '@sitelog/protocol';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../shell/servicesContext';
+import { getFormatLocale } from './formatLocale';
 
 const SHORT_DATE = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 const FULL_DATE = { ...SHORT_DATE, year: 'numeric' } as const;
@@ -26,7 +26,7 @@ interface Formatters {
 export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
   const { clock, deviceLocales } = useServices();
-  const locale = deviceLocales.find((tag) => findLanguage(tag) === i18n.language) ?? i18n.language;
+  const locale = getFormatLocale(i18n.language, deviceLocales);
   const today = getToday(clock);
 
   function formatNumber(value: number, maximumFractionDigits = 0): string {

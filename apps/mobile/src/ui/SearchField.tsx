@@ -6,6 +6,7 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useInputAlignment } from './layoutDirection';
 import { createStyles, useColors, useIsDark } from './theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from './tokens';
 
@@ -21,6 +22,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
   const styles = useStyles();
   const colors = useColors();
   const isDark = useIsDark();
+  const alignment = useInputAlignment();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={20} color="secondaryText" />
@@ -34,7 +36,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, alignment]}
         {...inputProps}
       />
       {inputProps.value !== '' && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors } from './theme';
@@ -6,6 +6,14 @@ import { TYPOGRAPHY, type ColorName } from './tokens';
 
 /** Titles are large already, and at twice their size one word would not fit a line. */
 const MAX_TITLE_SCALE = 1.4;
+
+const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
+
+function hasArabicScript(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === 'string' && ARABIC_SCRIPT.test(child),
+  );
+}
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -29,10 +37,12 @@ export function Text({
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color] },
+        // React Native reads `left` as the start of the layout, whatever the text's own direction.
+        { color: colors[color], textAlign: 'left' },
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
+        hasArabicScript(props.children) && styles.joined,
       ]}
       {...props}
     />
@@ -41,5 +51,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // Letter spacing breaks the joins between Arabic letters.
+  joined: { letterSpacing: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

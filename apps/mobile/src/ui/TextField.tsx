@@ -4,6 +4,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './Icon';
+import { useInputAlignment } from './layoutDirection';
 import { Text } from './Text';
 import { createStyles, useColors, useIsDark } from './theme';
 import { SPACING, TYPOGRAPHY } from './tokens';
@@ -18,6 +19,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
   const styles = useStyles();
   const colors = useColors();
   const isDark = useIsDark();
+  const alignment = useInputAlignment();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -46,7 +48,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[styles.input, alignment, inputProps.multiline && styles.multiline, style]}
       />
       {error !== undefined && (
         <View accessible role="alert" style={styles.error}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ViewStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export function useIsRightToLeft(): boolean {
   return useTranslation().i18n.dir() === 'rtl';
@@ -8,4 +8,9 @@ export function useIsRightToLeft(): boolean {
 /** Returns the style of a row that runs left to right in every language, as time and digits do. */
 export function useLeftToRightRow(): ViewStyle {
   return { flexDirection: useIsRightToLeft() ? 'row-reverse' : 'row' };
+}
+
+/** Aligns an input to the start of the line. Unlike `Text`, an input is not mirrored natively. */
+export function useInputAlignment(): TextStyle {
+  return { textAlign: useIsRightToLeft() ? 'right' : 'left' };
 }

@@ -104,6 +104,7 @@ export function createTestPhone(options: PhoneOptions = {}) {
       wakeLocks.add(wakeLock);
       return () => void wakeLocks.delete(wakeLock);
     },
+    applyLayoutDirection: jest.fn(async () => undefined),
     playHaptic: jest.fn(),
     openUrl: jest.fn(async () => undefined),
     openMap: jest.fn(async () => undefined),

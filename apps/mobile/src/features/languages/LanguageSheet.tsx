@@ -1,4 +1,4 @@
-import { addRecentLanguage, searchLanguages } from '@sitelog/core';
+import { addRecentLanguage } from '@sitelog/core';
 import { LANGUAGES, type Language } from '@sitelog/protocol';
 import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,6 +12,7 @@ import { OptionRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { usePreferencesQuery } from '../settings/queries';
+import { useLanguageSearch } from './useLanguageSearch';
 
 interface LanguageSheetProps {
   title: string;
@@ -33,16 +34,17 @@ export function LanguageSheet({ title, value, onSelect, onClose }: LanguageSheet
 
   const isSearching = query.trim() !== '';
   const recentLanguages = isSearching ? [] : [...new Set([value, ...storedLanguages])];
-  const otherLanguages = searchLanguages(query).filter((code) => !recentLanguages.includes(code));
+  const otherLanguages = useLanguageSearch(query).filter((code) => !recentLanguages.includes(code));
 
   function renderOption(language: Language): ReactNode {
-    const { nativeName, englishName } = LANGUAGES[language];
+    const { nativeName } = LANGUAGES[language];
+    const localName = t(`languageNames.${language}`);
     return (
       <OptionRow
         key={language}
         role="radio"
         title={nativeName}
-        value={englishName === nativeName ? undefined : englishName}
+        value={localName === nativeName ? undefined : localName}
         isChecked={language === value}
         onPress={() => {
           addRecent.mutate(language);

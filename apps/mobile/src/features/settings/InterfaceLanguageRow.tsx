@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@sitelog/protocol';
+import { LANGUAGES } from '@sitelog/protocol';
 import { useMutation } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
@@ -8,8 +8,9 @@ import {
   changeInterfaceLanguage,
   getInterfaceLanguage,
   INTERFACE_LANGUAGES,
+  type InterfaceLanguage,
 } from '../../i18n/interfaceLanguage';
-import { useServices } from '../../shell/servicesContext';
+import { useAccount, useServices } from '../../shell/servicesContext';
 import { ListGroup } from '../../ui/Card';
 import { ListRow, OptionRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
@@ -17,10 +18,16 @@ import { Sheet } from '../../ui/Sheet';
 export function InterfaceLanguageRow(): ReactNode {
   const { t, i18n } = useTranslation();
   const services = useServices();
+  const { capture } = useAccount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const currentLanguage = getInterfaceLanguage(i18n);
   const changeLanguage = useMutation({
-    mutationFn: (language: Language) => changeInterfaceLanguage(i18n, services, language),
+    async mutationFn(language: InterfaceLanguage) {
+      await changeInterfaceLanguage(i18n, services, language);
+      // A reload would end the recording. The next launch applies the direction instead.
+      const isRecording = capture.state.getState().recordingProjectId !== null;
+      if (!isRecording) await services.applyLayoutDirection(i18n.dir());
+    },
     onSettled: () => setIsSheetOpen(false),
   });
 
@@ -40,6 +47,7 @@ export function InterfaceLanguageRow(): ReactNode {
                 key={language}
                 role="radio"
                 title={LANGUAGES[language].nativeName}
+                value={language === currentLanguage ? undefined : t(`languageNames.${language}`)}
                 isChecked={language === currentLanguage}
                 onPress={() => changeLanguage.mutate(language)}
               />

@@ -9,6 +9,7 @@ import { device } from './device';
 import { diary } from './diary';
 import { entry } from './entry';
 import { history } from './history';
+import { languageNames } from './languageNames';
 import { paywall } from './paywall';
 import { projectExport } from './projectExport';
 import { projects } from './projects';
@@ -31,6 +32,7 @@ export const en = {
   diary,
   entry,
   history,
+  languageNames,
   paywall,
   projectExport,
   projects,
