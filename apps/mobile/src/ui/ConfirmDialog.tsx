@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
+import { DialogWindow } from './ModalWindow';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { RADIUS, SPACING } from './tokens';
@@ -26,14 +27,12 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={props.onCancel}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+    <DialogWindow label={title} onRequestClose={props.onCancel}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+      >
         <View onAccessibilityEscape={props.onCancel} style={styles.dialog}>
           <Text role="heading" variant="heading">
             {title}
@@ -55,7 +54,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
           />
         </View>
       </ScrollView>
-    </Modal>
+    </DialogWindow>
   );
 }
 

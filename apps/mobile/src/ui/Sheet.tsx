@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
 import { useBottomPadding } from './Screen';
 import { Text } from './Text';
 import { createStyles } from './theme';
@@ -41,13 +42,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const { panelStyle, scrimStyle, dragGesture } = useSheetMotion(requestClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
+    <ModalWindow label={title} onRequestClose={requestClose}>
       <GestureHandlerRootView>
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
           <Pressable tabIndex={-1} onPress={requestClose} style={styles.fill} />
@@ -81,7 +76,7 @@ export function Sheet(props: SheetProps): ReactNode {
       {isConfirming && (
         <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
       )}
-    </Modal>
+    </ModalWindow>
   );
 }
 
