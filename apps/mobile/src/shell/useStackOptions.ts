@@ -6,5 +6,11 @@ import { useColors } from '../ui/theme';
 export function useStackOptions(): NativeStackNavigationOptions {
   const backgroundColor = useColors().background;
   const animation = useReducedMotion() ? 'fade' : 'default';
-  return { headerShown: false, contentStyle: { backgroundColor }, animation };
+  return {
+    headerShown: false,
+    contentStyle: { backgroundColor },
+    animation,
+    // By default iOS 26 goes back for a swipe anywhere, such as one along a waveform or a photo.
+    fullScreenGestureEnabled: false,
+  };
 }
