@@ -35,6 +35,12 @@ it('shares a copy under the name that the recipient sees', async () => {
   expect([readText(uri), mimeType]).toEqual(['%PDF', 'application/pdf']);
 });
 
+it('shares a file whose name has brackets', async () => {
+  await createFileSharing().shareFile({ ...createReport(), fileName: 'Block [A].pdf' });
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/Block%20%5BA%5D\.pdf$/);
+});
+
 it('shares the same report again', async () => {
   const fileSharing = createFileSharing();
   await fileSharing.shareFile(createReport());

@@ -59,7 +59,8 @@ export function createFileSharing(): FileSharing {
       // The recipient sees the name that the file has on disk.
       const directory = new Directory(copiesDirectory, randomUUID());
       directory.create({ intermediates: true });
-      const copy = new File(directory, fileName);
+      // The library leaves brackets in a name unescaped, and Android rejects such a URI.
+      const copy = new File(directory.uri + encodeURIComponent(fileName));
       await new File(uri).copy(copy);
       await shareAsync(copy.uri, { mimeType: contentType, dialogTitle: fileName });
     });

@@ -23,6 +23,8 @@ class Entry {
   path: string;
 
   constructor(base: string | Entry, ...names: string[]) {
+    // The library does not escape these, and java.net.URI rejects them.
+    if (names.some((name) => /[[\]|]/.test(name))) throw new Error('Illegal character in path');
     this.path = path.join(typeof base === 'string' ? fileURLToPath(base) : base.path, ...names);
   }
 
@@ -98,13 +100,13 @@ export class Directory extends Entry {
   }
 
   createFile(name: string) {
-    const file = new File(this, name);
+    const file = new File(this.uri + encodeURIComponent(name));
     file.create();
     return file;
   }
 
   list() {
-    return fs.readdirSync(this.path).map((name) => new File(this, name));
+    return fs.readdirSync(this.path).map((name) => new File(this.uri + encodeURIComponent(name)));
   }
 }
 
