@@ -23,6 +23,10 @@ function parseJson<Body>(bytes: Uint8Array, schema: z.ZodType<Body>, path: strin
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (cause) {
+    // On Android, expo/fetch resolves with the bytes so far when the connection drops mid-body.
+    if (cause instanceof SyntaxError) {
+      throw new ApiError({ kind: 'unreachable' }, `response to ${path} is truncated`, { cause });
+    }
     const message = `response to ${path} does not match the protocol`;
     throw new ApiError({ kind: 'invalid_response' }, message, { cause });
   }
