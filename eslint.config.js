@@ -26,13 +26,36 @@ function restrictImports(files, allowedWorkspaces, patterns) {
 }
 
 const MISSING_IN_HERMES = [
-  { property: 'toSorted' },
+  ...['toSorted', 'throwIfAborted', 'formatRange', 'formatRangeToParts'].map((property) => ({
+    property,
+  })),
+  { object: 'AbortSignal', property: 'abort' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
-  ...['RelativeTimeFormat', 'DisplayNames', 'Segmenter', 'ListFormat', 'Locale'].map(
-    (property) => ({ object: 'Intl', property }),
-  ),
-].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+  ...[
+    'RelativeTimeFormat',
+    'DisplayNames',
+    'Segmenter',
+    'ListFormat',
+    'Locale',
+    'DurationFormat',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((restriction) => ({
+  ...restriction,
+  message: 'Hermes and React Native do not implement it.',
+}));
+
+const MISSING_OPTIONS = [
+  {
+    selector:
+      "MemberExpression[property.name='reason']:matches([object.name=/[sS]ignal$/], [object.property.name=/[sS]ignal$/])",
+    message: "React Native's AbortController sets no reason. Read `aborted`.",
+  },
+  {
+    selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']",
+    message: "Expo's TextDecoder decodes only UTF-8.",
+  },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/expo-env.d.ts']),
@@ -92,6 +115,7 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto', 'Buffer'],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ...MISSING_OPTIONS],
     },
   },
 );
