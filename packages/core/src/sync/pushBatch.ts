@@ -1,5 +1,5 @@
 import { MUTATIONS, type PushResponse } from '@sitelog/protocol';
-import { asc, sql } from 'drizzle-orm';
+import { asc, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { outbox, rejectedMutations } from '../database/schema';
@@ -27,12 +27,14 @@ export interface Batch {
   sizeBytes: number;
 }
 
-/** Returns the oldest mutations within both limits, and at least one if the outbox has any. */
+/** Returns the oldest mutations outside `excluded` within both limits, and at least one if any. */
 export async function selectBatch(
   db: Database,
   maxCount: number,
   maxBytes: number,
+  excluded: QueuedMutation[] = [],
 ): Promise<Batch> {
+  const excludedSequences = excluded.map(({ sequence }) => sequence);
   const rows = await db
     .select({
       sequence: outbox.sequence,
@@ -41,6 +43,7 @@ export async function selectBatch(
       sizeBytes: sql<number>`length(cast(${outbox.mutation} as blob)) + ${ENVELOPE_BYTES}`,
     })
     .from(outbox)
+    .where(not(inList(outbox.sequence, excludedSequences)))
     .orderBy(asc(outbox.sequence))
     .limit(maxCount);
 

@@ -91,6 +91,48 @@ it('sets nothing aside while every push fails', async () => {
   expect(await getSyncStates(phone, entryIds)).toEqual(['local', 'local', 'local']);
 });
 
+describe('an outbox of several batches', () => {
+  /** Two of these do not fit in a phone's first batches. */
+  const createLongText = (character) => character.repeat(MAX_TRANSCRIPT_LENGTH);
+
+  /** A restart resets the batch size, which grows on a fast link. */
+  async function createOfflinePhone() {
+    const { phone, entryId } = await createPhonePair(server);
+    phone.setOffline(true);
+    await phone.restart();
+    return { phone, entryId };
+  }
+
+  it('does not send again the batch before one that failed', async () => {
+    const { phone, entryId } = await createOfflinePhone();
+    await editTranscript(phone.store, entryId, createLongText('一'));
+    await editTranscript(phone.store, entryId, createLongText('二'));
+    phone.interceptRequests(({ body }) =>
+      body?.includes('二') ? createErrorResponse('service_unavailable') : undefined,
+    );
+
+    await reconnect(phone);
+    await phone.syncNow();
+
+    expect(phone.requests.filter(({ body }) => body?.includes('一'))).toHaveLength(1);
+  });
+
+  it('holds back a later batch that depends on a rejected mutation', async () => {
+    const { phone, entryId } = await createOfflinePhone();
+    await updateEntryTitle(phone.store, entryId, 'Rejected');
+    await editTranscript(phone.store, entryId, createLongText('x'));
+    await editTranscript(phone.store, entryId, createLongText('y'));
+    await updateEntryTitle(phone.store, entryId, 'Later');
+    phone.interceptRequests(({ path, body }, sendRequest) =>
+      path === '/sync/push' ? sendRequest({ body: body.replace('"Rejected"', '2') }) : undefined,
+    );
+
+    await reconnect(phone);
+
+    expect(phone.requests.filter(({ body }) => body?.includes('Later'))).toEqual([]);
+  });
+});
+
 it('splits an outbox that exceeds the size of one request', async () => {
   const { phone, entryId } = await createPhonePair(server);
   phone.setOffline(true);

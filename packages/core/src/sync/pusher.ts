@@ -26,6 +26,11 @@ export interface PusherDependencies {
   createId: CreateId;
 }
 
+interface AnsweredBatch {
+  batch: Batch;
+  response: PushResponse;
+}
+
 /** Returns whether the server itself failed in a way that a mutation in the batch can cause. */
 function isBatchFailure(error: unknown): boolean {
   const code = getErrorCode(error);
@@ -40,8 +45,8 @@ export function createPusher(
   const sizer = createTransferSizer(clock, MAX_BATCH_BYTES);
   let failureCount = 0;
 
-  async function sendMutations(mutations: object[]): Promise<PushResponse> {
-    const { epoch } = await store.read(selectPosition);
+  async function sendMutations(mutations: object[], latestEpoch?: string): Promise<PushResponse> {
+    const epoch = latestEpoch ?? (await store.read(selectPosition)).epoch;
     const json = { epoch: epoch ?? undefined, mutations };
     return requestJson(api, { method: 'POST', path: '/sync/push', json }, pushResponseSchema);
   }
@@ -57,19 +62,59 @@ export function createPusher(
     }
   }
 
-  async function pushBatch(batch: Batch): Promise<void> {
+  async function sendBatch(batch: Batch, latestEpoch?: string): Promise<AnsweredBatch> {
     const mutations = batch.mutations.map(({ mutation, appliedAtUs }) =>
       appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
     );
-    const response = await sizer.measureTransfer(batch.sizeBytes, () => sendMutations(mutations));
+    const response = await sizer.measureTransfer(batch.sizeBytes, () =>
+      sendMutations(mutations, latestEpoch),
+    );
+    return { batch, response };
+  }
+
+  async function storeAnswer({ batch, response }: AnsweredBatch): Promise<void> {
     await store.write(({ db }) => storePushResponse(db, batch, response));
     onBatchStored();
+  }
+
+  /** Returns the batch that can follow `sentBatch` if the server applies all of that, or null. */
+  function selectNextBatch(sentBatch: Batch): Promise<Batch | null> {
+    return store.read(async (db) => {
+      const maxBytes = sizer.getSizeBytes();
+      const batch = await selectBatch(db, MAX_PUSH_MUTATION_COUNT, maxBytes, sentBatch.mutations);
+      if (batch.mutations.length === 0) return null;
+      return (await findBlockedMutations(db, batch)).length === 0 ? batch : null;
+    });
+  }
+
+  /**
+   * Pushes from `firstBatch` up to the first rejection, which can block later mutations. While the
+   * server applies a batch, the phone stores the previous answer and reads the next batch.
+   */
+  async function pushBatches(firstBatch: Batch): Promise<void> {
+    let batch = firstBatch;
+    let previous: AnsweredBatch | undefined;
+    for (;;) {
+      const [sent, stored, next] = await Promise.allSettled([
+        sendBatch(batch, previous?.response.epoch),
+        previous && storeAnswer(previous),
+        selectNextBatch(batch),
+      ]);
+      if (stored.status === 'rejected') throw stored.reason;
+      if (next.status === 'rejected') throw next.reason;
+      if (sent.status === 'rejected') throw sent.reason;
+      failureCount = 0;
+
+      const hasRejection = sent.value.response.results.some(({ status }) => status === 'rejected');
+      if (hasRejection || !next.value) return storeAnswer(sent.value);
+      [previous, batch] = [sent.value, next.value];
+    }
   }
 
   /** Returns false when the server fails on the batch. */
   async function tryPushBatch(batch: Batch): Promise<boolean> {
     try {
-      await pushBatch(batch);
+      await storeAnswer(await sendBatch(batch));
       return true;
     } catch (error) {
       if (!isBatchFailure(error)) throw error;
@@ -106,8 +151,7 @@ export function createPusher(
       const batch = await takeBatch(MAX_PUSH_MUTATION_COUNT);
       if (batch.mutations.length === 0) return;
       try {
-        await pushBatch(batch);
-        failureCount = 0;
+        await pushBatches(batch);
       } catch (error) {
         if (!isBatchFailure(error) || ++failureCount < FAILURE_COUNT_BEFORE_BISECTION) throw error;
         await bisectBatch(batch.mutations.length);
