@@ -1,6 +1,6 @@
 import { MUTATIONS, type Mutation } from '@sitelog/protocol';
 import { subDays } from 'date-fns';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database';
 import { appliedMutations, mutationClocks } from './schema';
@@ -13,7 +13,7 @@ const MICROSECONDS_PER_MS = 1000;
 /** `appliedAtUs` is set when a phone replays the mutation after a restore. */
 export type PushedMutation = Mutation & { appliedAtUs?: number };
 
-type IdempotencyRecord = typeof appliedMutations.$inferSelect;
+type IdempotencyRecord = Omit<typeof appliedMutations.$inferSelect, 'userId'>;
 
 /** The records that one push reads and adds. */
 interface IdempotencyRecords {
@@ -39,17 +39,28 @@ async function selectRecords(
   const replayedRowIds = mutations
     .filter((mutation) => isUpdate(mutation) && mutation.appliedAtUs !== undefined)
     .map((mutation) => mutation.rowId);
-  const conditions = [matchIds(appliedMutations.id, mutationIds)];
-  if (replayedRowIds.length > 0) {
-    conditions.push(matchIds(appliedMutations.updatedRowId, replayedRowIds));
-  }
+  const isOwnRecord = eq(appliedMutations.userId, userId);
 
-  const records: IdempotencyRecord[][] = [];
-  for (const condition of conditions) {
-    const query = transaction.select().from(appliedMutations);
-    records.push(await query.where(and(eq(appliedMutations.userId, userId), condition)));
-  }
-  return records.flat();
+  // The limit forces one index lookup for each id. Given a list of ids, PostgreSQL reads all of the
+  // user's records whenever its statistics say that they are few.
+  const record = transaction
+    .select()
+    .from(appliedMutations)
+    .where(and(isOwnRecord, eq(appliedMutations.id, sql`mutation_id`)))
+    .limit(1)
+    .as('record');
+  const rows = await transaction
+    .select()
+    .from(sql`unnest(${sql.param(mutationIds)}::uuid[]) as mutation_id`)
+    .crossJoinLateral(record);
+  const replayedRecords =
+    replayedRowIds.length > 0
+      ? await transaction
+          .select()
+          .from(appliedMutations)
+          .where(and(isOwnRecord, matchIds(appliedMutations.updatedRowId, replayedRowIds)))
+      : [];
+  return [...rows.map((row) => row.record), ...replayedRecords];
 }
 
 export async function loadIdempotencyRecords(
@@ -89,7 +100,6 @@ export async function loadIdempotencyRecords(
     addRecord(mutation) {
       latestAppliedAtUs += 1;
       const record = {
-        userId,
         id: mutation.id,
         appliedAtUs: mutation.appliedAtUs ?? latestAppliedAtUs,
         updatedRowId: isUpdate(mutation) ? mutation.rowId : null,
@@ -100,9 +110,11 @@ export async function loadIdempotencyRecords(
     },
 
     async saveRecords() {
-      await transaction
-        .insert(appliedMutations)
-        .select(selectFromJson(appliedMutations, newRecords));
+      await transaction.insert(appliedMutations).select(
+        selectFromJson(appliedMutations, JSON.stringify(newRecords), {
+          userId: sql`${userId}::uuid`,
+        }),
+      );
       await transaction
         .insert(mutationClocks)
         .values({ userId, latestAppliedAtUs })

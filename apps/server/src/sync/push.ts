@@ -22,6 +22,8 @@ import type { RuleContext, RuleServices } from './rules/createRule';
 import { lockUserState } from './userState';
 import { writeRows } from './writeRows';
 
+const compiledMutationSchema = z.compile(mutationSchema);
+
 function parseMutations(inputs: PushRequest['mutations']): {
   mutations: PushedMutation[];
   rejections: Map<string, Rejection>;
@@ -32,7 +34,7 @@ function parseMutations(inputs: PushRequest['mutations']): {
   for (const input of inputs) {
     if (seenIds.has(input.id)) continue;
     seenIds.add(input.id);
-    const { data, error } = mutationSchema.safeParse(input);
+    const { data, error } = compiledMutationSchema.safeParse(input);
     if (error) rejections.set(input.id, new Rejection('invalid_mutation', z.prettifyError(error)));
     else mutations.push(Object.assign(data, { appliedAtUs: input.appliedAtUs }));
   }

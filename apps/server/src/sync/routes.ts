@@ -7,12 +7,15 @@ import {
   pushResponseSchema,
 } from '@sitelog/protocol';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { createFirstEpoch } from './epoch';
 import { pullChanges } from './pull';
 import { pushMutations } from './push';
+
+const envelopeSchema = z.compile(pushRequestSchema);
 
 export function registerSyncRoutes(app: App, context: ServerContext): void {
   app.addHook('onReady', () => createFirstEpoch(context.db));
@@ -29,7 +32,8 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
         response: { 200: pushResponseSchema },
       },
       // Only the envelope is validated here, so that an invalid mutation is rejected alone.
-      validatorCompiler: (route) => validatorCompiler({ ...route, schema: pushRequestSchema }),
+      validatorCompiler: (route) => validatorCompiler({ ...route, schema: envelopeSchema }),
+      serializerCompiler: () => JSON.stringify,
     },
     (request) => pushMutations(context, request.userId, request.body),
   );

@@ -7,15 +7,24 @@ import type { Transaction } from '../database/database';
 import { SYNCED_TABLES, type SyncedRow } from './tables';
 
 /**
- * Returns a query that yields `records` with the columns of `table`. They travel as one JSON
- * parameter, which costs far less than a parameter for each value.
+ * Returns a query that yields the objects of `jsonArray` with the columns of `table`. One JSON
+ * parameter costs far less than a parameter for each value. `expressions` supply the columns that
+ * the objects lack, and can use `ordinality`, which counts the objects from 1.
  */
-export function selectFromJson(table: PgTable, records: object[]): SQL {
-  const columns = Object.entries(getTableColumns(table)).map(
+export function selectFromJson(
+  table: PgTable,
+  jsonArray: string,
+  expressions: Record<string, SQL>,
+): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const values = columns.map(([key]) => expressions[key] ?? sql.identifier(key));
+  const definitions = columns.map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
-  const json = JSON.stringify(records);
-  return sql`select * from jsonb_to_recordset(${json}) as (${sql.join(columns, sql`, `)})`;
+  return sql`
+    select ${sql.join(values, sql`, `)}
+    from rows from (json_to_recordset(${jsonArray}) as (${sql.join(definitions, sql`, `)}))
+    with ordinality`;
 }
 
 /** Inserts or replaces `rows` in one statement, and numbers them from `latestVersion` + 1. */
@@ -28,18 +37,19 @@ export async function writeRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   const table = SYNCED_TABLES[tableName];
-  const records = rows.map((row, index) => ({
-    userId,
-    version: latestVersion + index + 1,
-    jsonBytes: Buffer.byteLength(JSON.stringify(row)),
-    ...row,
-  }));
+  const jsonRows = rows.map((row) => JSON.stringify(row));
+  const jsonSizes = jsonRows.map((json) => Buffer.byteLength(json));
+  const newRows = selectFromJson(table, `[${jsonRows.join()}]`, {
+    userId: sql`${userId}::uuid`,
+    version: sql`${latestVersion} + ordinality`,
+    jsonBytes: sql`(${sql.param(jsonSizes)}::integer[])[ordinality]`,
+  });
   const newValues = Object.keys(getTableColumns(table)).map((key) => [
     key,
     sql`excluded.${sql.identifier(toSnakeCase(key))}`,
   ]);
   await transaction
     .insert(table)
-    .select(selectFromJson(table, records))
+    .select(newRows)
     .onConflictDoUpdate({ target: [table.userId, table.id], set: Object.fromEntries(newValues) });
 }
