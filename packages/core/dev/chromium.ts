@@ -1,4 +1,4 @@
-import { chromium, type Browser } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 import which from 'which';
 
 const COMMAND_NAMES = [
@@ -19,7 +19,9 @@ export function findChromium(): string {
   throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
 }
 
-export function launchChromium(args: string[] = []): Promise<Browser> {
+export async function launchChromium(args: string[] = []): Promise<Browser> {
+  // Playwright is slow to load, and does not load at all under `node --jitless`.
+  const { chromium } = await import('playwright-core');
   // The caller handles signals, so that it can stop its other processes too.
   return chromium.launch({
     executablePath: findChromium(),
