@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Phone } from '../../support/phone';
 import type { Scenes } from '../scene';
 
@@ -22,6 +24,16 @@ async function generateReport(phone: Phone) {
   await phone.waitForText(/^Page 1 of/);
 }
 
+/** Gives each pulled report a second volume, because a real one needs 18 MB of photos. */
+function addSecondVolume({ page }: Phone) {
+  return page.route(/\/sync\/pull/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    for (const report of json.rows?.reports ?? []) report.fileIds.push(randomUUID());
+    await route.fulfill({ response, json });
+  });
+}
+
 export const scenes: Scenes = {
   'report-builder-no-entries-in-period': async (phone, capture) => {
     await openBuilder(phone);
@@ -40,6 +52,10 @@ export const scenes: Scenes = {
       .first()
       .click();
     await capture('report-builder-entries');
+    await phone.press('Done');
+    await phone.press('All categories');
+    await choose(phone, 'checkbox', 'Delay');
+    await capture('report-builder-categories');
     await phone.press('Done');
     await capture('report-builder-week');
 
@@ -86,6 +102,48 @@ export const scenes: Scenes = {
     await phone.holdRequests('/dev/print');
     await phone.press('Generate');
     await phone.waitForText(/^Laying out/);
+  },
+
+  'report-builder-photos-missing': async (phone, capture) => {
+    const entries = [{ text: 'Toe board missing.', photos: ['scaffold', 'crack'] }];
+    const projects = [{ name: 'Dock Street', entries }];
+    const [{ projectId }] = await phone.signIn({ projects, isSynced: true });
+    await phone.failRequests('/media', 'service_unavailable');
+    // Signing in again starts from an empty phone.
+    await phone.signIn();
+    await phone.open(`/projects/${projectId}/reports/new`);
+    await phone.waitForText(/will be downloaded first/);
+    await capture('report-builder-photos-remote');
+
+    await phone.set('device', { network: 'airplane' });
+    await phone.waitForText('2 photos aren’t on this phone');
+    await capture('report-builder-photos-offline');
+    await phone.press('Generate');
+    await phone.waitForText('Generate anyway');
+  },
+
+  'report-list-volumes': async (phone, capture) => {
+    const days = [{ daysAgo: 0, sheet: { isNoWorkDay: true, noWorkReason: 'Hard frost' } }];
+    await addSecondVolume(phone);
+    const projectId = await openBuilder(phone, { name: 'Dock Street', days });
+    await phone.waitForText(/^About/);
+    await capture('report-builder-only-day-sheet');
+    await generateReport(phone);
+    await phone.waitForText('Volume 2');
+    await phone.page.locator('canvas[aria-busy=false]').first().waitFor();
+    await capture('report-preview-volumes');
+    await choose(phone, 'radio', 'Volume 2');
+    await phone.waitForText('Not on this phone yet');
+    await capture('report-preview-not-downloaded');
+    await phone.open(`/projects/${projectId}/reports`);
+    await phone.waitForText('2 volumes');
+  },
+
+  'report-preview-error': async (phone) => {
+    await openBuilder(phone, { name: 'Dock Street', entries: [{ text: 'Slab poured.' }] });
+    await phone.page.route(/pdf\.min\.mjs/, (route) => route.abort());
+    await phone.press('Generate');
+    await phone.waitForText('The pages can’t be shown');
   },
 
   'report-list-delete': async (phone, capture) => {

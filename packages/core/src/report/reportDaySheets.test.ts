@@ -86,12 +86,12 @@ describe('a day sheet', () => {
 });
 
 describe('a sign-off', () => {
-  it('names the signer and time, and says that nothing has changed', async () => {
+  it('names its day, signer and time, and says that nothing has changed', async () => {
     const phone = await openPhoneWithSheet();
     await signTestDay(phone, phone.day);
 
     expect((await readReport(phone)).text).toContain(
-      'Signed off by A. Inspector 11 Jan 2027, 10:42 · no changes since',
+      '11 January 2027 Signed off by A. Inspector 11 Jan 2027, 10:42 · no changes since',
     );
   });
 
@@ -111,7 +111,7 @@ describe('a sign-off', () => {
 
     const { text } = await readReport(phone);
 
-    expect(text).toContain('Entry added · No. 1 · 10:42 · Late delivery Entry deleted · 08:00');
+    expect(text).toContain('Entry added · No. 1 · Late delivery Entry deleted · recorded at 08:00');
     expect(text).not.toContain('no changes');
   });
 

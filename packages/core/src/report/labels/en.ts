@@ -114,6 +114,7 @@ export const en: ReportLabels = {
       one: '{count} change to an entry that is not in this report',
       other: '{count} changes to entries that are not in this report',
     },
+    recordedAt: (time) => `recorded at ${time}`,
     followUpsTitle: 'Later updates, which leave what was signed as it was',
     followUps: { transcribed: 'Transcript arrived', defectClosed: 'Defect closed' },
     earlier: 'Earlier sign-offs',

@@ -163,6 +163,7 @@ export const es: ReportLabels = {
       one: '{count} cambio en un registro que no figura en este informe',
       other: '{count} cambios en registros que no figuran en este informe',
     },
+    recordedAt: (time) => `hora del registro: ${time}`,
     followUpsTitle: 'Novedades posteriores, que no alteran lo firmado',
     followUps: { transcribed: 'Transcripción recibida', defectClosed: 'Defecto cerrado' },
     earlier: 'Firmas anteriores',

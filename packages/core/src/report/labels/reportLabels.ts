@@ -95,6 +95,8 @@ export interface ReportLabels {
     changes: Record<DayChange['kind'], Record<DayChange['type'], string>>;
     /** Each form contains `{count}`. */
     omittedChanges: PluralForms;
+    /** Identifies a deleted entry. */
+    recordedAt(time: string): string;
     followUpsTitle: string;
     followUps: Record<DayFollowUp['type'], string>;
     earlier: string;

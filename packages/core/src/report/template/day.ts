@@ -1,8 +1,8 @@
-import { formatLocalDate } from '../../time/localTime';
-import { formatUtcOffset, LONG_DATE_FORMAT, type ReportLocale } from '../reportLocale';
+import { formatUtcOffset, type ReportLocale } from '../reportLocale';
 import type { OutlineDay } from '../reportOutline';
 import { renderDaySheet } from './daySheet';
 import { renderEntry } from './entry';
+import { formatDayTitle } from './entryTime';
 import { html, joinParts, type Html } from './html';
 import type { DayContent, PhotoSources, ReportContent } from './reportContent';
 import { renderSignOff } from './signOff';
@@ -22,7 +22,7 @@ function renderHeading(locale: ReportLocale, day: OutlineDay, isFirstPart: boole
     utcOffsets.length === 1 && labels.timeZone(utcOffsets.join()),
   ]);
   return html`<header class="day-heading row">
-    <h2>${formatLocalDate(day.date, locale.tag, { weekday: 'long', ...LONG_DATE_FORMAT })}</h2>
+    <h2>${formatDayTitle(day.date, locale.tag)}</h2>
     <p>${summary}</p>
   </header>`;
 }

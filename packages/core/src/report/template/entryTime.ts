@@ -1,7 +1,11 @@
 import type { Entry } from '@sitelog/protocol';
 
 import { formatLocalDate, formatTime, toLocalDate } from '../../time/localTime';
-import { SHORT_DATE_FORMAT } from '../reportLocale';
+import { LONG_DATE_FORMAT, SHORT_DATE_FORMAT } from '../reportLocale';
+
+export function formatDayTitle(date: string, locale: string): string {
+  return formatLocalDate(date, locale, { weekday: 'long', ...LONG_DATE_FORMAT });
+}
 
 export function formatDateTime(timestamp: string, tzOffsetMin: number, locale: string): string {
   const date = formatLocalDate(toLocalDate(timestamp, tzOffsetMin), locale, SHORT_DATE_FORMAT);

@@ -3,7 +3,7 @@ import { SIGNATURE_SIZE, type SignOff } from '@sitelog/protocol';
 import { isDrawnSignature, type DayItemLabel, type SignOffView } from '../../signOff';
 import { formatTime } from '../../time/localTime';
 import type { ReportLocale } from '../reportLocale';
-import { formatDateTime } from './entryTime';
+import { formatDateTime, formatDayTitle } from './entryTime';
 import { html, renderParts, type Html, type HtmlValue } from './html';
 import type { ReportContent } from './reportContent';
 
@@ -28,12 +28,10 @@ function describeItem(
   item: DayItemLabel,
 ): Html | null {
   const entryNumber = entryNumbers.get(item.id);
-  return renderParts([
-    event,
-    entryNumber !== undefined && locale.labels.entryNumber(entryNumber),
-    item.recordedAt && formatTime(item.recordedAt, item.tzOffsetMin, locale.tag),
-    item.name,
-  ]);
+  if (entryNumber !== undefined)
+    return renderParts([event, locale.labels.entryNumber(entryNumber), item.name]);
+  const time = item.recordedAt && formatTime(item.recordedAt, item.tzOffsetMin, locale.tag);
+  return renderParts([event, time && locale.labels.signOff.recordedAt(time), item.name]);
 }
 
 /** A change to an entry that is left out is counted but not named, and a deleted entry has only its time. */
@@ -52,6 +50,7 @@ function listChanges(content: ReportContent, { changes }: SignOffView): HtmlValu
   ];
 }
 
+/** Names its day, because it can be alone on a page and can have been signed on a later day. */
 export function renderSignOff(content: ReportContent, view: SignOffView): Html {
   const { locale, entryNumbers } = content;
   const labels = locale.labels.signOff;
@@ -68,6 +67,7 @@ export function renderSignOff(content: ReportContent, view: SignOffView): Html {
   return html`<div class="sign-off keep">
     <div class="sign-off-signer">
       <div>
+        <p class="sign-off-day note">${formatDayTitle(current.date, locale.tag)}</p>
         <b>${labels.signedBy(current.signerName)}</b>
         <p>
           ${renderParts([formatSigningTime(current), view.changes.length === 0 && labels.unchanged])}

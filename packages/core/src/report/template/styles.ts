@@ -33,7 +33,7 @@ table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 
 tr { page-break-inside: avoid; }
 th, td { padding: 4.5pt 0; padding-inline-end: 6pt; border-bottom: 0.5pt solid #d5d7d9; text-align: start; vertical-align: top; }
 th { vertical-align: bottom; line-height: 1.2; }
-.number { padding-inline-end: 0; text-align: end; }
+.number { padding-inline-start: 6pt; padding-inline-end: 0; text-align: end; }
 
 .footer { font-size: 7.5pt; line-height: 12pt; color: #4c535a; white-space: nowrap; display: flex; width: 88%; }
 .footer-project { overflow: hidden; text-overflow: ellipsis; margin-right: 0.3em; }
@@ -65,7 +65,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 
 .day-heading { border-bottom: 2pt solid #14171a; padding-bottom: 5pt; }
 .day-heading h2 { font-size: 18pt; line-height: 1.25; letter-spacing: -0.02em; }
-.day-heading h2::first-letter { text-transform: uppercase; }
+.day-heading h2::first-letter, .sign-off-day::first-letter { text-transform: uppercase; }
 .day-heading p { flex: none; max-width: 42%; margin-inline-start: 12pt; font-size: 9pt; text-align: end; }
 
 .day-omission { margin-top: 10pt; }
@@ -75,7 +75,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .sheet + .entry { margin-top: 12pt; }
 .sheet-columns { display: flex; justify-content: space-between; align-items: flex-start; }
 .sheet-columns .crews { width: 66%; }
-.sheet-columns thead tr, .sheet-columns .crews th { height: 28pt; }
+.sheet-columns thead tr { height: 29pt; }
 .sheet-lists { width: 29%; }
 .sheet-lists table + table thead tr { height: auto; }
 .sheet-lists .equipment-hours { display: block; }
@@ -118,7 +118,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .photo-unavailable { padding: 40pt 12pt; border: 0.75pt dashed #8a949e; border-radius: 3pt; text-align: center; }
 
 .sign-off { margin-top: 14pt; padding-top: 4pt; border-top: 0.75pt solid #14171a; }
-.sign-off-signer { display: flex; justify-content: space-between; align-items: center; min-height: 42pt; }
+.sign-off-signer { display: flex; justify-content: space-between; align-items: center; min-height: 54pt; }
 .sign-off-signer > div { min-width: 0; margin-inline-end: 12pt; }
 .sign-off-signer p { color: #4c535a; }
 .signature { flex: none; width: 108pt; height: 54pt; stroke-width: 7; }
