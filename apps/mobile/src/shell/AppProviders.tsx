@@ -21,7 +21,7 @@ interface AppProvidersProps {
 
 /** Starts the app behind the splash screen, and then renders `children` with its services. */
 export function AppProviders({ createServices, children }: AppProvidersProps): ReactNode {
-  const [fallbackI18n] = useState(createI18n);
+  const [fallbackI18n] = useState(() => createI18n(Intl.DateTimeFormat().resolvedOptions().locale));
   const [state, setState] = useState<StartState>({ status: 'starting' });
   const [attemptCount, setAttemptCount] = useState(0);
 

@@ -12,6 +12,7 @@ footer { margin-block-start: 24px; font-size: 0.9375rem; }
 .heading { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 12px; }
 .time { font-variant-numeric: tabular-nums; }
 audio { width: 100%; margin-block-start: 12px; }
+.player, .time { direction: ltr; }
 .player { display: flex; align-items: center; gap: 16px; margin-block-start: 12px; }
 button, .action { border: 0; background: var(--accent); color: var(--onAccent); }
 button:active, .action:active { filter: brightness(0.9); }

@@ -11,7 +11,7 @@ import { sendFile } from '../media/sendFile';
 import { findLinkedEntry, type LinkProblem } from './findLinkedEntry';
 import { renderEntryPage, renderProblemPage } from './page';
 import { PAGE_SCRIPT, PAGE_STYLE } from './pageAssets';
-import { PAGE_TEXTS } from './texts';
+import { selectPageTexts } from './texts';
 
 const LINK_ROUTE = getAudioLinkPath(':token', ':entryId');
 
@@ -31,7 +31,8 @@ const PRIVACY_HEADERS = { 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noi
 const sendPage = createPageSender({ style: PAGE_STYLE, script: PAGE_SCRIPT });
 
 function sendProblemPage(reply: FastifyReply, problem: LinkProblem): FastifyReply {
-  const page = renderProblemPage(PAGE_TEXTS.en, problem);
+  const texts = selectPageTexts(reply.request.headers['accept-language']);
+  const page = renderProblemPage(texts, problem);
   return sendPage(reply.status(PROBLEM_STATUSES[problem]).headers(PRIVACY_HEADERS), page);
 }
 
@@ -54,7 +55,8 @@ export function registerAudioLinkRoutes(
       const { token, entryId } = request.params;
       const entry = await findLinkedEntry(db, getTime(), token, entryId);
       if (typeof entry === 'string') return sendProblemPage(reply, entry);
-      const page = renderEntryPage(PAGE_TEXTS.en, entry, getAudioLinkPath(token, entryId));
+      const texts = selectPageTexts(request.headers['accept-language']);
+      const page = renderEntryPage(texts, entry, getAudioLinkPath(token, entryId));
       return sendPage(reply.headers(PRIVACY_HEADERS), page);
     },
   );

@@ -3,40 +3,9 @@ import escapeHtml from 'escape-html';
 
 import { COLORS, FONT_FAMILY } from '../http/theme';
 import type { Email } from '../mail/mailer';
+import { SENTENCES, type CodePurpose, type Sentences } from './codeEmailSentences';
 
-export type CodePurpose = 'signIn' | 'deleteAccount';
-
-interface Sentences {
-  /** `{{code}}` stands for the code. */
-  subject: string;
-  heading: string;
-  instruction: string;
-  /** `{{minutes}}` stands for the code's lifetime. */
-  expiry: string;
-  footer: string;
-}
-
-type Translation = Record<CodePurpose, Sentences>;
-
-const SENTENCES: { en: Translation } & Partial<Record<Language, Translation>> = {
-  en: {
-    signIn: {
-      subject: '{{code}} is your SiteLog sign-in code',
-      heading: 'Your sign-in code',
-      instruction: 'Enter this code in the SiteLog app to sign in.',
-      expiry: 'It works once and expires in {{minutes}} minutes. Never share it with anyone.',
-      footer:
-        'If you didn’t ask for a code, you can ignore this email. Nobody can sign in without it.',
-    },
-    deleteAccount: {
-      subject: '{{code}} is your code to delete your SiteLog account',
-      heading: 'Confirm deleting your account',
-      instruction: 'Enter this code on the deletion page to delete your account and all its data.',
-      expiry: 'It works once and expires in {{minutes}} minutes. Never share it with anyone.',
-      footer: 'If you didn’t ask for this, you can ignore this email. Nothing will be deleted.',
-    },
-  },
-};
+export type { CodePurpose };
 
 /** Mail clients drop style sheets and flexbox, so the layout is a table with inline styles. */
 function renderHtml(code: string, sentences: Sentences, language: Language): string {

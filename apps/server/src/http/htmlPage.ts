@@ -57,7 +57,7 @@ export function createPageSender({ style, script }: { style: string; script?: st
 
   return (reply, { title, contentHtml, locale = 'en-GB' }) => {
     const html = `<!doctype html>
-<html lang="${locale}">
+<html lang="${locale}" dir="${locale.startsWith('ar') ? 'rtl' : 'ltr'}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

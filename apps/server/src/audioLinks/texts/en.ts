@@ -1,6 +1,6 @@
 import { AUDIO_LINK_LIFETIME_DAYS } from '@sitelog/protocol';
 
-const en = {
+export const en = {
   locale: 'en-GB',
   untitledEntry: 'Voice note',
   formatRecordedAt: (date: string, time: string) => `${date} at ${time} site time`,
@@ -40,7 +40,5 @@ const en = {
   },
 };
 
+/** Every sentence of the page. They are plain text, which the page escapes. */
 export type PageTexts = typeof en;
-
-/** Every sentence of the page, by language. They are plain text, which the page escapes. */
-export const PAGE_TEXTS = { en } satisfies Record<string, PageTexts>;
