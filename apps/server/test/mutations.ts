@@ -53,6 +53,7 @@ export function buildPhoto(entry, values = {}) {
   return buildEntryChild('createPhoto', entry, {
     position: 0,
     takenAt: TIMESTAMP,
+    caption: null,
     isImported: false,
     width: 4000,
     height: 3000,

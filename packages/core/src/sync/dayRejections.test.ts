@@ -32,11 +32,11 @@ async function createTestDayRows(phone, day) {
 
 describe('a day of a project that another phone deleted', () => {
   /** `phone` is offline, and does not know of the deletion yet. */
-  async function setUp(workOnline = async (_phone, _day, _targetDay) => {}) {
+  async function setUp(workOnline?) {
     const { phone, otherPhone, projectId } = await createPhonePair(server);
     const day = { projectId, date };
     const targetDay = { projectId: await createTestProject(phone), date };
-    await workOnline(phone, day, targetDay);
+    await workOnline?.(phone, day, targetDay);
     await phone.syncNow();
     phone.setOffline(true);
     await deleteProject(otherPhone.store, projectId);

@@ -114,9 +114,11 @@ export async function checkNoEditIsLost(world) {
   }
   for (const row of rows.entries.filter(({ id }) => model.entries.has(id))) {
     const entry = model.entries.get(row.id);
-    const caption = rows.photos.find((photo) => photo.entryId === row.id)?.caption ?? null;
+    const { caption = null, annotatedFileId = null } =
+      rows.photos.find((photo) => photo.entryId === row.id) ?? {};
     const { title, siteLocation } = row;
-    for (const [field, value] of Object.entries({ title, siteLocation, caption })) {
+    const fields = { title, siteLocation, caption, annotatedFileId };
+    for (const [field, value] of Object.entries(fields)) {
       expect(model.listFinalValues(entry, field), field).toContain(value);
     }
     const texts = rows.transcriptEdits
@@ -132,9 +134,13 @@ export async function checkMediaIsIdentical(world, moves) {
   const { model, phones } = world;
   const rows = await readServerRows(world);
 
+  const addedHashes = [...model.addedFiles.values()].map((file) => file.sha256);
+
   async function downloadHashes(entryId, sourcePhone) {
     const phone = phones.find((candidate) => candidate !== sourcePhone);
-    const files = rows.mediaFiles.filter((file) => file.entryId === entryId);
+    const files = rows.mediaFiles.filter(
+      (file) => file.entryId === entryId && !addedHashes.includes(file.sha256),
+    );
     return (await Promise.all(files.map(({ id }) => readMediaFile(phone, id))))
       .map(hashBytes)
       .sort();

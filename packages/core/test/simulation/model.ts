@@ -21,11 +21,20 @@ export function createModel() {
     return [...(deletions.get(id) ?? []), ...(deletions.get(projectId) ?? [])];
   }
 
+  function recordValue(phone, row, field, value) {
+    edits.set(value, { phone, row, field, value, madeStep: ++step, appliedStep: null });
+    return value;
+  }
+
   return {
     projects,
     entries,
     days,
     dayRows,
+    reports: new Map(),
+    movedReports: [],
+    /** The files of reports and annotations, by id. */
+    addedFiles: new Map(),
     companyProfile: { name: null },
     /** `{ targetDay, content }` for each day that a remedy moved. */
     movedDays: [],
@@ -35,6 +44,7 @@ export function createModel() {
     edits,
     confirmedFileIds,
     listDeleters,
+    recordValue,
     isDeleted: (row) => listDeleters(row).length > 0,
     createNumber: () => ++valueCount,
 
@@ -43,11 +53,8 @@ export function createModel() {
     },
 
     /** Returns the value that `phone` is to write to `field` of `row`. */
-    recordEdit(phone, row, field, prefix = 'edit') {
-      const value = `${prefix} ${++valueCount}`;
-      edits.set(value, { phone, row, field, value, madeStep: ++step, appliedStep: null });
-      return value;
-    },
+    recordEdit: (phone, row, field, prefix = 'edit') =>
+      recordValue(phone, row, field, `${prefix} ${++valueCount}`),
 
     recordAppliedMutation({ rowId, values }, isResponseDelivered) {
       for (const edit of Object.values(values).flatMap((value) => edits.get(value) ?? [])) {

@@ -4,6 +4,11 @@ import { listRejections, moveRejection, retryRejection } from '../../src';
 import { addEntry } from './actions/entries';
 import { addProject } from './actions/projects';
 import {
+  checkAddedFilesAreIdentical,
+  checkReports,
+  checkUnsyncedFilesAreKept,
+} from './fileInvariants';
+import {
   checkConvergence,
   checkMediaIsIdentical,
   checkNoEditIsLost,
@@ -42,7 +47,9 @@ async function syncUntilStable({ phones, syncPhone }) {
 async function applyRemedies(world) {
   const moves = [];
   for (const phone of world.phones) {
-    for (const { id, reason, remedies, entries, dates } of await listRejections(phone.store)) {
+    for (const { id, reason, remedies, entries, reports, dates } of await listRejections(
+      phone.store,
+    )) {
       expect(['server_failed', 'row_deleted', 'project_deleted']).toContain(reason);
       if (remedies.includes('retry')) await retryRejection(phone.store, id);
       if (!remedies.includes('move')) continue;
@@ -52,6 +59,7 @@ async function applyRemedies(world) {
         world.model.movedDays.push({ targetDay: { projectId, date }, content });
       }
       await moveRejection(phone, id, projectId);
+      world.model.movedReports.push(...reports);
       moves.push(...entries.map((entry) => ({ phone, entry: world.model.entries.get(entry.id) })));
     }
     await world.syncPhone(phone);
@@ -90,6 +98,7 @@ export async function runSchedule(server, plan, actions) {
     for (const phone of world.phones) {
       await checkUnsyncedContentIsKept(world, phone);
       await checkUnsyncedDaysAreKept(world, phone);
+      await checkUnsyncedFilesAreKept(world, phone);
     }
 
     await world.repairServer();
@@ -103,7 +112,9 @@ export async function runSchedule(server, plan, actions) {
     await checkDayRows(world);
     await checkMovedDays(world);
     await checkDefectNumbers(world, world.phones[0]);
+    await checkReports(world);
     await checkMediaIsIdentical(world, moves);
+    await checkAddedFilesAreIdentical(world);
   } finally {
     await world.close();
   }

@@ -4,6 +4,7 @@ import { it } from 'vitest';
 import { useTestServer } from '../../../../apps/server/test/testServer';
 import { dayActions } from './actions/days';
 import { entryActions } from './actions/entries';
+import { fileActions } from './actions/files';
 import { phoneActions } from './actions/phones';
 import { projectActions } from './actions/projects';
 import { serverActions } from './actions/server';
@@ -19,6 +20,7 @@ const action = fc.oneof(
   ...projectActions,
   ...entryActions,
   ...dayActions,
+  ...fileActions,
   ...phoneActions,
   ...serverActions,
 );

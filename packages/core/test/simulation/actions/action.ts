@@ -26,3 +26,11 @@ export async function chooseRow(phone, table, rows, index) {
   const candidates = [...rows.values()].filter((row) => localRows.some(({ id }) => id === row.id));
   return candidates[index % candidates.length];
 }
+
+/** Defines an action on one row of `model[rowsName]`. It does nothing if the phone has none. */
+export function defineRowAction(name, weight, table, rowsName, run) {
+  return defineAction(name, weight, { index: rowIndex }, async ({ model }, phone, { index }) => {
+    const row = await chooseRow(phone, table, model[rowsName], index);
+    if (row) await run(model, phone, row);
+  });
+}

@@ -12,7 +12,7 @@ import { crews, projects } from '../../../src/database/schema';
 import { createTestCrew, createTestEquipment, signTestDay } from '../../dayFactories';
 import { readPhoneRows } from '../snapshots';
 import { FAILING_TEXT_PREFIX } from '../world';
-import { chooseRow, defineAction, rowIndex } from './action';
+import { chooseRow, defineAction, defineRowAction, rowIndex } from './action';
 
 /** Only two, so that phones often fill in the same day. */
 const DATES = ['2027-01-10', '2027-01-11'];
@@ -26,13 +26,6 @@ function defineDayAction(name, weight, run, dates = DATES) {
     const id = getDaySheetId(day);
     if (!model.days.has(id)) model.days.set(id, { id, ...day, note: null });
     await run(model, phone, day, model.days.get(id));
-  });
-}
-
-function defineCrewAction(name, weight, run) {
-  return defineAction(name, weight, { index: rowIndex }, async ({ model }, phone, { index }) => {
-    const crew = await chooseRow(phone, crews, model.dayRows, index);
-    if (crew) await run(model, phone, crew);
   });
 }
 
@@ -71,11 +64,11 @@ export const dayActions = [
     DATES.slice(1),
   ),
 
-  defineCrewAction('editCrew', 2, (model, phone, crew) =>
+  defineRowAction('editCrew', 2, crews, 'dayRows', (model, phone, crew) =>
     updateCrew(phone.store, crew.id, { trade: model.recordEdit(phone, crew, 'trade') }),
   ),
 
-  defineCrewAction('removeCrew', 1, (_model, phone, crew) => {
+  defineRowAction('removeCrew', 1, crews, 'dayRows', (_model, phone, crew) => {
     crew.isRemoved = true;
     return updateCrew(phone.store, crew.id, { isRemoved: true });
   }),

@@ -13,7 +13,7 @@ import {
 import { entries, projects } from '../../../src/database/schema';
 import { createTestEntry, createTestFile } from '../../factories';
 import { FAILING_TEXT_PREFIX } from '../world';
-import { chooseRow, defineAction, rowIndex } from './action';
+import { chooseRow, defineAction, defineRowAction, rowIndex } from './action';
 
 const PHOTO_FIELDS = {
   takenAt: '2027-01-11T10:42:00.000Z',
@@ -60,15 +60,12 @@ export async function addEntry(
     clips: [clip],
     photos,
   });
-  const texts = { title: null, siteLocation: null, caption: null };
-  model.entries.set(id, { id, projectId, phone, accuracyM, files, ...texts });
+  const fields = { title: null, siteLocation: null, caption: null, annotatedFileId: null };
+  model.entries.set(id, { id, projectId, phone, accuracyM, files, ...fields });
 }
 
 function defineEntryAction(name, weight, run) {
-  return defineAction(name, weight, { index: rowIndex }, async ({ model }, phone, { index }) => {
-    const entry = await chooseRow(phone, entries, model.entries, index);
-    if (entry) await run(model, phone, entry);
-  });
+  return defineRowAction(name, weight, entries, 'entries', run);
 }
 
 export const entryActions = [

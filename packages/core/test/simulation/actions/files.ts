@@ -1,0 +1,71 @@
+// Reports and annotations, with random bytes in place of a PDF or a rendered image.
+
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { buildReport } from '../../../../../apps/server/test/mutations';
+import { deleteReport, getEntry, revokeAudioLinks } from '../../../src';
+import { entries, projects, reports } from '../../../src/database/schema';
+import { registerFile } from '../../../src/media/storedFiles';
+import { applyChange } from '../../../src/sync/applyChange';
+import { createTestFile } from '../../factories';
+import { defineRowAction } from './action';
+
+const ANNOTATION = { crop: { x: 0, y: 0, width: 32, height: 24 }, shapes: [] };
+
+async function addFile(model, phone, owner, kind, extension) {
+  const bytes = randomBytes(100);
+  const file = await createTestFile(phone, kind, extension, bytes);
+  model.addedFiles.set(file.id, { ...file, owner, phone, bytes });
+  return file;
+}
+
+async function annotatePhoto(model, phone, entry) {
+  const [photo] = (await getEntry(phone.store, entry.id)).photos;
+  if (!photo) return;
+  const files = [];
+  for (const kind of ['annotated', 'thumbnail', 'print']) {
+    files.push(await addFile(model, phone, entry, kind, 'jpg'));
+  }
+  const [annotatedFileId, thumbnailFileId, printFileId] = files.map(({ id }) => id);
+  model.recordValue(phone, entry, 'annotatedFileId', annotatedFileId);
+
+  await phone.store.write(async (transaction) => {
+    const owner = { projectId: entry.projectId, entryId: entry.id, reportId: null };
+    for (const file of files) await registerFile(transaction, file, owner);
+    const values = { annotation: ANNOTATION, annotatedFileId, thumbnailFileId, printFileId };
+    await applyChange(transaction, { name: 'updatePhotoAnnotation', rowId: photo.id, values });
+  });
+}
+
+async function createReport(model, phone, { id: projectId }) {
+  const title = `report ${model.createNumber()}`;
+  const audioLinkToken = randomBytes(16).toString('hex');
+  const report = { id: randomUUID(), projectId, title, audioLinkToken };
+  const file = await addFile(model, phone, report, 'report', 'pdf');
+  const { values } = buildReport(
+    { rowId: projectId },
+    { title, audioLinkToken, includeAudioLinks: true, fileIds: [file.id] },
+  );
+  model.reports.set(report.id, report);
+
+  await phone.store.write(async (transaction) => {
+    await applyChange(transaction, { name: 'createReport', rowId: report.id, values });
+    await registerFile(transaction, file, { projectId, entryId: null, reportId: report.id });
+  });
+}
+
+export const fileActions = [
+  defineRowAction('annotatePhoto', 2, entries, 'entries', annotatePhoto),
+
+  defineRowAction('createReport', 2, projects, 'projects', createReport),
+
+  defineRowAction('revokeAudioLinks', 1, reports, 'reports', (_model, phone, report) => {
+    report.audioLinkToken = null;
+    return revokeAudioLinks(phone.store, report.id);
+  }),
+
+  defineRowAction('deleteReport', 1, reports, 'reports', (model, phone, report) => {
+    model.recordDeletion(phone, report.id);
+    return deleteReport(phone.store, report.id);
+  }),
+];
