@@ -25,7 +25,7 @@ export const scenes: Scenes = {
     for (const [name, route] of Object.entries(routes)) {
       await phone.open(route);
       await page.waitForURL((url) => url.pathname === route);
-      await page.getByRole('button').nth(2).waitFor();
+      await page.getByRole('button').first().waitFor();
       await capture(`languages-${name}`);
     }
 

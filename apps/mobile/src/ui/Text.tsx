@@ -1,8 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useColors } from './theme';
-import { TYPOGRAPHY, type ColorName } from './tokens';
+import { FONTS, TYPOGRAPHY, type ColorName } from './tokens';
 
 /** Titles are large already, and at twice their size one word would not fit a line. */
 const MAX_TITLE_SCALE = 1.4;
@@ -13,6 +18,12 @@ function hasArabicScript(children: ReactNode): boolean {
   return Children.toArray(children).some(
     (child) => typeof child === 'string' && ARABIC_SCRIPT.test(child),
   );
+}
+
+/** Inter has no Arabic letters, and letter spacing would break their joins. */
+function getArabicStyle(variant: keyof typeof TYPOGRAPHY): TextStyle {
+  const fontWeight = TYPOGRAPHY[variant].fontFamily === FONTS.regular ? 'normal' : 'bold';
+  return { fontFamily: 'System', fontWeight, letterSpacing: 0 };
 }
 
 interface TextProps extends NativeTextProps {
@@ -42,7 +53,7 @@ export function Text({
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
-        hasArabicScript(props.children) && styles.joined,
+        hasArabicScript(props.children) && getArabicStyle(variant),
       ]}
       {...props}
     />
@@ -51,7 +62,5 @@ export function Text({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
-  // Letter spacing breaks the joins between Arabic letters.
-  joined: { letterSpacing: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

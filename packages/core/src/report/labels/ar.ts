@@ -128,6 +128,7 @@ export const ar: ReportLabels = {
     unchanged: 'لا تغييرات بعده',
     changesTitle: 'تغييرات لاحقة لا يشملها التوقيع',
     omittedChanges: { other: 'عدد التغييرات في قيود خارج هذا التقرير: {count}' },
+    recordedAt: (time) => `سُجّل الساعة ${time}`,
     followUpsTitle: 'تحديثات لاحقة لا تغيّر ما تم التوقيع عليه',
     earlier: 'الاعتمادات السابقة',
     changes: {

@@ -125,6 +125,7 @@ export const de: ReportLabels = {
       one: '{count} Änderung an einem Eintrag außerhalb dieses Berichts',
       other: '{count} Änderungen an Einträgen außerhalb dieses Berichts',
     },
+    recordedAt: (time) => `erfasst um ${time}`,
     followUpsTitle: 'Spätere Ergänzungen, die das Unterschriebene nicht ändern',
     earlier: 'Frühere Freigaben',
     changes: {

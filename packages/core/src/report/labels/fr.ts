@@ -126,6 +126,7 @@ export const fr: ReportLabels = {
       one: '{count} modification d’une entrée absente de ce rapport',
       other: '{count} modifications d’entrées absentes de ce rapport',
     },
+    recordedAt: (time) => `saisie à ${time}`,
     followUpsTitle: 'Mises à jour ultérieures, sans effet sur ce qui a été signé',
     earlier: 'Visas précédents',
     changes: {

@@ -141,6 +141,7 @@ export const pl: ReportLabels = {
       many: '{count} zmian we wpisach spoza tego raportu',
       other: '{count} zmiany we wpisach spoza tego raportu',
     },
+    recordedAt: (time) => `zapisany o ${time}`,
     followUpsTitle: 'Późniejsze aktualizacje, które nie zmieniają podpisanej treści',
     earlier: 'Wcześniejsze zatwierdzenia',
     changes: {
