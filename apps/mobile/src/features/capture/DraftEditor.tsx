@@ -66,7 +66,11 @@ export function DraftEditor({
 
   return (
     <>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.body}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
         <LanguageSelectors projectId={projectId} languages={draft} />
         <RepairNotice
           projectId={projectId}
