@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { parse, Text, TSpan, type JsxAST, type XmlAST } from 'react-native-svg';
+import { parse, Text, TSpan, type JsxAST, type TextProps, type XmlAST } from 'react-native-svg';
 
 const ENTITY_CHARACTERS: Record<string, string> = {
   '&amp;': '&',
@@ -9,10 +9,8 @@ const ENTITY_CHARACTERS: Record<string, string> = {
   '&#39;': "'",
 };
 
-interface LabelLineProps {
-  children?: ReactNode;
-  inlineSize?: string;
-}
+/** The parser's `Tag` must accept the props of every element, and `object` admits them all. */
+type LabelLineProps = object & { children?: unknown; inlineSize?: TextProps['inlineSize'] };
 
 /**
  * The library's parser leaves entities undecoded. It also nests the text one level below
