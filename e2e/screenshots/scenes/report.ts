@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Phone } from '../../support/phone';
+import { openPhone, type Phone } from '../../support/phone';
 import type { Scenes } from '../scene';
 
 const LONG_TITLE =
@@ -22,6 +22,14 @@ function choose({ page }: Phone, role: 'radio' | 'switch' | 'checkbox', name: st
 async function generateReport(phone: Phone) {
   await phone.press('Generate');
   await phone.waitForText(/^Page 1 of/);
+}
+
+async function seedOnOtherPhone({ page, email }: Phone, project) {
+  const previewUrl = new URL(page.url()).origin;
+  const otherPhone = await openPhone(page.context().browser(), { previewUrl });
+  const [{ projectId }] = await otherPhone.signIn({ email, projects: [project], isSynced: true });
+  await otherPhone.close();
+  return projectId;
 }
 
 /** Gives each pulled report a second volume, because a real one needs 18 MB of photos. */
@@ -106,10 +114,7 @@ export const scenes: Scenes = {
 
   'report-builder-photos-missing': async (phone, capture) => {
     const entries = [{ text: 'Toe board missing.', photos: ['scaffold', 'crack'] }];
-    const projects = [{ name: 'Dock Street', entries }];
-    const [{ projectId }] = await phone.signIn({ projects, isSynced: true });
-    await phone.failRequests('/media', 'service_unavailable');
-    // Signing in again starts from an empty phone.
+    const projectId = await seedOnOtherPhone(phone, { name: 'Dock Street', entries });
     await phone.signIn();
     await phone.open(`/projects/${projectId}/reports/new`);
     await phone.waitForText(/will be downloaded first/);

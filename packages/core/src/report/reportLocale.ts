@@ -46,10 +46,12 @@ export function createReportLocale(
   const labels = REPORT_LABELS[language];
   const [deviceLocale = ''] = deviceLocales;
   const region = findRegion(deviceLocale);
-  const tag =
+  const regionalTag =
     region && findLanguage(deviceLocale) === language
       ? `${language}-${region}`
       : labels.defaultLocale;
+  // Arabic regions can default to the Hijri calendar, and to digits unlike those of the coordinates.
+  const tag = language === 'ar' ? `${regionalTag}-u-ca-gregory-nu-latn` : regionalTag;
   const pluralRules = new Intl.PluralRules(language);
   const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 2 });
   const temperatureUnit = getTemperatureUnit(deviceLocale);
@@ -88,10 +90,13 @@ export function formatDateRange({ fromDate, toDate }: DateRange, locale: string)
 
   const isSameYear = fromDate.slice(0, 4) === toDate.slice(0, 4);
   const isSameMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
-  const isDayFirst = /^\d{1,2}\D/.test(end);
+  // German and other languages write the day as an ordinal, with a full stop.
+  const leadingDay = /^\d{1,2}(\.?)\s/.exec(end);
+  if (isSameMonth && leadingDay)
+    return `${Number(fromDate.slice(8))}${leadingDay[1] ?? ''} – ${end}`;
+
   const start = formatLocalDate(fromDate, locale, {
-    day: 'numeric',
-    month: isSameMonth && isDayFirst ? undefined : 'long',
+    ...LONG_DATE_FORMAT,
     year: isSameYear ? undefined : 'numeric',
   });
   return `${start} – ${end}`;
