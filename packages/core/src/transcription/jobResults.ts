@@ -95,6 +95,9 @@ async function storePartialText(
   const originalText = joinTexts(originals);
   const isStorable = originalText !== '' && originalText.length <= MAX_TRANSCRIPT_LENGTH;
   if (transcript.text !== '' || !isStorable || transcript.originalText === originalText) return;
+  // A later attempt of the same job can fail on a clip that an earlier attempt recognized.
+  const storedLength = transcript.originalText?.length ?? 0;
+  if (job.failedAttemptCount > 0 && originalText.length < storedLength) return;
 
   await storeLanguages(transaction, job);
   await applyChange(transaction, {

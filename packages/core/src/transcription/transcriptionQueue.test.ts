@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { buildFailure, buildSuccess, setUpTranscription } from '../../test/transcriptionSetup';
 import { ApiError } from '../api/apiError';
+import { mediaFiles } from '../database/schema';
 import { deleteEntry, getEntry } from '../entries';
 
 const ALL_ATTEMPT_DELAYS_MS = [0, 30_000, 120_000, 600_000];
@@ -36,6 +37,15 @@ it('sends no request before the audio is uploaded', async () => {
   await runQueue();
 
   expect(transcribe).not.toHaveBeenCalled();
+});
+
+it('stays pending until a pull has delivered the file row of the clip', async () => {
+  const { store, runQueue, getTranscript } = await setUpTranscription();
+  await store.write(({ db }) => db.delete(mediaFiles));
+
+  await runQueue();
+
+  expect(await getTranscript()).toMatchObject({ status: 'pending' });
 });
 
 it('sends no request while offline', async () => {
@@ -143,6 +153,34 @@ it('keeps the spoken text of every clip when translation fails', async () => {
     status: 'failed',
     originalText: 'Pierwszy\n\nDrugi',
   });
+});
+
+it('keeps the spoken text of a slow clip that follows a failed one', async () => {
+  const { transcribe, runQueue, getTranscript } = await setUpTranscription({ clipCount: 2 });
+  transcribe
+    .mockResolvedValueOnce(buildFailure({ errorCode: 'audio_unreadable', isRetryable: false }))
+    .mockResolvedValueOnce({ status: 'processing' })
+    .mockResolvedValueOnce(buildSuccess('Second'));
+
+  await runQueue();
+
+  expect(await getTranscript()).toMatchObject({ status: 'failed', originalText: 'Second' });
+});
+
+it('keeps the spoken text of an earlier attempt that recognized more clips', async () => {
+  const { transcribe, runQueueAfter, getTranscript } = await setUpTranscription({
+    spokenLang: 'pl',
+    clipCount: 2,
+  });
+  transcribe
+    .mockResolvedValueOnce(buildFailure({ errorCode: 'translation_failed', original: 'Pierwszy' }))
+    .mockResolvedValueOnce(buildFailure({ errorCode: 'translation_failed', original: 'Drugi' }))
+    .mockResolvedValueOnce(buildFailure({ errorCode: 'engine_failed' }))
+    .mockResolvedValueOnce(buildFailure({ errorCode: 'translation_failed', original: 'Drugi' }));
+
+  await runQueueAfter(0, 30_000);
+
+  expect(await getTranscript()).toMatchObject({ originalText: 'Pierwszy\n\nDrugi' });
 });
 
 it('drops a result for an entry that was deleted meanwhile', async () => {

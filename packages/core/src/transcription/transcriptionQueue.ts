@@ -30,15 +30,11 @@ export interface TranscriptionDependencies {
 /** Returns the jobs whose audio is on the server, the earliest due first. */
 function selectReadyJobs(db: Database): Promise<TranscriptionJob[]> {
   const missingAudio = db
-    .select({ id: mediaFiles.id })
-    .from(mediaFiles)
-    .where(
-      and(
-        eq(mediaFiles.entryId, transcriptionJobs.entryId),
-        eq(mediaFiles.kind, 'audio'),
-        isNull(mediaFiles.uploadedAt),
-      ),
-    );
+    .select({ id: audioClips.id })
+    .from(audioClips)
+    // A pull can deliver a clip before its file's row.
+    .leftJoin(mediaFiles, eq(mediaFiles.id, audioClips.fileId))
+    .where(and(eq(audioClips.entryId, transcriptionJobs.entryId), isNull(mediaFiles.uploadedAt)));
   return db
     .select()
     .from(transcriptionJobs)
@@ -56,22 +52,39 @@ async function selectClipFiles(db: Database, entryId: string): Promise<MediaFile
   return rows.map((row) => row.file);
 }
 
-/** Asks for each clip that has no text yet, and stores the outcome in the job or the transcript. */
-async function runJob(
-  { userId, store, transcriber, clock }: TranscriptionDependencies,
-  job: TranscriptionJob,
-): Promise<void> {
-  const { entryId, requestId, spokenLang, transcriptLang } = job;
-  const clipFiles = await store.read((db) => selectClipFiles(db, entryId));
-  const remainingFiles = clipFiles.slice(job.clipTexts.length);
+/**
+ * Requests the files in order, up to the first that is still processing. The server reports a
+ * failure only once, so after one this waits for every other file, whose words would else be lost.
+ */
+async function transcribeFiles(
+  { userId, transcriber }: TranscriptionDependencies,
+  { entryId, requestId, spokenLang, transcriptLang }: TranscriptionJob,
+  files: MediaFile[],
+): Promise<TranscriptionResult[]> {
   const results: TranscriptionResult[] = [];
-  for (const file of remainingFiles) {
+  for (const file of files) {
     const audioPath = getRemotePath(userId, file);
     const request = { entryId, audioPath, spokenLang, transcriptLang, requestId };
-    const result = await transcriber.transcribe(request);
-    results.push(result);
+    const hasFailure = results.some(({ status }) => status === 'failed');
+    let result = await transcriber.transcribe(request);
+    // The server holds each request open, so this loop needs no delay.
+    while (hasFailure && result.status === 'processing') {
+      result = await transcriber.transcribe(request);
+    }
     if (result.status === 'processing') break;
+    results.push(result);
   }
+  return results;
+}
+
+/** Asks for each clip that has no text yet, and stores the outcome in the job or the transcript. */
+async function runJob(
+  dependencies: TranscriptionDependencies,
+  job: TranscriptionJob,
+): Promise<void> {
+  const { store, clock } = dependencies;
+  const clipFiles = await store.read((db) => selectClipFiles(db, job.entryId));
+  const results = await transcribeFiles(dependencies, job, clipFiles.slice(job.clipTexts.length));
 
   const clipTexts: ClipText[] = [...job.clipTexts];
   for (const result of results) {
@@ -79,7 +92,6 @@ async function runJob(
     clipTexts.push({ original: result.original, text: result.text });
   }
   const failure = results.find((result): result is Failure => result.status === 'failed');
-  // The clips after a failure are asked for too, so that one bad clip hides no other's words.
   const originals = [...job.clipTexts, ...results].map((result) =>
     'original' in result ? (result.original ?? '') : '',
   );
