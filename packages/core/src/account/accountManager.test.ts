@@ -74,6 +74,18 @@ it('stays signed out after a restart', async () => {
   expect(phone.manager.state.getState()).toEqual({ status: 'signedOut', reason: null });
 });
 
+it('stays signed out after a restart when closing the account failed', async () => {
+  const phone = await createSyncPhone(server);
+  const { account } = phone;
+  const closeAccount = account.close;
+  account.close = () => closeAccount().then(() => Promise.reject(new Error('close failed')));
+
+  await expect(phone.manager.signOut()).rejects.toThrow('close failed');
+  await phone.restart();
+
+  expect(phone.manager.state.getState().status).toBe('signedOut');
+});
+
 it('keeps unsynced work through a refused refresh', async () => {
   const { phone, projectId } = await createPhoneWithProject(server);
   const { sync } = phone.account;

@@ -49,10 +49,15 @@ export async function startAccountManager(services: CoreServices): Promise<Accou
       const { account } = active;
       active = null;
       state.setState({ status: 'signedOut', reason }, true);
-      await account.close();
-      // Erasing comes first: after a crash the stored session gets the same answer again.
-      if (reason === 'account_deleted') await accountStorage.deleteAccount(account.userId);
-      await deleteSession(secureStorage);
+      if (reason === 'account_deleted') {
+        // Erasing comes first: after a crash the stored session gets the same answer again.
+        await account.close();
+        await accountStorage.deleteAccount(account.userId);
+        await deleteSession(secureStorage);
+      } else {
+        // The session goes first, so that a failure or a crash while closing cannot restore it.
+        await deleteSession(secureStorage).finally(() => account.close());
+      }
     });
   }
 
