@@ -5,7 +5,7 @@ import type { Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
 import { crews, equipment } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
-import { foldText } from '../languages/foldText';
+import { foldText } from '../text/foldText';
 import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
 import { selectDaySheet } from './daySheetViews';

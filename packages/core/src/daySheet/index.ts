@@ -3,6 +3,5 @@ export type { Day } from './days';
 export * from './daySheetViews';
 export * from './daySummaries';
 export * from './editDaySheet';
-export * from './parseNumber';
 export * from './suggestions';
 export * from './temperature';

@@ -2,7 +2,7 @@ import { and, desc, eq, max, not } from 'drizzle-orm';
 
 import { crews, equipment } from '../database/schema';
 import type { Store } from '../database/store';
-import { foldText } from '../languages/foldText';
+import { foldText } from '../text/foldText';
 
 const MAX_SUGGESTION_COUNT = 8;
 

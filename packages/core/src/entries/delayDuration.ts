@@ -2,7 +2,7 @@ import { MAX_DELAY_MIN } from '@sitelog/protocol';
 import { minutesInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { parseHours, parseNumber } from '../daySheet/parseNumber';
+import { parseHours, parseNumber } from '../text/parseNumber';
 
 export interface DurationTexts {
   hours: string;

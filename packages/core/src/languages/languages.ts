@@ -2,7 +2,7 @@ import { LANGUAGE_CODES, LANGUAGES, type Language } from '@sitelog/protocol';
 
 import { selectPreferences, writePreferences } from '../account/preferences';
 import type { Store } from '../database/store';
-import { foldText } from './foldText';
+import { foldText } from '../text/foldText';
 
 const RECENT_LANGUAGE_COUNT = 4;
 

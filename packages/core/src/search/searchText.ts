@@ -3,7 +3,7 @@
 
 import { normalizeText } from '@sitelog/protocol';
 
-import { foldText } from '../languages/foldText';
+import { foldText } from '../text/foldText';
 
 const TRIGRAM_LENGTH = 3;
 const TOKEN_PREFIX = '  ';

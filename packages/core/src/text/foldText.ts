@@ -1,3 +1,5 @@
+import { toAsciiDigits } from './toAsciiDigits';
+
 /** Accents, and the optional vowel marks of Arabic. The vowel signs of Hindi are letters. */
 const DIACRITICS = /[\u0300-\u036f\u064b-\u065f\u0670]/g;
 
@@ -14,11 +16,17 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const MARKED_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Removes the differences that a search ignores: case, accents and character width. */
+/** iOS types curly quotation marks, and a transcript has straight ones. */
+const CURLY_SINGLE_QUOTES = /[‘’]/g;
+const CURLY_DOUBLE_QUOTES = /[“”„]/g;
+
+/** Removes what a search ignores: case, accents, width, and the style of digits and quotes. */
 export function foldText(text: string): string {
-  return text
+  return toAsciiDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITICS, '')
+    .replace(CURLY_SINGLE_QUOTES, "'")
+    .replace(CURLY_DOUBLE_QUOTES, '"')
     .replace(MARKED_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }

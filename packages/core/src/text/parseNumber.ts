@@ -1,23 +1,15 @@
-/** The zeros of Arabic-Indic, Persian, Devanagari and Bengali digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
-const NATIVE_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
+import { toAsciiDigits } from './toAsciiDigits';
 
 /** Spaces at either end, and the direction marks that right-to-left formats put around a sign. */
 const IGNORED_CHARACTERS = /^\s+|\s+$|[\u061c\u200e\u200f]/g;
 const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
 const DECIMAL_SEPARATORS = /[,\u060c\u066b]/g;
 
-function toAsciiDigit(digit: string): string {
-  const codePoint = digit.charCodeAt(0);
-  return String(codePoint - Math.max(...ZERO_CODE_POINTS.filter((zero) => zero <= codePoint)));
-}
-
 /** NFKC turns the full-width digits and punctuation of East Asian keyboards into ASCII. */
 export function normalizeNumberText(text: string): string {
-  return text
+  return toAsciiDigits(text)
     .normalize('NFKC')
     .replace(IGNORED_CHARACTERS, '')
-    .replace(NATIVE_DIGITS, toAsciiDigit)
     .replace(MINUS_SIGNS, '-')
     .replace(DECIMAL_SEPARATORS, '.');
 }
