@@ -5,7 +5,7 @@ import { SIGN_IN_CODE_LENGTH } from '@sitelog/protocol';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
+const CODE_PATTERN = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
 export interface ReceivedEmail {
   recipient: string;
@@ -18,22 +18,25 @@ export interface Mailbox {
   smtpUrl: string;
   getEmails(recipient: string): ReceivedEmail[];
   getLatestCode(recipient: string): string | undefined;
-  /** Answers every recipient with this SMTP error code, until it is called with null. */
-  setRefusalCode(responseCode: number | null): void;
+  /** Answers every recipient with `reply`, such as `550 5.1.1`, until it is called with null. */
+  setRefusalReply(reply: string | null): void;
   close(): Promise<void>;
 }
 
 /** Starts an SMTP server on loopback that keeps what it receives in memory. */
 export async function startMailbox(onEmail?: (email: ReceivedEmail) => void): Promise<Mailbox> {
   const emails: ReceivedEmail[] = [];
-  let refusalCode: number | null = null;
+  let refusalReply: string | null = null;
 
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo(_address, _session, callback) {
-      if (refusalCode === null) return callback();
-      callback(Object.assign(new Error('recipient refused'), { responseCode: refusalCode }));
+    onRcptTo({ address }, _session, callback) {
+      if (refusalReply === null) return callback();
+      const [replyCode, enhancedCode = ''] = refusalReply.split(' ');
+      // Postfix also quotes the address in its reply.
+      const error = new Error(`${enhancedCode} <${address}>: recipient refused`.trim());
+      callback(Object.assign(error, { responseCode: Number(replyCode) }));
     },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then((message) => {
@@ -60,7 +63,7 @@ export async function startMailbox(onEmail?: (email: ReceivedEmail) => void): Pr
     smtpUrl: `smtp://127.0.0.1:${port}`,
     getEmails,
     getLatestCode: (recipient) => getEmails(recipient).findLast((email) => email.code)?.code,
-    setRefusalCode: (responseCode) => void (refusalCode = responseCode),
+    setRefusalReply: (reply) => void (refusalReply = reply),
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }

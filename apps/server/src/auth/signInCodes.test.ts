@@ -17,9 +17,15 @@ function sendWrongGuesses({ email, code }, guessCount) {
   return Promise.all(guesses.map((guess) => verifyCode(server, email, guess)));
 }
 
-function refuseRecipients(responseCode) {
-  server.mailbox.setRefusalCode(responseCode);
-  onTestFinished(() => server.mailbox.setRefusalCode(null));
+function refuseRecipients(reply) {
+  server.mailbox.setRefusalReply(reply);
+  onTestFinished(() => server.mailbox.setRefusalReply(null));
+}
+
+async function requestCodesDuringOutage(email, requestCount) {
+  refuseRecipients('451');
+  await Promise.all(Array.from({ length: requestCount }, () => requestCode(server, email)));
+  server.mailbox.setRefusalReply(null);
 }
 
 describe('POST /auth/request-code', () => {
@@ -70,16 +76,35 @@ describe('POST /auth/request-code', () => {
   );
 
   it.each([
-    [451, 'service_unavailable'],
-    [550, 'invalid_request'],
-  ])('answers the SMTP reply %i with %s', async (responseCode, expectedCode) => {
-    refuseRecipients(responseCode);
+    ['a temporary failure', '451', 'service_unavailable'],
+    ['a refusal to relay', '550 5.7.1', 'service_unavailable'],
+    ['a refused sender', '553 5.1.8', 'service_unavailable'],
+    ['an unknown mailbox', '550 5.1.1', 'invalid_request'],
+  ])('answers %s (SMTP %s) with %s', async (_title, reply, expectedCode) => {
+    refuseRecipients(reply);
 
     const response = await server.sendRequest('POST', '/auth/request-code', {
       email: createTestEmail(),
     });
 
     expect(response.body.code).toBe(expectedCode);
+  });
+
+  it("does not count codes that an SMTP outage stopped toward the address's limit", async () => {
+    const email = createTestEmail();
+    await requestCodesDuringOutage(email, 5);
+
+    const response = await server.sendRequest('POST', '/auth/request-code', { email });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('keeps the earlier code valid when a new one cannot be sent', async () => {
+    const { email, code } = await createPendingSignIn();
+
+    await requestCodesDuringOutage(email, 1);
+
+    expect((await verifyCode(server, email, code)).status).toBe(200);
   });
 });
 

@@ -23,7 +23,7 @@ function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 }
 
-/** Replaces the address's code and e-mails it. It never looks at whether an account exists. */
+/** E-mails a code that replaces the address's earlier one. It never looks for an account. */
 export async function sendCode(
   context: Pick<ServerContext, 'db' | 'getTime' | 'secretKey' | 'signInLimiter' | 'mailer'>,
   { email, purpose, clientIp, language }: CodeRequest & { language?: Language },
@@ -33,6 +33,18 @@ export async function sendCode(
   await signInLimiter.countCodeRequest(email);
 
   const code = generateCode();
+  // Not a job: its row would hold the code in clear text, and the user is waiting.
+  try {
+    await mailer.sendEmail({ to: email, ...renderCodeEmail(code, purpose, language) });
+  } catch (cause) {
+    if (isRecipientRefused(cause)) {
+      throw new HttpError('invalid_request', 'the mail server refused email as a recipient');
+    }
+    await signInLimiter.refundCodeRequest(email);
+    throw new HttpError('service_unavailable', 'the code could not be sent by SMTP', { cause });
+  }
+
+  // Stored only once it is sent, so that a refunded request gives no new attempts.
   const row = {
     emailHash: computeKeyedHash(secretKey, email),
     codeHash: computeKeyedHash(secretKey, email, purpose, code),
@@ -43,16 +55,6 @@ export async function sendCode(
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
-
-  // Not a job: its row would hold the code in clear text, and the user is waiting.
-  try {
-    await mailer.sendEmail({ to: email, ...renderCodeEmail(code, purpose, language) });
-  } catch (cause) {
-    if (isRecipientRefused(cause)) {
-      throw new HttpError('invalid_request', 'the mail server refused email as a recipient');
-    }
-    throw new HttpError('service_unavailable', 'the code could not be sent by SMTP', { cause });
-  }
 }
 
 /** Uses one attempt, and uses up the code if it is correct. Throws `code_invalid` otherwise. */

@@ -15,6 +15,8 @@ export interface SignInLimiter {
   /** Counts a code request or a guess from `clientIp`. */
   countClientRequest(clientIp: string): Promise<void>;
   countCodeRequest(email: string): Promise<void>;
+  /** Called when the code could not be sent, so that an SMTP outage locks nobody out. */
+  refundCodeRequest(email: string): Promise<void>;
   /** Called after a correct code, which only the owner of the mailbox can enter. */
   resetCodeRequests(email: string): Promise<void>;
 }
@@ -70,6 +72,10 @@ export function createSignInLimiter(
 
     async countCodeRequest(email) {
       for (const limiter of emailLimiters) await consumePoint(limiter, email);
+    },
+
+    async refundCodeRequest(email) {
+      for (const limiter of emailLimiters) await limiter.reward(computeKeyedHash(secretKey, email));
     },
 
     async resetCodeRequests(email) {

@@ -43,10 +43,13 @@ export function createMailer(smtpUrl: string, fromAddress: string): Mailer {
   };
 }
 
-/** The replies for a mailbox that does not exist or is misspelt (RFC 5321, section 4.2.3). */
+/**
+ * The enhanced status codes of a bad mailbox, domain or syntax (RFC 3463). The reply code alone is
+ * not enough: a server that refuses to relay, or refuses the sender, also answers 550 or 553 here.
+ */
 const recipientRefusalSchema = z.object({
   command: z.literal('RCPT TO'),
-  responseCode: z.literal([501, 550, 553]),
+  response: z.string().regex(/^5\d\d[ -]5\.1\.[123]\b/),
 });
 
 export function isRecipientRefused(error: unknown): boolean {

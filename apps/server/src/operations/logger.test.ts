@@ -1,6 +1,6 @@
 import { getAudioLinkPath } from '@sitelog/protocol';
 import { sql } from 'drizzle-orm';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 
 import { getSampleText } from '../../dev/fakeSpeechEngines';
@@ -60,4 +60,14 @@ it('logs a failed query without its parameters', async () => {
 
   expect(lines.join('')).toContain('invalid input syntax for type integer');
   expect(lines.join('')).not.toContain('wall B2');
+});
+
+it("logs a mail server's refusal without the address that it quotes", async () => {
+  server.mailbox.setRefusalReply('451');
+  onTestFinished(() => server.mailbox.setRefusalReply(null));
+
+  await server.sendRequest('POST', '/auth/request-code', { email: "pat.o'neill@example.com" });
+
+  expect(lines.join('')).toContain('451 <[address]>: recipient refused');
+  expect(lines.join('')).not.toContain('neill');
 });

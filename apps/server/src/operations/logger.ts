@@ -5,11 +5,16 @@ import pino, { type DestinationStream, type Logger } from 'pino';
 
 import { getErrorCode } from './errorCauses';
 
-/** Drizzle appends a query's parameters, and PostgreSQL quotes the values that it rejects. */
+const EMAIL_ADDRESS_PATTERN = /[\w.+'-]{1,254}@[\w.-]+/g;
+
+/**
+ * Drizzle appends a query's parameters, PostgreSQL quotes the values that it rejects, and a mail
+ * server quotes the recipient.
+ */
 function getSafeMessage(error: Error): string {
   if (error instanceof DrizzleQueryError) return `query failed: ${error.query.slice(0, 500)}`;
   if (error instanceof pg.DatabaseError) return error.message.replace(/: ".*/s, '');
-  return error.message;
+  return error.message.replace(EMAIL_ADDRESS_PATTERN, '[address]');
 }
 
 /** Copies only named fields, because the others hold request bodies, rows and program output. */
