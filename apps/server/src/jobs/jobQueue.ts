@@ -41,7 +41,7 @@ export async function startJobWorker<Data extends object>(
   queueName: string,
   handleJob: (data: Data) => Promise<void>,
 ): Promise<void> {
-  await jobQueue.work<Data>(queueName, async (jobs) => {
+  const workerId: string = await jobQueue.work<Data>(queueName, async (jobs) => {
     try {
       for (const job of jobs) await handleJob(job.data);
     } catch (error) {
@@ -49,5 +49,7 @@ export async function startJobWorker<Data extends object>(
       // pg-boss stores what is thrown, and the original error may quote an account's data.
       throw new Error(`a job of ${queueName} failed; the log has the cause`);
     }
+    // pg-boss would otherwise wait for its polling interval, even when more jobs are due.
+    jobQueue.notifyWorker(workerId);
   });
 }

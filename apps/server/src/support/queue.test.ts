@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { buildSupportRequest } from '../../test/mutations';
 import { JOB_POLL_OPTIONS, listJobStates, skipJobDelays } from '../../test/storedData';
@@ -53,12 +53,27 @@ it('sends a request once when it is pushed twice', async () => {
 
 it('sends a request once after an SMTP outage', async () => {
   const account = await server.createAccount();
-  server.mailbox.setRefusalCode(451);
+  server.mailbox.setRefusalReply('451');
   await applyMutations(account, [buildSupportRequest()]);
   await waitForJobs(['retry']);
 
-  server.mailbox.setRefusalCode(null);
+  server.mailbox.setRefusalReply(null);
   await skipJobDelays(server);
 
   expect(await receiveMessages(account)).toHaveLength(1);
+});
+
+describe('while one account has a backlog', () => {
+  const apiOnlyServer = useTestServer({ runsWorkers: false });
+
+  it("another account's request is sent first", async () => {
+    const backlog = Array.from({ length: 10 }, () => buildSupportRequest());
+    await applyMutations(await apiOnlyServer.createAccount(), backlog);
+    const request = buildSupportRequest();
+    await applyMutations(await apiOnlyServer.createAccount(), [request]);
+
+    const [nextJob] = await apiOnlyServer.context.jobQueue.fetch(SUPPORT_QUEUE);
+
+    expect(nextJob.data.supportRequestId).toBe(request.rowId);
+  });
 });

@@ -26,9 +26,15 @@ export async function queueSupportEmails(
   supportRequestIds: string[],
 ): Promise<void> {
   if (supportRequestIds.length === 0) return;
+  // An account that writes often waits behind the others, so its backlog delays nobody.
+  const requestCount = await transaction.$count(
+    supportRequests,
+    eq(supportRequests.userId, userId),
+  );
   const jobs = supportRequestIds.map((supportRequestId) => ({
     ...PERSISTENT_RETRY_OPTIONS,
     name: SUPPORT_QUEUE,
+    priority: -requestCount,
     data: { userId, supportRequestId } satisfies SupportJob,
   }));
   await jobQueue.insert(jobs, { db: getJobDatabase(transaction) });
