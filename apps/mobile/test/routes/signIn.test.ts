@@ -43,6 +43,20 @@ it('explains a wrong code', async () => {
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
 });
 
+it('accepts a code that is pasted behind a wrong one', async () => {
+  const email = createTestEmail();
+  await renderSignedOutApp();
+  await requestCode(email);
+  const code = await getSignInCode(email);
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  await typeText('Sign-in code', wrongCode);
+  await screen.findByText(/That code is wrong/);
+
+  await typeText('Sign-in code', wrongCode + code);
+
+  expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
+});
+
 it('opens Projects offline with a stored session', async () => {
   await renderApp({ isOffline: true });
 

@@ -1,3 +1,4 @@
+import { normalizeNumberText } from '@sitelog/core';
 import { SIGN_IN_CODE_LENGTH } from '@sitelog/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +9,14 @@ import { Text } from '../../ui/Text';
 import { createStyles, useIsDark } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
-/** The zeros of the Arabic, Persian, Devanagari and full-width keypads. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
-
-/** Keeps the digits of typed or pasted text, whichever keypad they came from. */
-function extractDigits(text: string): string {
-  const digits = Array.from(text, (character) => {
-    const codePoint = character.charCodeAt(0);
-    const zero = ZERO_CODE_POINTS.find((first) => codePoint >= first && codePoint <= first + 9);
-    return zero === undefined ? character : String(codePoint - zero);
-  });
-  return digits.join('').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+/** Returns the code in typed or pasted `text`. Digits behind a complete code start a new one. */
+function extractCode(text: string, currentCode: string): string {
+  const digits = normalizeNumberText(text).replace(/\D/g, '');
+  const isAppended =
+    currentCode.length === SIGN_IN_CODE_LENGTH &&
+    digits.length > SIGN_IN_CODE_LENGTH &&
+    digits.startsWith(currentCode);
+  return digits.slice(isAppended ? SIGN_IN_CODE_LENGTH : 0).slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 interface CodeInputProps {
@@ -46,7 +44,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
       <TextInput
         aria-label={t('signIn.code')}
         value={value}
-        onChangeText={(text) => onChange(extractDigits(text))}
+        onChangeText={(text) => onChange(extractCode(text, value))}
         inputMode="numeric"
         autoComplete="one-time-code"
         keyboardAppearance={useIsDark() ? 'dark' : 'light'}
