@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useAccount } from '../../shell/servicesContext';
+import { useAccount, useServices } from '../../shell/servicesContext';
 
 /** How a purchase or restore ended, when it did not end with Pro. */
 export type BillingProblem =
@@ -38,8 +38,13 @@ export function useBillingMutation(): UseMutationResult<
   BillingRequest
 > {
   const { billing } = useAccount();
+  const { reportError } = useServices();
   return useMutation({
-    mutationFn: (request) => sendRequest(billing, request).catch(classifyError),
+    mutationFn: (request) =>
+      sendRequest(billing, request).catch((error: unknown) => {
+        if (!(error instanceof ApiError)) reportError(error);
+        return classifyError(error);
+      }),
   });
 }
 
