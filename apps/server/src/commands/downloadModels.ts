@@ -1,9 +1,10 @@
 import { LANGUAGE_CODES, type Language } from '@sitelog/protocol';
 import { Command, Option } from 'commander';
 
-import { getErrorMessage, parseLanguageArgument } from '../speech/commandArguments';
+import { getErrorMessage } from '../operations/errorCauses';
 import { fetchRegistry, installModel, MOZILLA_REGISTRY_URL } from '../speech/modelRegistry';
 import { getPairName, getRequiredPairs } from '../speech/translationModels';
+import { parseLanguageArgument } from './languageArgument';
 
 async function downloadModels(
   languages: Language[],

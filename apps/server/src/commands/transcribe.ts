@@ -4,10 +4,11 @@ import type { Language } from '@sitelog/protocol';
 import { Command } from 'commander';
 
 import { parseSettings } from '../config/parseSettings';
-import { getErrorMessage, parseLanguageArgument } from '../speech/commandArguments';
+import { getErrorMessage } from '../operations/errorCauses';
 import { createSpeechEngines, speechSettingsSchema } from '../speech/speechEngines';
 import { createPrompt } from '../transcription/prompt';
 import { transcribeClip } from '../transcription/transcribeClip';
+import { parseLanguageArgument } from './languageArgument';
 
 /** Sends the file to every engine in turn, so that one run tests them all. */
 async function transcribeFile(

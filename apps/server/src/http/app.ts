@@ -40,7 +40,7 @@ export interface TransportOptions {
 
 /** Longer than a load balancer's usual 60 s, so that it never reuses a closed connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 72_000;
-/** Ends a stalled upload. A slow one continues for as long as bytes arrive. */
+/** Ends a stalled upload. A slow one ends at Node's `requestTimeout` of 300 s, and resumes. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
 /** For every route that sets no limit of its own. Apple's notifications are the largest. */

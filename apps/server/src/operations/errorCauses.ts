@@ -8,3 +8,7 @@ export function getErrorCode(error: unknown): string | undefined {
   const hasCode = error instanceof Error && 'code' in error;
   return hasCode && error.code !== undefined ? String(error.code) : undefined;
 }
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -8,7 +8,7 @@ import { gunzip } from 'node:zlib';
 
 import { z } from 'zod';
 
-import { getErrorMessage } from './commandArguments';
+import { getErrorMessage } from '../operations/errorCauses';
 import {
   getModelDirectory,
   getPairName,

@@ -27,6 +27,10 @@ it.each([undefined, '', 'gpu1:8080', 'gpu1'])('refuses the engine URL %j', (engi
   expect(() => parseSettings(engineUrl)).toThrow('SPEECH_ENGINE_URL');
 });
 
+it('refuses an engine URL with a password, which would reach the log', () => {
+  expect(() => parseSettings('https://sitelog:secret@gpu1')).toThrow('user name or password');
+});
+
 it('logs the language pairs that are missing', async () => {
   const modelsDirectory = createPath();
   await mkdir(path.join(modelsDirectory, 'pl-en'), { recursive: true });

@@ -13,7 +13,10 @@ const ENGINE_URL_MESSAGE = 'must be URLs such as http://127.0.0.1:8080, separate
 
 const engineUrlSchema = z
   .url({ protocol: /^https?$/, error: ENGINE_URL_MESSAGE })
-  .transform((url) => new URL(url).href.replace(/\/+$/, ''));
+  .transform((url) => new URL(url))
+  // The URL is logged and stored as the recognizer's id, and `fetch` refuses credentials in it.
+  .refine((url) => !url.username && !url.password, 'must hold no user name or password')
+  .transform((url) => url.href.replace(/\/+$/, ''));
 
 export const speechSettingsSchema = z.object({
   SPEECH_ENGINE_URL: z

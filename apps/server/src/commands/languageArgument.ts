@@ -6,7 +6,3 @@ export function parseLanguageArgument(value: string): Language {
   if (!language) throw new InvalidArgumentError(`Expected one of: ${LANGUAGE_CODES.join(' ')}`);
   return language;
 }
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
