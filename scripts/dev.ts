@@ -1,21 +1,15 @@
-import { fileURLToPath } from 'node:url';
-
 import { Command } from 'commander';
-import { z } from 'zod';
 
 import { getDatabaseUrl } from '../apps/server/dev/databases';
 import { startDevServer } from '../apps/server/dev/devServer';
+import { devSettingsSchema } from '../apps/server/dev/devSettings';
 import { parseSettings, portSchema } from '../apps/server/src/config/parseSettings';
 import { exitWithError } from '../apps/server/src/config/startupError';
 import { checkChromium } from './dev/checkChromium';
 import { checkPreviewPort, startMetro, waitForBundle } from './dev/metro';
 import { registerPreviewRoutes } from './dev/previewRoutes';
 
-const settingsSchema = z.object({
-  PORT: portSchema.default(3000),
-  PREVIEW_PORT: portSchema.min(1).default(8081),
-  DATA_DIRECTORY: z.string().default(fileURLToPath(new URL('../.data', import.meta.url))),
-});
+const settingsSchema = devSettingsSchema.extend({ PREVIEW_PORT: portSchema.min(1).default(8081) });
 
 interface DevOptions {
   lan?: boolean;

@@ -1,22 +1,17 @@
-import { fileURLToPath } from 'node:url';
-
 import { z } from 'zod';
 
-import { parseSettings, portSchema } from '../src/config/parseSettings';
+import { parseSettings } from '../src/config/parseSettings';
 import { exitWithError } from '../src/config/startupError';
 import { createLogger } from '../src/operations/logger';
 import { closeOnSignal } from '../src/operations/shutdown';
 import { getDatabaseUrl } from './databases';
 import { startDevServer } from './devServer';
+import { devSettingsSchema } from './devSettings';
 
-const devSettingsSchema = z.object({
-  PORT: portSchema.default(3000),
-  HOST: z.string().optional(),
-  DATA_DIRECTORY: z.string().default(fileURLToPath(new URL('../../../.data', import.meta.url))),
-});
+const settingsSchema = devSettingsSchema.extend({ HOST: z.string().optional() });
 
 async function runDevServer(): Promise<void> {
-  const settings = parseSettings(devSettingsSchema, process.env);
+  const settings = parseSettings(settingsSchema, process.env);
   const server = await startDevServer({
     port: settings.PORT,
     host: settings.HOST,
