@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import englishTexts from '../assets/locales/en.json';
+import { INTERFACE_LANGUAGES } from '../src/i18n/interfaceLanguage';
 import { nodeHost } from './harness/nodeHost';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -102,10 +103,12 @@ describe('iOS property lists', () => {
     expect(Object.fromEntries(texts)).toEqual(englishTexts.ios);
   });
 
-  it('localize the permission texts', () => {
-    const strings = readGeneratedFile('ios/SiteLog/Supporting/en.lproj/InfoPlist.strings');
+  it.each(INTERFACE_LANGUAGES)('localize the permission texts in %s', (language) => {
+    const texts = jest.requireActual(`../assets/locales/${language}.json`).ios;
 
-    expect(strings).toContain(englishTexts.ios.NSMicrophoneUsageDescription);
+    const strings = readGeneratedFile(`ios/SiteLog/Supporting/${language}.lproj/InfoPlist.strings`);
+
+    for (const key of Object.keys(englishTexts.ios)) expect(strings).toContain(texts[key]);
   });
 
   it('allow recording and syncing in the background', () => {

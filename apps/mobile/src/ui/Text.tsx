@@ -13,11 +13,13 @@ import { FONTS, TYPOGRAPHY, type ColorName } from './tokens';
 const MAX_TITLE_SCALE = 1.4;
 
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
+/** Coordinates, timers and codes have no letter from which iOS could tell their direction. */
+const ONLY_NUMBERS = /^[\d\s.,:+\-−×]+$/;
 
-function hasArabicScript(children: ReactNode): boolean {
-  return Children.toArray(children).some(
-    (child) => typeof child === 'string' && ARABIC_SCRIPT.test(child),
-  );
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
 }
 
 /** Inter has no Arabic letters, and letter spacing would break their joins. */
@@ -43,6 +45,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const text = getPlainText(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
@@ -53,7 +56,8 @@ export function Text({
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
-        hasArabicScript(props.children) && getArabicStyle(variant),
+        ONLY_NUMBERS.test(text) && styles.leftToRight,
+        ARABIC_SCRIPT.test(text) && getArabicStyle(variant),
       ]}
       {...props}
     />
@@ -62,5 +66,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  leftToRight: { writingDirection: 'ltr' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
