@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
 import { createTestEntry } from '../../test/factories';
 import {
   createErrorResponse,

@@ -24,34 +24,34 @@ function waitForFreshFix(
   return new Promise((resolve) => {
     let isSettled = false;
     let cancelRetry: (() => void) | null = null;
-    const cancelTimeout = clock.schedule(giveUp, LOCATION_TIMEOUT_MS);
+    const cancelTimeout = clock.schedule(settleWithoutFix, LOCATION_TIMEOUT_MS);
 
     function settle(fix: LocationFix | null): void {
       isSettled = true;
       cancelTimeout();
       cancelRetry?.();
-      signal.removeEventListener('abort', giveUp);
+      signal.removeEventListener('abort', settleWithoutFix);
       resolve(fix);
     }
 
-    function giveUp(): void {
+    function settleWithoutFix(): void {
       settle(null);
     }
 
     function handleFix(fix: LocationFix): void {
       if (isSettled) return;
       // Android suspends timers in the background, so the timeout may not have fired.
-      if (clock.getTimeMs() - startTimeMs > LOCATION_TIMEOUT_MS) return giveUp();
+      if (clock.getTimeMs() - startTimeMs > LOCATION_TIMEOUT_MS) return settleWithoutFix();
       const isFresh = startTimeMs - fix.timeMs <= MAX_FIX_AGE_MS;
       if (isFresh && fixSchema.safeParse(fix).success) return settle(fix);
       cancelRetry = clock.schedule(requestFix, RETRY_DELAY_MS);
     }
 
     function requestFix(): void {
-      provider.getFix().then(handleFix, giveUp);
+      provider.getFix().then(handleFix, settleWithoutFix);
     }
 
-    signal.addEventListener('abort', giveUp);
+    signal.addEventListener('abort', settleWithoutFix);
     requestFix();
   });
 }

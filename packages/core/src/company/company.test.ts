@@ -1,15 +1,15 @@
 import { randomBytes } from 'node:crypto';
 
 import { MAX_LOGO_LENGTH } from '@sitelog/protocol';
+import { useTestServer } from '@sitelog/server/test/testServer';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { encodeLogo, getCompanyProfile, updateCompanyLogo, updateCompanyName } from '.';
 import { createTestJpeg } from '../../test/factories';
 import { createLogoSource } from '../../test/logoSource';
 import { createPhonePair, createSyncPhone, syncInTurn } from '../../test/syncFixtures';
 import { openTestStore } from '../../test/testStore';
-import { encodeLogo, getCompanyProfile, updateCompanyLogo, updateCompanyName } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 const LOGO = 'data:image/png;base64,AAAA';

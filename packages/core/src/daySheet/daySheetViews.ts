@@ -3,9 +3,10 @@ import { and, between, eq, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
+import { groupByDate } from '../database/groupRows';
 import { crews, daySheets, equipment, signOffs } from '../database/schema';
 import type { Store } from '../database/store';
-import { groupByDate, isOnDates, type Day } from './days';
+import { isOnDates, type Day } from './days';
 
 export type DaySheetFields = Omit<DaySheet, 'id' | keyof Day>;
 

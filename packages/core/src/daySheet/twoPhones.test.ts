@@ -1,13 +1,13 @@
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { copyLastDay, getDaySheet, updateCrew, updateDaySheet } from '.';
 import { createTestCrew, createTestEquipment, signTestDay } from '../../test/dayFactories';
 import { createTestEntry, createTestPhoto } from '../../test/factories';
 import { createPhonePair, syncInTurn } from '../../test/syncFixtures';
 import { getEntry } from '../entries';
 import { getSignOffView } from '../signOff';
 import { listRejections } from '../sync';
-import { copyLastDay, getDaySheet, updateCrew, updateDaySheet } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

@@ -2,6 +2,7 @@ import type { AudioClip, Entry, Photo } from '@sitelog/protocol';
 import { asc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { groupByEntry } from '../database/groupRows';
 import {
   audioClips,
   entries,
@@ -10,7 +11,6 @@ import {
   transcriptionJobs,
   transcripts,
 } from '../database/schema';
-import { groupRows } from '../daySheet/days';
 import { entrySyncState, type SyncState } from '../sync/syncState';
 import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
 
@@ -29,10 +29,6 @@ export interface EntrySelection {
   /** At most a few hundred, because the ids become query parameters. */
   limit: number;
   offset?: number;
-}
-
-function groupByEntry<Row extends { entryId: string }>(rows: Row[]): Map<string, Row[]> {
-  return groupRows(rows, (row) => row.entryId);
 }
 
 export async function selectEntryViews(

@@ -1,5 +1,5 @@
 import { getReportReference } from '../report/reportNames';
-import { toFileNamePart } from './fileNames';
+import { toFileNamePart } from '../text/toFileNamePart';
 import type { ProjectSnapshot, SnapshotEntry, SnapshotFile } from './projectSnapshot';
 
 /** Windows limits a whole path to 260 characters, the directory that it is unpacked to included. */

@@ -1,11 +1,11 @@
 import type { TranscriptEdit } from '@sitelog/protocol';
 
 import type { Database } from '../database/database';
+import { groupRows } from '../database/groupRows';
+import { inList } from '../database/inList';
 import { transcriptEdits, transcripts } from '../database/schema';
 import type { Store } from '../database/store';
-import { groupRows } from '../daySheet/days';
 import { getDefectStatus } from '../defects/defectStatus';
-import { inList } from '../sync/inList';
 import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
 import { createPagedTable, formatTimestamp, type Columns, type CsvTable } from './csvTable';
 import type { SnapshotEntry } from './projectSnapshot';

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
 import { getFileName } from '@sitelog/protocol';
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it, vi } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
 import { exportAndRead, openTestProject } from '../../test/exportFixtures';
 import { createTestClip, createTestEntry } from '../../test/factories';
 import { createPhonePair, createPhoneWithProject } from '../../test/syncFixtures';

@@ -1,4 +1,5 @@
 import type { FileStore } from '../ports';
+import { toFileNamePart } from '../text/toFileNamePart';
 import { getToday } from '../time/localTime';
 import { listArchiveFiles } from './archiveFiles';
 import { collectFiles, type CollectionDependencies } from './collectFiles';
@@ -6,7 +7,6 @@ import type { CsvFormat } from './csvFormat';
 import { throwIfCancelled, type ExportControls } from './exportControls';
 import { ExportError } from './exportError';
 import { estimateTextBytes } from './exportSummary';
-import { toFileNamePart } from './fileNames';
 import { selectProjectSnapshot, type SnapshotFile } from './projectSnapshot';
 import { ARCHIVE_STORE_NAME, writeArchive, type ArchiveDependencies } from './writeArchive';
 

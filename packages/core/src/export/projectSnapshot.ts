@@ -10,6 +10,7 @@ import type {
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { groupRows } from '../database/groupRows';
 import {
   audioClips,
   entries,
@@ -20,7 +21,6 @@ import {
   reports,
   signOffs,
 } from '../database/schema';
-import { groupRows } from '../daySheet/days';
 import { selectDaySheetDates, selectDaySheets, type DaySheetView } from '../daySheet/daySheetViews';
 import { ExportError } from './exportError';
 

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import { API_HEADER_NAME } from '@sitelog/protocol';
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it, vi } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { getProjectStorage, setProjectKept } from '.';
 import { createTestClip, createTestEntry } from '../../test/factories';
 import {
   createNetworkError,
@@ -17,7 +18,6 @@ import {
 } from '../../test/syncFixtures';
 import { ApiError } from '../api/apiError';
 import { deleteEntry } from '../entries';
-import { getProjectStorage, setProjectKept } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
 import { getFileName } from '@sitelog/protocol';
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
 import { createTestClip, createTestEntry, createTestPhoto } from '../../test/factories';
 import {
   createErrorResponse,

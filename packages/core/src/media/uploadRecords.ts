@@ -3,6 +3,7 @@ import { and, asc, eq, isNull, not, sql } from 'drizzle-orm';
 
 import { ApiError, getErrorCode } from '../api/apiError';
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import {
   mediaFiles,
   outbox,
@@ -11,7 +12,6 @@ import {
   type UploadErrorCode,
 } from '../database/schema';
 import type { FileStore } from '../ports';
-import { inList } from '../sync/inList';
 import { selectPosition } from '../sync/syncPosition';
 import { isFileIntact } from './uploadFile';
 

@@ -1,13 +1,13 @@
 import { getFileName } from '@sitelog/protocol';
 
 import type { Database } from '../database/database';
+import { groupRows } from '../database/groupRows';
+import { inList } from '../database/inList';
 import { entries } from '../database/schema';
-import { groupRows } from '../daySheet/days';
 import { selectDaySheets } from '../daySheet/daySheetViews';
 import { selectEntryViews } from '../entries/entryViews';
 import type { FileStore } from '../ports';
 import { selectSignOffViews } from '../signOff/signOffViews';
-import { inList } from '../sync/inList';
 import { ReportGenerationError } from './reportError';
 import { listOutlineEntries, type OutlineEntry } from './reportOutline';
 import type { Chunk } from './reportPlan';

@@ -1,6 +1,6 @@
 import type { Report } from '@sitelog/protocol';
 
-import { toFileNamePart } from '../export/fileNames';
+import { toFileNamePart } from '../text/toFileNamePart';
 import { REPORT_LABELS, type ReportLanguage } from './labels';
 import type { DateRange } from './reportLocale';
 

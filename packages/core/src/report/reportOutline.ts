@@ -2,8 +2,8 @@ import type { Entry } from '@sitelog/protocol';
 import { asc, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { groupRows } from '../database/groupRows';
 import { audioClips, entries, localFiles, mediaFiles, photos } from '../database/schema';
-import { groupRows } from '../daySheet/days';
 import type { ReportChoices } from './reportChoices';
 import { countEntriesByDate } from './reportDays';
 import {

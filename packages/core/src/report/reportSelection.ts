@@ -3,9 +3,9 @@ import { and, between, eq, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { entries } from '../database/schema';
 import { selectDaySheetDates } from '../daySheet/daySheetViews';
-import { inList } from '../sync/inList';
 import type { DateRange } from './reportLocale';
 
 export const categoryOptionSchema = z.enum([...categorySchema.options, 'uncategorized']);

@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils';
 import type { Crew, DaySheet, Equipment } from '@sitelog/protocol';
 
 import type { Database } from '../database/database';
-import { groupRows } from '../daySheet/days';
+import { groupRows } from '../database/groupRows';
 import { hasDaySheetFields, selectDaySheets, type DaySheetView } from '../daySheet/daySheetViews';
 import { selectEntryContents, type EntryContent } from './entryContents';
 

@@ -3,6 +3,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../database/database';
+import { groupByEntry } from '../database/groupRows';
+import { inList } from '../database/inList';
 import {
   audioClips,
   entries,
@@ -11,8 +13,6 @@ import {
   transcriptEdits,
   transcripts,
 } from '../database/schema';
-import { groupRows } from '../daySheet/days';
-import { inList } from '../sync/inList';
 import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
 
 /** An entry with everything of it that a signature covers. */
@@ -29,10 +29,6 @@ export interface EntryContent extends Entry {
 }
 
 const annotatedFiles = alias(mediaFiles, 'annotated_files');
-
-function groupByEntry<Row extends { entryId: string }>(rows: Row[]): Map<string, Row[]> {
-  return groupRows(rows, (row) => row.entryId);
-}
 
 /** Returns the entries of `dates`, oldest first. */
 export async function selectEntryContents(

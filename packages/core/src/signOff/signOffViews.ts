@@ -2,10 +2,11 @@ import type { SignOff } from '@sitelog/protocol';
 import { desc } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { groupByDate } from '../database/groupRows';
+import { inList } from '../database/inList';
 import { crews, equipment, signOffs } from '../database/schema';
 import type { Store } from '../database/store';
-import { groupByDate, isOnDates, type Day } from '../daySheet/days';
-import { inList } from '../sync/inList';
+import { isOnDates, type Day } from '../daySheet/days';
 import { compareItems, type DayChange, type SignOffComparison } from './compareItems';
 import { selectDayItems } from './dayItems';
 

@@ -2,13 +2,13 @@ import type { Change, MediaFile, MutationName } from '@sitelog/protocol';
 import { eq, or } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { localFiles, mediaFiles, SYNCED_TABLES, transcriptionJobs } from '../database/schema';
 import type { Transaction } from '../database/store';
 import type { Day } from '../daySheet/days';
 import { registerFile } from '../media/storedFiles';
 import { applyChange } from './applyChange';
 import { copyDay } from './copyDay';
-import { inList } from './inList';
 import { listDates, listOwnerIds, selectProblemGroups } from './problemGroups';
 import { listFileIds } from './rowReferences';
 

@@ -1,6 +1,7 @@
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { discardRejection, listRejections, moveRejection } from '.';
 import { createTestCrew, createTestEquipment, signTestDay } from '../../test/dayFactories';
 import { createTestEntry, createTestPhoto, createTestProject } from '../../test/factories';
 import {
@@ -18,7 +19,6 @@ import { getDaySheet, getDaySheetDates, updateDaySheet } from '../daySheet';
 import { getEntry } from '../entries';
 import { deleteProject } from '../projects';
 import { getSignOffView } from '../signOff';
-import { discardRejection, listRejections, moveRejection } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

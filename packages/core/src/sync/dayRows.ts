@@ -4,6 +4,7 @@
 import { eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import {
   crews,
   daySheets,
@@ -13,7 +14,6 @@ import {
   signOffs,
 } from '../database/schema';
 import { isOnDates, type Day } from '../daySheet/days';
-import { inList } from './inList';
 
 const DAY_TABLES = [daySheets, crews, equipment, signOffs];
 

@@ -3,6 +3,7 @@ import { getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import {
   acknowledgedMutations,
   deferredTombstones,
@@ -16,7 +17,6 @@ import {
   transcriptionJobs,
 } from '../database/schema';
 import { queueMediaFileDeletions } from '../media/fileDeletions';
-import { inList } from './inList';
 
 /** Matches the rows of `table` that belong to one of the rows `parentIds` of `parentTable`. */
 export function matchParents(

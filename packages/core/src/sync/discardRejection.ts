@@ -3,12 +3,12 @@ import { eq } from 'drizzle-orm';
 
 import { deleteDraft } from '../capture/closeDraft';
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { mediaFiles, outbox, rejectedMutations, SYNCED_TABLES } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import { queueMediaFileDeletions } from '../media/fileDeletions';
 import { applyChange } from './applyChange';
 import { deleteDays } from './dayRows';
-import { inList } from './inList';
 import { isCreation } from './mutationLog';
 import { listDates, listOwnerIds, selectProblemGroups, type ProblemGroup } from './problemGroups';
 import { updatePosition } from './syncPosition';

@@ -2,11 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createBackup, restoreBackup } from '@sitelog/server/test/backup';
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
-import { createBackup, restoreBackup } from '../../../../apps/server/test/backup';
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { listRejections } from '.';
 import { createTestClip, createTestEntry } from '../../test/factories';
 import {
   createPhonePair,
@@ -17,7 +18,6 @@ import {
 } from '../../test/syncFixtures';
 import { acknowledgedMutations } from '../database/schema';
 import { deleteEntry, updateEntryTitle } from '../entries';
-import { listRejections } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

@@ -12,8 +12,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { acknowledgedMutations, outbox, rejectedMutations } from '../database/schema';
-import { inList } from './inList';
 import { selectPosition } from './syncPosition';
 
 export type QueuedMutation = Pick<

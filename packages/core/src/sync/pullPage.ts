@@ -2,11 +2,11 @@ import { MUTATIONS, TABLE_NAMES, type PullResponse } from '@sitelog/protocol';
 import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { mediaFiles, outbox, rejectedMutations, uploads } from '../database/schema';
 import type { Transaction } from '../database/store';
 import { queueKeptFiles } from '../media/keptProjects';
 import { writeRow } from './applyChange';
-import { inList } from './inList';
 import { requeueMutations } from './mutationLog';
 import { selectPosition, updatePosition, type SyncPosition } from './syncPosition';
 import { applyTombstones } from './tombstones';

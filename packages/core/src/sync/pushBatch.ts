@@ -2,8 +2,8 @@ import { MUTATIONS, type PushResponse } from '@sitelog/protocol';
 import { asc, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { outbox, rejectedMutations } from '../database/schema';
-import { inList } from './inList';
 import {
   acknowledgeMutations,
   deleteFromOutbox,

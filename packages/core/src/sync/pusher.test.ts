@@ -1,7 +1,8 @@
 import { MAX_TRANSCRIPT_LENGTH } from '@sitelog/protocol';
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { discardRejection, listRejections, retryRejection } from '.';
 import { createTestEntry } from '../../test/factories';
 import {
   createErrorResponse,
@@ -16,7 +17,6 @@ import {
 } from '../../test/syncFixtures';
 import { updateEntryTitle } from '../entries';
 import { editTranscript } from '../transcription';
-import { discardRejection, listRejections, retryRejection } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
+import { discardRejection, listMoveTargets, listRejections, moveRejection } from '.';
 import { users } from '../../../../apps/server/src/account/schema';
-import { useTestServer } from '../../../../apps/server/test/testServer';
 import {
   createTestClip,
   createTestEntry,
@@ -32,7 +33,6 @@ import { updateDaySheet } from '../daySheet';
 import { deleteEntry, updateEntryTitle } from '../entries';
 import { deleteProject, getProject, updateProject } from '../projects';
 import { applyChange } from './applyChange';
-import { discardRejection, listMoveTargets, listRejections, moveRejection } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

@@ -2,9 +2,9 @@ import type { Entry, Report } from '@sitelog/protocol';
 import { asc, eq } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { drafts, entries, projects, reports } from '../database/schema';
 import type { Store } from '../database/store';
-import { inList } from './inList';
 import {
   listDates,
   listOwnerIds,

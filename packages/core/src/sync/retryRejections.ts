@@ -1,9 +1,9 @@
 import { and, eq, inArray, min, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import { rejectedMutations, uploads } from '../database/schema';
 import type { Store } from '../database/store';
-import { inList } from './inList';
 import { requeueMutations } from './mutationLog';
 import { selectProblemGroups } from './problemGroups';
 import { selectPosition, updatePosition } from './syncPosition';

@@ -1,6 +1,7 @@
+import { useTestServer } from '@sitelog/server/test/testServer';
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
+import { countWaitingEntries, getFirstDownloadProgress } from '.';
 import { createTestClip, createTestEntry } from '../../test/factories';
 import {
   createErrorResponse,
@@ -19,7 +20,6 @@ import {
 import { getUser, updateUser } from '../account';
 import { deleteEntry, getEntry, updateEntryTitle } from '../entries';
 import { getProject, updateProject } from '../projects';
-import { countWaitingEntries, getFirstDownloadProgress } from '.';
 
 const server = useTestServer({ runsWorkers: false });
 

@@ -7,6 +7,7 @@ import {
 import { and, inArray, not } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import {
   acknowledgedMutations,
   deferredTombstones,
@@ -20,7 +21,6 @@ import {
 import type { Transaction } from '../database/store';
 import { deleteUnprotectedDays } from './dayRows';
 import { deleteRowTrees, matchParents } from './deleteRowTrees';
-import { inList } from './inList';
 import { acknowledgeMutations, isUnsyncedContent } from './mutationLog';
 
 export const DELETE_MUTATION_NAMES = {

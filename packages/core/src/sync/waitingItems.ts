@@ -3,6 +3,7 @@ import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { selectPreferences } from '../account/preferences';
 import type { Database } from '../database/database';
+import { inList } from '../database/inList';
 import {
   entries,
   mediaFiles,
@@ -12,7 +13,6 @@ import {
   uploads,
 } from '../database/schema';
 import type { Store } from '../database/store';
-import { inList } from './inList';
 import { entrySyncState, type SyncState } from './syncState';
 import type { SyncStatus } from './syncStatus';
 import { selectWaitingChanges, type WaitingChanges } from './waitingChanges';

@@ -1,7 +1,7 @@
+import { useTestServer } from '@sitelog/server/test/testServer';
 import fc from 'fast-check';
 import { it } from 'vitest';
 
-import { useTestServer } from '../../../../apps/server/test/testServer';
 import { dayActions } from './actions/days';
 import { entryActions } from './actions/entries';
 import { fileActions } from './actions/files';

@@ -1,10 +1,10 @@
 import { cp, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createBackup, restoreBackup } from '@sitelog/server/test/backup';
 import { sql } from 'drizzle-orm';
 
 import { createSession } from '../../../../apps/server/src/auth/sessions';
-import { createBackup, restoreBackup } from '../../../../apps/server/test/backup';
 import { saveSession } from '../../src/account/session';
 import { createIdleTranscriber, startTestPhone } from '../testPhone';
 import { createModel } from './model';
