@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 /** Presses the last enabled match, which is the topmost when a sheet or dialog is open. */
 export async function pressControl(name: string | RegExp, role = 'button') {
@@ -8,4 +9,15 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Brings the app back to the foreground. React Native's mock of `AppState` emits no events. */
+export function resumeApp() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  act(() => {
+    for (const [type, listener] of activeCalls) if (type === 'change') listener('active');
+  });
 }

@@ -1,7 +1,8 @@
-import { addDays, formatLocalDate, formatTime, getToday, toLocalDate } from '@sitelog/core';
+import { addDays, formatLocalDate, formatTime, toLocalDate } from '@sitelog/core';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../shell/servicesContext';
+import { useToday } from '../shell/useToday';
 import { getFormatLocale } from './formatLocale';
 
 const SHORT_DATE = { weekday: 'short', day: 'numeric', month: 'short' } as const;
@@ -27,7 +28,7 @@ export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
   const { clock, deviceLocales } = useServices();
   const locale = getFormatLocale(i18n.language, deviceLocales);
-  const today = getToday(clock);
+  const today = useToday();
 
   function formatNumber(value: number, maximumFractionDigits = 0): string {
     return value.toLocaleString(locale, { maximumFractionDigits });

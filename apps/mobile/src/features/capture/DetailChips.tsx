@@ -33,7 +33,7 @@ export function DetailChips({ projectId, details }: DetailChipsProps): ReactNode
         <Touchable
           label={
             siteLocation === null
-              ? t('details.siteLocation.add')
+              ? `${t('details.siteLocation.prompt')} ${t('details.siteLocation.add')}`
               : t('details.siteLocation.withValue', { siteLocation })
           }
           onPress={() => setIsEditingLocation(true)}

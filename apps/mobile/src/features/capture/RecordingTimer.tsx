@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { FIXED_COLORS, FONTS, RADIUS, SPACING } from '../../ui/tokens';
+import { sumDurations } from '../player/clipCursor';
 import { useCaptureState } from './useCaptureState';
 import type { Recording } from './useRecording';
 
@@ -26,7 +27,7 @@ export function RecordingTimer({ recording, clips }: RecordingTimerProps): React
   const { t } = useTranslation();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const elapsedSec = useCaptureState((state) => state.elapsedSec);
-  const totalSec = clips.reduce((sum, clip) => sum + clip.durationSec, 0);
+  const totalSec = sumDurations(clips);
   const color = isEnding ? 'warning' : 'text';
 
   function getStatusText(): string {

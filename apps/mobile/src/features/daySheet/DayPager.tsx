@@ -1,4 +1,4 @@
-import { addDays, getToday } from '@sitelog/core';
+import { addDays } from '@sitelog/core';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { IconButton } from '../../ui/IconButton';
 import { createStyles } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
@@ -16,9 +17,9 @@ import { RADIUS } from '../../ui/tokens';
 export function DayPager({ date }: { date: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clock, DatePicker } = useServices();
+  const { DatePicker } = useServices();
   const [isPicking, setIsPicking] = useState(false);
-  const today = getToday(clock);
+  const today = useToday();
 
   function showDate(nextDate: string): void {
     setIsPicking(false);

@@ -1,11 +1,10 @@
-import { getToday } from '@sitelog/core';
 import { MAX_DAY_NOTE_LENGTH, MAX_LINE_LENGTH } from '@sitelog/protocol';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { ListGroup } from '../../ui/Card';
 import { ListRow, SwitchRow } from '../../ui/ListRow';
 import { TextEditSheet } from '../../ui/TextEditSheet';
@@ -29,7 +28,7 @@ function TextRow({ text, addLabel, onPress }: TextRowProps): ReactNode {
 
 export function NoWorkSection({ day, sheet }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const isToday = day.date === getToday(useServices().clock);
+  const isToday = day.date === useToday();
   const updateSheet = useUpdateDaySheetMutation(day);
   const updateReason = useUpdateDayTextMutation(day, 'noWorkReason');
   const [isEditing, setIsEditing] = useState(false);

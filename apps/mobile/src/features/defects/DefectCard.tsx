@@ -1,4 +1,4 @@
-import { getDefectStatus, getToday, toLocalDate, type EntryView } from '@sitelog/core';
+import { getDefectStatus, toLocalDate, type EntryView } from '@sitelog/core';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { IconLabel } from '../../ui/IconLabel';
 import { Tag, TagRow, type TagProps } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -18,6 +19,7 @@ import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getDefectName } from '../details/categoryTags';
+import { getTranscriptText } from '../entry/getTranscriptText';
 import { StoredImage } from '../media/StoredImage';
 
 /** More than two lines can show, and little enough to lay out at once. */
@@ -29,6 +31,7 @@ function useDateTag(defect: EntryView): TagProps | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { clock } = useServices();
+  const today = useToday();
   const { defectClosedAt, defectDueDate } = defect;
 
   if (defectClosedAt !== null) {
@@ -38,7 +41,7 @@ function useDateTag(defect: EntryView): TagProps | null {
   }
   if (defectDueDate === null) return null;
   const date = formatDate(defectDueDate);
-  return getDefectStatus(defect, getToday(clock)) === 'overdue'
+  return getDefectStatus(defect, today) === 'overdue'
     ? { icon: CircleAlert, tone: 'danger', label: t('defects.dueDate.overdue', { date }) }
     : { icon: Calendar, tone: 'neutral', label: t('defects.dueDate.open', { date }) };
 }
@@ -53,27 +56,26 @@ export const DefectCard = memo(function DefectCard({ defect }: { defect: EntryVi
   const dateTag = useDateTag(defect);
   const description = (
     title ||
-    transcript?.text ||
+    (transcript && getTranscriptText(transcript)) ||
     photo?.caption ||
     formatDateTime(defect.recordedAt, defect.tzOffsetMin)
   )
     .slice(0, DESCRIPTION_LENGTH)
     .replace(/\s+/g, ' ');
+  const pendingText = defect.defectNumber === null && t('defects.numberPending');
+  // In the order of the visible text, which is how voice control users name the card.
+  const spokenParts = [name, pendingText, description, defectCompany, siteLocation, dateTag?.label];
 
   return (
     <Touchable
-      label={[name, dateTag?.label, description, defectCompany, siteLocation]
-        .filter(Boolean)
-        .join(', ')}
+      label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/entries/${defect.id}`)}
       style={styles.card}
     >
       <View style={styles.row}>
         <View style={styles.texts}>
           <Text variant="bodyStrong">{name}</Text>
-          {defect.defectNumber === null && (
-            <Text variant="caption">{t('defects.numberPending')}</Text>
-          )}
+          {pendingText && <Text variant="caption">{pendingText}</Text>}
           <Text numberOfLines={2}>{description}</Text>
         </View>
         {photo && <StoredImage source={{ fileId: photo.thumbnailFileId }} style={styles.photo} />}

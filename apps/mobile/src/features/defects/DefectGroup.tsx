@@ -1,4 +1,4 @@
-import { getDefectStatus, getToday } from '@sitelog/core';
+import { getDefectStatus } from '@sitelog/core';
 import type { Entry } from '@sitelog/protocol';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { ListGroup } from '../../ui/Card';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
@@ -21,7 +21,7 @@ function StatusRow({ defect }: { defect: Entry }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { defectNumber, defectClosedAt } = defect;
-  const status = getDefectStatus(defect, getToday(useServices().clock));
+  const status = getDefectStatus(defect, useToday());
   const notes = [
     defectClosedAt !== null && formatDateTime(defectClosedAt),
     defectNumber === null && t('defects.numberPending'),

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingScreen } from '../../shell/LoadingScreen';
+import { loadNextPage } from '../../shell/loadNextPage';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -26,7 +27,8 @@ export function DefectsScreen(): ReactNode {
   const [list, setList] = useState<DefectList>('open');
   const project = useProjectQuery(projectId).data;
   const counts = useDefectCountsQuery(projectId).data;
-  const { data, hasNextPage, fetchNextPage } = useDefectsQuery(projectId, list);
+  const defectsQuery = useDefectsQuery(projectId, list);
+  const { data } = defectsQuery;
 
   if (project === null) return <NotFoundScreen />;
   if (!project || !counts) return <LoadingScreen cardHeights={[48, CARD_HEIGHT, CARD_HEIGHT]} />;
@@ -40,7 +42,7 @@ export function DefectsScreen(): ReactNode {
         data={data?.pages.flatMap((page) => page.defects) ?? []}
         keyExtractor={(defect) => defect.id}
         renderItem={({ item }) => <DefectCard defect={item} />}
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => void loadNextPage(defectsQuery)}
         header={
           <>
             <ScreenTitle title={t('defects.list.title')} subtitle={project.name} />

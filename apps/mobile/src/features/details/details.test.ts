@@ -154,7 +154,7 @@ describe('in Capture', () => {
     const app = await openCapture();
     await app.speak(3);
 
-    await pressControl('Add location on site');
+    await pressControl('Where? Add location on site');
     await typeText('Level, room or grid line', 'Roof');
     fireEvent(screen.getByLabelText('Level, room or grid line'), 'submitEditing');
     await screen.findByRole('button', { name: 'Location on site: Roof' });

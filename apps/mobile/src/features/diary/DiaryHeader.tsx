@@ -1,4 +1,3 @@
-import { getToday } from '@sitelog/core';
 import type { Project } from '@sitelog/protocol';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -12,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useProjectActions } from '../projects/useProjectActions';
@@ -25,11 +25,11 @@ interface DiaryHeaderProps {
 
 export function DiaryHeader({ project, latestDate, onJumpToDate }: DiaryHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { clock, DatePicker } = useServices();
+  const { DatePicker } = useServices();
   const [openOverlay, setOpenOverlay] = useState<'date' | 'keep' | null>(null);
   const closeOverlay = (): void => setOpenOverlay(null);
   const projectPath = `/projects/${project.id}`;
-  const today = getToday(clock);
+  const today = useToday();
 
   const { openMenu, overlay } = useProjectActions(project, {
     extraActions: [

@@ -1,4 +1,4 @@
-import { getToday, type DiaryFilter } from '@sitelog/core';
+import type { DiaryFilter } from '@sitelog/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -6,8 +6,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingScreen } from '../../shell/LoadingScreen';
+import { loadNextPage } from '../../shell/loadNextPage';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
-import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { EmptyState } from '../../ui/EmptyState';
 import { VoiceIllustration } from '../../ui/illustrations/VoiceIllustration';
 import { Screen } from '../../ui/Screen';
@@ -41,16 +42,12 @@ function EmptyDiary({ isFiltered }: { isFiltered: boolean }): ReactNode {
 
 export function DiaryScreen(): ReactNode {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const today = getToday(useServices().clock);
+  const today = useToday();
   const listRef = useRef<FlashListRef<DiaryItem>>(null);
   const [filter, setFilter] = useState<DiaryFilter>({});
   const project = useProjectQuery(projectId).data;
-  const {
-    data: diary,
-    isPlaceholderData,
-    hasNextPage,
-    fetchNextPage,
-  } = useDiaryQuery(projectId, filter);
+  const diaryQuery = useDiaryQuery(projectId, filter);
+  const { data: diary, isPlaceholderData } = diaryQuery;
   const pullToRefresh = usePullToRefresh();
 
   if (project === null) return <NotFoundScreen />;
@@ -89,7 +86,7 @@ export function DiaryScreen(): ReactNode {
           />
         }
         placeholder={<EmptyDiary isFiltered={isFiltered} />}
-        onEndReached={() => hasNextPage && void fetchNextPage()}
+        onEndReached={() => void loadNextPage(diaryQuery)}
         onEndReachedThreshold={2}
         {...pullToRefresh}
       />

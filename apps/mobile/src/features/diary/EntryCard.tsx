@@ -15,15 +15,17 @@ import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getCategoryTag } from '../details/categoryTags';
+import { getTranscriptText } from '../entry/getTranscriptText';
 import { getSyncTag, getTranscriptTag } from '../entry/statusTags';
 import { PhotoMosaic } from '../media/PhotoMosaic';
-import { sumDurations } from '../player/useClipPlayer';
+import { sumDurations } from '../player/clipCursor';
 
 /** More than four lines can show. Laying out a whole ten-minute transcript would drop frames. */
 const EXCERPT_LENGTH = 240;
 
-function getExcerpt(t: TFunction, { text, originalText, status, edited }: TranscriptView): string {
-  const shownText = text || originalText || '';
+function getExcerpt(t: TFunction, transcript: TranscriptView): string {
+  const { status, edited } = transcript;
+  const shownText = getTranscriptText(transcript);
   if (shownText === '' && status === 'done' && !edited) return t('entry.transcript.noSpeech');
   return shownText.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
 }

@@ -1,7 +1,7 @@
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, typeText } from '../../../test/controls';
+import { pressControl, resumeApp, typeText } from '../../../test/controls';
 import { renderApp } from '../../../test/renderApp';
 
 async function seedProjects(account) {
@@ -66,6 +66,16 @@ describe('Diary', () => {
     await jumpToDate(app, '2027-01-07');
 
     expect(await screen.findByRole('heading', { name: 'Thu 7 Jan' })).toBeOnTheScreen();
+  });
+
+  it('moves on to the new day when the app is resumed the next morning', async () => {
+    const app = await openDiary();
+
+    app.clock.setTime('2027-01-12T07:00:00.000Z');
+    resumeApp();
+
+    expect(await screen.findByRole('heading', { name: 'Today, Tue 12 Jan' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Yesterday, Mon 11 Jan' })).toBeOnTheScreen();
   });
 
   it('shows the number of open defects on the project’s card', async () => {

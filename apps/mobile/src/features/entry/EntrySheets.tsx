@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { TextEditSheet } from '../../ui/TextEditSheet';
+import { getTranscriptText } from './getTranscriptText';
 import {
   useDeleteEntryMutation,
   useEditTranscriptMutation,
@@ -38,7 +39,7 @@ export function TranscriptSheet({ entry, onClose }: EntryOverlayProps): ReactNod
       title={t('entry.transcript.edit')}
       label={t('entry.transcript.title')}
       hint={t('entry.transcript.editHint')}
-      initialText={entry.transcript?.text ?? ''}
+      initialText={entry.transcript ? getTranscriptText(entry.transcript) : ''}
       maxLength={MAX_TRANSCRIPT_LENGTH}
       isMultiline
       mutation={useEditTranscriptMutation(entry.id)}

@@ -77,15 +77,27 @@ it('says that no speech was detected in a silent clip', async () => {
   expect(await screen.findByText('No speech detected')).toBeOnTheScreen();
 });
 
-it('shows the spoken text when translation failed', async () => {
+function openUntranslatedEntry() {
   const failure = { status: 'failed', errorCode: 'translation_failed', isRetryable: false };
   const transcribe = async ({ entryId }) => ({ entryId, ...failure, original: 'Brak burty' });
-
-  await openEntry(() => ({ spokenLang: 'pl' }), {
+  return openEntry(() => ({ spokenLang: 'pl' }), {
     services: { createTranscriber: () => ({ transcribe }) },
   });
+}
+
+it('shows the spoken text when translation failed', async () => {
+  await openUntranslatedEntry();
 
   expect(await screen.findByText('Brak burty')).toBeOnTheScreen();
+});
+
+it('starts an edit from the spoken text when translation failed', async () => {
+  await openUntranslatedEntry();
+  await screen.findByText('Brak burty');
+
+  await pressControl('Edit transcript');
+
+  expect(await screen.findByDisplayValue('Brak burty')).toBeOnTheScreen();
 });
 
 it('deletes the entry after a confirmation', async () => {

@@ -7,7 +7,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { useLeftToRightRow } from '../../ui/layoutDirection';
 import { createStyles } from '../../ui/theme';
 import { TOUCH_TARGET_SIZE } from '../../ui/tokens';
-import { findCursor, sumDurations } from './useClipPlayer';
+import { findCursor, sumDurations } from './clipCursor';
 
 const BAR_PITCH = 6;
 const MIN_BAR_HEIGHT = 4;

@@ -4,19 +4,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { AudioPlaybackHandle } from '../../services';
 import { useServices } from '../../shell/servicesContext';
 import { useFileUriQuery, type FileSource } from '../media/queries';
+import { findCursor, START_CURSOR, sumDurations } from './clipCursor';
 
 export interface PlayableClip {
   source: FileSource;
   durationSec: number;
 }
-
-interface Cursor {
-  clipIndex: number;
-  /** The position inside that clip. */
-  offsetSec: number;
-}
-
-const START: Cursor = { clipIndex: 0, offsetSec: 0 };
 
 export interface ClipPlayer {
   status: 'paused' | 'loading' | 'playing' | 'notDownloaded' | 'failed';
@@ -29,25 +22,12 @@ export interface ClipPlayer {
   playback: ReactNode;
 }
 
-export function sumDurations(clips: { durationSec: number }[]): number {
-  return clips.reduce((totalSec, clip) => totalSec + clip.durationSec, 0);
-}
-
-export function findCursor(clips: { durationSec: number }[], positionSec: number): Cursor {
-  let offsetSec = Math.max(0, positionSec);
-  for (const [clipIndex, { durationSec }] of clips.entries()) {
-    if (offsetSec < durationSec) return { clipIndex, offsetSec };
-    offsetSec -= durationSec;
-  }
-  return START;
-}
-
 /** Plays `clips` as one recording. The calling component re-renders as the position moves. */
 export function useClipPlayer(clips: PlayableClip[], rate = 1): ClipPlayer {
   const { AudioPlayback, reportError } = useServices();
   const isFocused = useIsFocused();
   const playbackRef = useRef<AudioPlaybackHandle>(null);
-  const [cursor, setCursor] = useState(START);
+  const [cursor, setCursor] = useState(START_CURSOR);
   const [intent, setIntent] = useState<'idle' | 'play' | 'pause' | 'failed'>('idle');
   if (intent === 'play' && !isFocused) setIntent('pause');
 
@@ -63,7 +43,7 @@ export function useClipPlayer(clips: PlayableClip[], rate = 1): ClipPlayer {
 
   function playNextClip(): void {
     const clipIndex = cursor.clipIndex + 1;
-    setCursor(clipIndex < clips.length ? { clipIndex, offsetSec: 0 } : START);
+    setCursor(clipIndex < clips.length ? { clipIndex, offsetSec: 0 } : START_CURSOR);
     if (clipIndex === clips.length) setIntent('idle');
   }
 

@@ -1,4 +1,4 @@
-import type { ProjectDetails } from '@sitelog/core';
+import { pickChangedFields, type ProjectDetails } from '@sitelog/core';
 import type { Project } from '@sitelog/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +18,9 @@ export function EditProjectSheet({ project, onClose }: EditProjectSheetProps): R
 
   /** Sends only what the user changed, so that another phone's change to the rest survives. */
   function saveChanges(details: ProjectDetails): void {
-    const initialValues: Record<string, unknown> = initialDetails;
-    const changes = Object.entries(details).filter(([key, value]) => initialValues[key] !== value);
-    if (changes.length === 0) onClose();
-    else updateProject.mutate(Object.fromEntries(changes), { onSuccess: onClose });
+    const changes = pickChangedFields(initialDetails, details);
+    if (Object.keys(changes).length === 0) onClose();
+    else updateProject.mutate(changes, { onSuccess: onClose });
   }
 
   return (

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { loadNextPage } from '../../shell/loadNextPage';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -27,7 +28,8 @@ export function SearchScreen(): ReactNode {
   const [projectId, setProjectId] = useState(originProjectId);
   const [query, setQuery] = useState('');
   const isIndexing = useIsIndexing();
-  const { data, isPlaceholderData, hasNextPage, fetchNextPage } = useSearchQuery(query, projectId);
+  const searchQuery = useSearchQuery(query, projectId);
+  const { data, isPlaceholderData } = searchQuery;
   const projects = useProjectsQuery().data ?? [];
   const showsProjectNames = projectId === null && projects.length > 1;
 
@@ -94,7 +96,7 @@ export function SearchScreen(): ReactNode {
           header={header}
           placeholder={placeholder}
           maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={() => hasNextPage && void fetchNextPage()}
+          onEndReached={() => void loadNextPage(searchQuery)}
         />
       </KeyboardAvoidingView>
     </Screen>
