@@ -3,6 +3,12 @@ import type { Crew, Equipment } from '@sitelog/protocol';
 import type { DaySheetView } from '../daySheet/daySheetViews';
 import { createTable, type Columns, type CsvTable } from './csvTable';
 
+/** Null when crews were on site without any hours, since 0 would state that nobody worked. */
+function getLabourHours({ crews, totals }: DaySheetView): number | null {
+  const isUnrecorded = crews.length > 0 && crews.every((crew) => crew.hours === null);
+  return isUnrecorded ? null : totals.labourHours;
+}
+
 const DAY_SHEET_COLUMNS: Columns<DaySheetView> = {
   Date: (sheet) => sheet.date,
   Weather: (sheet) => sheet.weather,
@@ -10,7 +16,7 @@ const DAY_SHEET_COLUMNS: Columns<DaySheetView> = {
   'No work': (sheet) => sheet.isNoWorkDay,
   'No work reason': (sheet) => sheet.noWorkReason,
   People: (sheet) => sheet.totals.peopleCount,
-  'Labour hours': (sheet) => sheet.totals.labourHours,
+  'Labour hours': getLabourHours,
   'Equipment working hours': (sheet) => sheet.totals.workingHours,
   'Equipment idle hours': (sheet) => sheet.totals.idleHours,
   Note: (sheet) => sheet.note,

@@ -150,6 +150,15 @@ describe('tables', () => {
     expect(getRows('equipment.csv', ';')).toMatchObject([{ Equipment: 'Tower crane' }]);
   });
 
+  it('leaves a day’s labour hours empty when no crew has hours', async () => {
+    const { account, projectId } = await openTestProject();
+    await createTestCrew(account, { projectId, date: DATE }, { hours: null });
+
+    const { getRows } = await exportAndRead(account, projectId);
+
+    expect(getRows('day-sheets.csv')).toMatchObject([{ 'Labour hours': '' }]);
+  });
+
   it('writes each sign-off with its signature and the changes since', async () => {
     const { account, projectId } = await openTestProject();
     const day = { projectId, date: DATE };
