@@ -1,7 +1,8 @@
-import { buildReport } from '@sitelog/server/test/mutations';
 // Reports and annotations, with random bytes in place of a PDF or a rendered image.
 
 import { randomBytes, randomUUID } from 'node:crypto';
+
+import { buildReport } from '@sitelog/server/test/mutations';
 
 import { deleteReport, getEntry, revokeAudioLinks } from '../../../src';
 import { entries, projects, reports } from '../../../src/database/schema';
