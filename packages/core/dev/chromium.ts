@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
 const COMMAND_NAMES = [
@@ -19,9 +19,7 @@ export function findChromium(): string {
   throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
 }
 
-export async function launchChromium(args: string[] = []): Promise<Browser> {
-  // Playwright is slow to load, and does not load at all under `node --jitless`.
-  const { chromium } = await import('playwright-core');
+export function launchChromium(args: string[] = []): Promise<Browser> {
   // The caller handles signals, so that it can stop its other processes too.
   return chromium.launch({
     executablePath: findChromium(),

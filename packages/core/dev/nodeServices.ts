@@ -7,7 +7,6 @@ import {
   type BillingAccount,
   type CoreServices,
 } from '../src';
-import { createChromiumPrinter } from './chromiumPrinter';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createFakeRecorder } from './fakeRecorder';
 import { createMemorySecureStorage, createNodeAccountStorage } from './nodeStorage';
@@ -46,7 +45,13 @@ export function createNodeServices(options: NodeServiceOptions): CoreServices {
     recorder: createFakeRecorder(dataDirectory),
     locationProvider: createFakeLocationProvider(clock),
     imageProcessor: createSharpImageProcessor(dataDirectory),
-    printer: createChromiumPrinter(dataDirectory),
+    printer: {
+      async printToFile(html, layout) {
+        // Playwright is slow to load, and does not load at all under `node --jitless`.
+        const { createChromiumPrinter } = await import('./chromiumPrinter');
+        return createChromiumPrinter(dataDirectory).printToFile(html, layout);
+      },
+    },
     createTranscriber: createHttpTranscriber,
     createBilling: createStorelessBilling,
     ...overrides,
