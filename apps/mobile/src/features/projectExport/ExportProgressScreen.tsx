@@ -1,16 +1,9 @@
 import type { ExportProgress } from '@sitelog/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { BottomBar, Screen, ScreenBody } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { ProgressScreen } from '../../ui/ProgressScreen';
 import { ExportIllustration } from './ExportIllustration';
 
 interface ExportProgressScreenProps {
@@ -40,27 +33,13 @@ export function ExportProgressScreen({ progress, onCancel }: ExportProgressScree
   }
 
   return (
-    <Screen>
-      <ScreenHeader onExit={onCancel} />
-      <ScreenBody>
-        <EmptyState
-          illustration={<ExportIllustration />}
-          title={t('projectExport.progress.title')}
-          message={t('projectExport.progress.message')}
-        >
-          <View style={styles.progress}>
-            <ProgressBar label={getStatus()} fraction={getFraction(progress)} />
-            <Text aria-hidden variant="secondary" isTabular isCentered>
-              {getStatus()}
-            </Text>
-          </View>
-        </EmptyState>
-      </ScreenBody>
-      <BottomBar>
-        <Button label={t('common.cancel')} variant="outline" onPress={onCancel} />
-      </BottomBar>
-    </Screen>
+    <ProgressScreen
+      illustration={<ExportIllustration />}
+      title={t('projectExport.progress.title')}
+      message={t('projectExport.progress.message')}
+      status={getStatus()}
+      fraction={getFraction(progress)}
+      onCancel={onCancel}
+    />
   );
 }
-
-const styles = StyleSheet.create({ progress: { alignSelf: 'stretch', gap: SPACING.md } });
