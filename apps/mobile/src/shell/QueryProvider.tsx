@@ -1,6 +1,7 @@
 import { createBackgroundTask, isUnreachableError, type Store } from '@sitelog/core';
 import {
   MutationCache,
+  notifyManager,
   QueryClient,
   QueryClientProvider,
   type QueryFilters,
@@ -19,6 +20,9 @@ declare module '@tanstack/react-query' {
     mutationMeta: { showsOwnError?: boolean };
   }
 }
+
+// With the default timer, a double tap's second press can arrive before `isPending` is rendered.
+notifyManager.setScheduler(queueMicrotask);
 
 const DATABASE_QUERIES: QueryFilters = { predicate: (query) => !query.meta?.isExternal };
 

@@ -1,6 +1,6 @@
-import { getProject } from '@sitelog/core';
+import { getProject, listProjects } from '@sitelog/core';
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
 import { renderApp } from '../../../test/renderApp';
@@ -41,6 +41,19 @@ it('requires a name for a new project', async () => {
   await pressControl('Create project');
 
   expect(await screen.findByText(/Give the project a name/)).toBeOnTheScreen();
+});
+
+it('creates one project on a double tap', async () => {
+  const app = await renderApp();
+  await pressControl('New project');
+  await typeText('Project name', 'Dock Street');
+  const button = screen.getByRole('button', { name: 'Create project' });
+
+  await act(async () => fireEvent.press(button));
+  await act(async () => fireEvent.press(button));
+
+  await screen.findByRole('button', { name: 'Start log' });
+  expect(await listProjects(app.getAccount().store)).toHaveLength(1);
 });
 
 it('asks before closing a form with typed text', async () => {
