@@ -163,12 +163,14 @@ describe('photos', () => {
     expect(screen.getByText('Recording 0:03')).toBeVisible();
   });
 
-  it('removes a library photo', async () => {
+  it('removes a photo after a confirmation', async () => {
     const app = await openCapture(withoutRecording);
     app.photoPicker.queueLibraryPhoto();
     await pressControl('Choose from library');
 
     await pressControl('Photo 1, from the library');
+    await pressControl('Remove photo');
+    await screen.findByText('Remove this photo?');
     await pressControl('Remove photo');
 
     await waitFor(async () => expect((await app.getDraft()).photos).toEqual([]));

@@ -10,6 +10,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { ActionSheet } from '../../ui/ActionSheet';
 import { ChipRow } from '../../ui/Chip';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, useColors } from '../../ui/theme';
@@ -39,6 +40,7 @@ export function PhotoStrip({
   const colors = useColors();
   const removePhoto = useRemovePhotoMutation(projectId);
   const [menu, setMenu] = useState<{ photoId: string; title: string } | null>(null);
+  const [photoIdToRemove, setPhotoIdToRemove] = useState<string | null>(null);
 
   function renderPhoto({ id, copies, isImported }: DraftPhoto, index: number): ReactNode {
     const titleKey = isImported ? 'capture.photos.importedTitle' : 'capture.photos.title';
@@ -105,9 +107,22 @@ export function PhotoStrip({
               title: t('capture.photos.remove'),
               icon: Trash,
               isDanger: true,
-              onPress: () => removePhoto.mutate(menu.photoId),
+              onPress: () => setPhotoIdToRemove(menu.photoId),
             },
           ]}
+        />
+      )}
+      {photoIdToRemove !== null && (
+        <ConfirmDialog
+          title={t('capture.photos.removeTitle')}
+          message={t('capture.photos.removeMessage')}
+          confirmLabel={t('capture.photos.remove')}
+          isDestructive
+          onConfirm={() => {
+            removePhoto.mutate(photoIdToRemove);
+            setPhotoIdToRemove(null);
+          }}
+          onCancel={() => setPhotoIdToRemove(null)}
         />
       )}
     </View>

@@ -42,6 +42,8 @@ export const capture = {
     hint: 'Add up to {{max}} photos, even while you talk.',
     annotate: 'Mark up',
     remove: 'Remove photo',
+    removeTitle: 'Remove this photo?',
+    removeMessage: 'It will be deleted from SiteLog, with any mark-up.',
   },
   openSettings: 'Open Settings',
   cameraDenied: {
