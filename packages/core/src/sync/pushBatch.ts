@@ -15,7 +15,7 @@ import {
   type RejectedMutation,
 } from './mutationLog';
 import { listReferencedIds } from './rowReferences';
-import { updatePosition } from './syncPosition';
+import { selectPosition, updatePosition } from './syncPosition';
 
 /** The most that `appliedAtUs` and a separator add to a mutation's stored JSON. */
 const ENVELOPE_BYTES = 40;
@@ -25,6 +25,13 @@ type Rejections = [sequence: number, code: RejectedMutation['code']][];
 export interface Batch {
   mutations: QueuedMutation[];
   sizeBytes: number;
+  /** The body of the request, encoded early so that it can follow the previous answer at once. */
+  jsonText: string;
+}
+
+export async function encodeRequest(db: Database, mutations: object[]): Promise<string> {
+  const { epoch } = await selectPosition(db);
+  return JSON.stringify({ epoch: epoch ?? undefined, mutations });
 }
 
 /** Returns the oldest mutations outside `excluded` within both limits, and at least one if any. */
@@ -47,13 +54,16 @@ export async function selectBatch(
     .orderBy(asc(outbox.sequence))
     .limit(maxCount);
 
-  const batch: Batch = { mutations: [], sizeBytes: 0 };
+  const batch: Omit<Batch, 'jsonText'> = { mutations: [], sizeBytes: 0 };
   for (const row of rows) {
     if (batch.mutations.length > 0 && batch.sizeBytes + row.sizeBytes > maxBytes) break;
     batch.mutations.push(row);
     batch.sizeBytes += row.sizeBytes;
   }
-  return batch;
+  const mutations = batch.mutations.map(({ mutation, appliedAtUs }) =>
+    appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
+  );
+  return { ...batch, jsonText: await encodeRequest(db, mutations) };
 }
 
 /**

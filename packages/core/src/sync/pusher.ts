@@ -11,7 +11,13 @@ import { createTransferSizer } from '../api/transferSizer';
 import type { Store } from '../database/store';
 import type { Clock, CreateId } from '../ports';
 import { rejectMutations } from './mutationLog';
-import { findBlockedMutations, selectBatch, storePushResponse, type Batch } from './pushBatch';
+import {
+  encodeRequest,
+  findBlockedMutations,
+  selectBatch,
+  storePushResponse,
+  type Batch,
+} from './pushBatch';
 import { selectPosition } from './syncPosition';
 
 const FAILURE_COUNT_BEFORE_BISECTION = 3;
@@ -45,10 +51,8 @@ export function createPusher(
   const sizer = createTransferSizer(clock, MAX_BATCH_BYTES);
   let failureCount = 0;
 
-  async function sendMutations(mutations: object[], latestEpoch?: string): Promise<PushResponse> {
-    const epoch = latestEpoch ?? (await store.read(selectPosition)).epoch;
-    const json = { epoch: epoch ?? undefined, mutations };
-    return requestJson(api, { method: 'POST', path: '/sync/push', json }, pushResponseSchema);
+  function sendRequest(jsonText: string): Promise<PushResponse> {
+    return requestJson(api, { method: 'POST', path: '/sync/push', jsonText }, pushResponseSchema);
   }
 
   /** Returns the next batch to send, after setting aside what waits for a rejected mutation. */
@@ -62,12 +66,9 @@ export function createPusher(
     }
   }
 
-  async function sendBatch(batch: Batch, latestEpoch?: string): Promise<AnsweredBatch> {
-    const mutations = batch.mutations.map(({ mutation, appliedAtUs }) =>
-      appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
-    );
+  async function sendBatch(batch: Batch): Promise<AnsweredBatch> {
     const response = await sizer.measureTransfer(batch.sizeBytes, () =>
-      sendMutations(mutations, latestEpoch),
+      sendRequest(batch.jsonText),
     );
     return { batch, response };
   }
@@ -80,6 +81,8 @@ export function createPusher(
   /** Returns the batch that can follow `sentBatch` if the server applies all of that, or null. */
   function selectNextBatch(sentBatch: Batch): Promise<Batch | null> {
     return store.read(async (db) => {
+      // Every request after the first names the epoch, which the first one's answer brings.
+      if ((await selectPosition(db)).epoch === null) return null;
       const maxBytes = sizer.getSizeBytes();
       const batch = await selectBatch(db, MAX_PUSH_MUTATION_COUNT, maxBytes, sentBatch.mutations);
       if (batch.mutations.length === 0) return null;
@@ -96,7 +99,7 @@ export function createPusher(
     let previous: AnsweredBatch | undefined;
     for (;;) {
       const [sent, stored, next] = await Promise.allSettled([
-        sendBatch(batch, previous?.response.epoch),
+        sendBatch(batch),
         previous && storeAnswer(previous),
         selectNextBatch(batch),
       ]);
@@ -124,7 +127,8 @@ export function createPusher(
 
   /** Sends a write that changes nothing. It rejects during an outage, also one of writes only. */
   async function probeServer(): Promise<void> {
-    await sendMutations([{ id: createId(), name: 'updateUser', rowId: userId, values: {} }]);
+    const mutation = { id: createId(), name: 'updateUser', rowId: userId, values: {} };
+    await sendRequest(await store.read((db) => encodeRequest(db, [mutation])));
   }
 
   /** Pushes the mutations before the one that fails the oldest `count`, and rejects that one. */
