@@ -36,7 +36,6 @@ export const errorResponseSchema = z.object({
   /** Technical English for logs and developers. The app never shows it. */
   message: z.string(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /**
  * The server sets this header on every response. A response without it comes from a proxy or a

@@ -40,7 +40,7 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactNod
   );
 }
 
-export function SectionLabel({ text }: { text: string }): ReactNode {
+function SectionLabel({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   return (
     <Text role="heading" variant="secondaryStrong" color="secondaryText" style={styles.label}>

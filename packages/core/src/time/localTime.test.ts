@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { addDays, formatDuration, formatTime, toLocalDate } from './localTime';
+import { addDays, formatDateHeading, formatDuration, formatTime, toLocalDate } from './localTime';
 
 it('formats a time at the offset where it was recorded', () => {
   expect(formatTime('2027-01-11T13:00:00.000Z', 60, 'en-GB')).toBe('14:00');
@@ -8,6 +8,10 @@ it('formats a time at the offset where it was recorded', () => {
 
 it('takes the local date from the offset, not from UTC', () => {
   expect(toLocalDate('2027-01-11T23:30:00.000Z', 60)).toBe('2027-01-12');
+});
+
+it('starts a date heading with a capital letter', () => {
+  expect(formatDateHeading('2027-01-08', 'es', { weekday: 'long' })).toBe('Viernes');
 });
 
 it('adds days across the end of a month', () => {

@@ -39,6 +39,16 @@ export function formatLocalDate(
   return getDateFormat(locale, options).format(Date.parse(localDate));
 }
 
+/** Returns a date for a heading. Spanish, French and Polish write weekdays in lower case. */
+export function formatDateHeading(
+  localDate: string,
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const text = formatLocalDate(localDate, locale, options);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Returns `0:24`, `10:00` or `1:02:03`. */
 export function formatDuration(durationSec: number): string {
   const [hours, minutes, seconds] = [durationSec / 3600, (durationSec / 60) % 60, durationSec % 60];

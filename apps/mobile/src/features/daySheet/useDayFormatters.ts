@@ -1,6 +1,6 @@
 import {
   convertFromCelsius,
-  formatLocalDate,
+  formatDateHeading,
   getTemperatureUnit,
   getToday,
   type TemperatureUnit,
@@ -43,7 +43,7 @@ export function useDayFormatters(): DayFormatters {
     formatLongDate(localDate) {
       const isThisYear = localDate.slice(0, 4) === getToday(clock).slice(0, 4);
       const options = isThisYear ? LONG_DATE : { ...LONG_DATE, year: 'numeric' as const };
-      return formatLocalDate(localDate, locale, options);
+      return formatDateHeading(localDate, locale, options);
     },
     formatWeather(sheet) {
       const weather = sheet.weather && t(`daySheet.weather.${sheet.weather}`);

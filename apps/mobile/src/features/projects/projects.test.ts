@@ -90,6 +90,16 @@ it('archives a project without a swipe', async () => {
   expect(await screen.findByRole('button', { name: 'Archived, 1' })).toBeOnTheScreen();
 });
 
+it('archives a project with a swipe', async () => {
+  await renderApp({ seed: seedDiary });
+  await screen.findByText('Dock Street');
+
+  fireEvent(screen.getByText('Dock Street'), 'swipeableWillOpen');
+  await pressControl('Archive');
+
+  expect(await screen.findByRole('button', { name: 'Archived, 1' })).toBeOnTheScreen();
+});
+
 it('restores a project from the archive', async () => {
   await renderApp({ seed: seedDiary });
   await pressControl('Actions for Dock Street');

@@ -1,6 +1,6 @@
 import { getUser } from '@sitelog/core';
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { approvePendingPurchases } from '../../../dev/fakeBilling';
 import { pressControl, typeText } from '../../../test/controls';
@@ -24,6 +24,17 @@ describe('Settings', () => {
     const otherApp = await renderApp({ email: app.email });
 
     expect(await getUser(otherApp.getAccount().store)).toMatchObject({ defaultSpokenLang: 'pl' });
+  });
+
+  it('lists a recently chosen language first in the picker', async () => {
+    await renderApp({ url: '/settings' });
+    await pressControl(/^Spoken language/);
+    await pressControl(/^Polski/, 'radio');
+    await screen.findByRole('button', { name: 'Spoken language, Polski' });
+
+    await pressControl(/^Transcript language/);
+
+    await waitFor(() => expect(screen.getAllByRole('radio')[1]).toHaveAccessibleName(/^Polski/));
   });
 
   it('says before signing out that unsynced entries stay on the phone', async () => {

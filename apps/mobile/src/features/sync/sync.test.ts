@@ -1,7 +1,7 @@
 import { deleteProject, getDiaryPage, updateCompanyName, updatePreferences } from '@sitelog/core';
 import { createTestCrew } from '@sitelog/core/test/dayFactories';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/controls';
 import { seedTwoProjects } from '../../../test/diaryDriver';
@@ -56,6 +56,17 @@ it('names a waiting day sheet and company profile', async () => {
 
   expect(await screen.findByRole('button', { name: /^Day sheet for .*2026/ })).toBeOnTheScreen();
   expect(screen.getByText('Company name and logo')).toBeOnTheScreen();
+});
+
+it('shows another phone’s project after a pull to refresh', async () => {
+  const app = await renderApp();
+  const emptyTitle = await screen.findByText('Create your first project');
+  await app.getAccount().sync.syncNow();
+  await changeOnOtherPhone(app.email, seedPhotoEntry);
+
+  fireEvent(emptyTitle, 'refresh');
+
+  expect(await screen.findByText('Canal Wharf')).toBeOnTheScreen();
 });
 
 it('says that photos wait for Wi-Fi', async () => {

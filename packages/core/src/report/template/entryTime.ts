@@ -1,10 +1,10 @@
 import type { Entry } from '@sitelog/protocol';
 
-import { formatLocalDate, formatTime, toLocalDate } from '../../time/localTime';
+import { formatDateHeading, formatLocalDate, formatTime, toLocalDate } from '../../time/localTime';
 import { LONG_DATE_FORMAT, SHORT_DATE_FORMAT } from '../reportLocale';
 
 export function formatDayTitle(date: string, locale: string): string {
-  return formatLocalDate(date, locale, { weekday: 'long', ...LONG_DATE_FORMAT });
+  return formatDateHeading(date, locale, { weekday: 'long', ...LONG_DATE_FORMAT });
 }
 
 export function formatDateTime(timestamp: string, tzOffsetMin: number, locale: string): string {

@@ -117,7 +117,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .photo .photo-caption + .note { margin-top: 1pt; }
 .photo-unavailable { padding: 40pt 12pt; border: 0.75pt dashed #8a949e; border-radius: 3pt; text-align: center; }
 
-.sign-off { margin-top: 14pt; padding-top: 4pt; border-top: 0.75pt solid #14171a; }
+.sign-off { page-break-before: avoid; margin-top: 14pt; padding-top: 4pt; border-top: 0.75pt solid #14171a; }
 .sign-off-signer { display: flex; justify-content: space-between; align-items: center; min-height: 54pt; }
 .sign-off-signer > div { min-width: 0; margin-inline-end: 12pt; }
 .sign-off-signer p { color: #4c535a; }
