@@ -28,9 +28,16 @@ export async function upsertRows(
       return [field, isUploadTime ? sql`coalesce(${pulledValue}, ${column})` : pulledValue];
     });
 
+  // Each tuple is converted to JSONB once, or every `->>` would start from its text again.
+  // Without `where`, SQLite reads the `on` of `on conflict` as part of a join.
+  const newRows = sql`
+    with tuples as materialized (
+      select jsonb(value) as value from json_each(${JSON.stringify(tuples)})
+    )
+    select ${values} from tuples where true`;
+
   await db
     .insert(table)
-    // Without `where`, SQLite reads the `on` of `on conflict` as part of a join.
-    .select(sql`select ${values} from json_each(${JSON.stringify(tuples)}) where true`)
+    .select(newRows)
     .onConflictDoUpdate({ target: SYNCED_TABLES[tableName].id, set: Object.fromEntries(updates) });
 }
