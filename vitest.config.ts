@@ -10,7 +10,7 @@ export default defineConfig({
       {
         test: {
           name: 'node',
-          include: ['{packages,apps/server,scripts}/**/*.test.ts'],
+          include: ['{packages,apps/server,scripts,bench}/**/*.test.ts'],
           exclude: ['**/node_modules/**', '**/*.engines.test.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
