@@ -76,6 +76,10 @@ export const scenes: Scenes = {
 
     await phone.page.unrouteAll();
     await phone.press('Sync now');
+    // The arriving transcript queues the entry once more.
+    await phone.press('Back');
+    await phone.page.getByText(/Transcript pending|Transcribing/).waitFor({ state: 'hidden' });
+    await phone.open('/sync');
     await phone.waitForText('Everything is backed up');
   },
 };

@@ -31,9 +31,9 @@ export function ScreenList<Item>({
     <FlashList
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
-        <View style={[styles.header, isEmpty && styles.filling]}>
-          {header}
-          {isEmpty && placeholder}
+        <View style={isEmpty && styles.filling}>
+          <View style={styles.section}>{header}</View>
+          {isEmpty && <View style={[styles.section, styles.filling]}>{placeholder}</View>}
         </View>
       }
       ListHeaderComponentStyle={isEmpty && styles.filling}
@@ -50,7 +50,7 @@ export function ScreenList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  section: { gap: SPACING.md, paddingBottom: SPACING.md },
   filling: { flexGrow: 1 },
   separator: { height: SPACING.md },
   footer: { gap: SPACING.md, paddingTop: SPACING.md },

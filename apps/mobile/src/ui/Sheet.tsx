@@ -59,7 +59,7 @@ export function Sheet(props: SheetProps): ReactNode {
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.titleBar}>
                 <View style={styles.handle} />
-                <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+                <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                   {title}
                 </Text>
                 <IconButton label={t('common.close')} icon={X} onPress={requestClose} />
@@ -100,6 +100,7 @@ const useStyles = createStyles((colors) => ({
     paddingTop: SPACING.lg,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   handle: {
     position: 'absolute',
     top: SPACING.sm,

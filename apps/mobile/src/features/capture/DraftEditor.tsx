@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { CaptureControls } from './CaptureControls';
 import { CameraDeniedDialog, LeaveDialog } from './CaptureDialogs';
 import { CaptureNotice } from './CaptureNotice';
@@ -40,9 +41,9 @@ export function DraftEditor({
   const recording = useRecording(projectId, problems);
   const picking = usePhotoPicking(projectId, draft.photos.length, problems);
   const hasMedia = recording.isRecording || hasDraftMedia(draft);
-  // An idle meter would push these photos out of view on a small phone.
-  const hasOnlyPhotos =
-    !recording.isRecording && draft.clips.length === 0 && draft.photos.length > 0;
+  const hasOnlyPhotos = draft.clips.length === 0 && draft.photos.length > 0;
+  // An idle meter would push the clips and photos out of view on a small phone.
+  const isIdleMeterHidden = useIsCompactHeight() ? hasMedia : hasOnlyPhotos;
   const closing = useDraftClosing(projectId, hasMedia, problems);
   const linkDefect = useLinkDefectMutation(projectId);
   const [recoveredDraftTime] = useState(hasMedia ? draft.recordedAt : null);
@@ -87,7 +88,7 @@ export function DraftEditor({
         <View style={styles.status}>
           <RecordingTimer recording={recording} clips={draft.clips} />
           <LocationStatus projectId={projectId} location={hasMedia ? draft.location : null} />
-          {!hasOnlyPhotos && (
+          {(recording.isRecording || !isIdleMeterHidden) && (
             <LevelMeter isRecording={recording.isRecording} lastClip={draft.clips.at(-1)} />
           )}
         </View>

@@ -2,15 +2,14 @@ import { formatDuration, type DraftContent } from '@sitelog/core';
 import { MAX_CLIP_DURATION_SEC } from '@sitelog/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { FIXED_COLORS, FONTS, RADIUS, SPACING } from '../../ui/tokens';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { sumDurations } from '../player/clipCursor';
 import { useCaptureState } from './useCaptureState';
 import type { Recording } from './useRecording';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 export function RecordingDot(): ReactNode {
   return <View style={styles.dot} />;
@@ -25,7 +24,7 @@ interface RecordingTimerProps {
 export function RecordingTimer({ recording, clips }: RecordingTimerProps): ReactNode {
   const { isRecording, isEnding, isMicrophoneDenied } = recording;
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const elapsedSec = useCaptureState((state) => state.elapsedSec);
   const totalSec = sumDurations(clips);
   const color = isEnding ? 'warning' : 'text';

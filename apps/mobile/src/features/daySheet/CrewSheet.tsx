@@ -6,11 +6,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FieldPair } from '../../ui/FieldPair';
 import { createOptionalField } from '../../ui/formFields';
 import { FormField } from '../../ui/TextField';
 import { createNumberField } from './createNumberField';
 import { useSaveCrewMutation, useSuggestionsQuery } from './queries';
-import { FieldPair, HoursField, NameField } from './RowFormFields';
+import { HoursField, NameField } from './RowFormFields';
 import { RowFormSheet } from './RowFormSheet';
 import { useDayFormatters } from './useDayFormatters';
 

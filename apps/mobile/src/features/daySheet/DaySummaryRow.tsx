@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '45%' },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '50%' },
   linkLabel: { flexShrink: 1 },
 });

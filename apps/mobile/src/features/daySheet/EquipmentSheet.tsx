@@ -6,9 +6,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FieldPair } from '../../ui/FieldPair';
 import { createNumberField } from './createNumberField';
 import { useSaveEquipmentMutation, useSuggestionsQuery } from './queries';
-import { FieldPair, HoursField, NameField } from './RowFormFields';
+import { HoursField, NameField } from './RowFormFields';
 import { RowFormSheet } from './RowFormSheet';
 import { useDayFormatters } from './useDayFormatters';
 

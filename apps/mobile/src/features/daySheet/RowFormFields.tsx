@@ -2,11 +2,10 @@ import { filterNameSuggestions } from '@sitelog/core';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Chip, ChipRow } from '../../ui/Chip';
 import { FormField } from '../../ui/TextField';
-import { createStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useDayFormatters } from './useDayFormatters';
 
@@ -30,7 +29,6 @@ export function NameField<Values extends FieldValues, Output>({
   onSuggestionPress,
   ...props
 }: NameFieldProps<Values, Output>): ReactNode {
-  const styles = useStyles();
   const { field } = useController({ control: props.control, name: props.name });
   const matches = filterNameSuggestions(suggestions, field.value);
   return (
@@ -73,21 +71,6 @@ export function HoursField<Values extends FieldValues, Output>(
   );
 }
 
-/** Two short fields side by side, which keeps the form above the keyboard on a small phone. */
-export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.pair}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.divider} />
-      <View style={styles.half}>{children[1]}</View>
-    </View>
-  );
-}
-
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   suggestions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  pair: { flexDirection: 'row' },
-  half: { flex: 1 },
-  divider: { width: 1, backgroundColor: colors.divider },
-}));
+});

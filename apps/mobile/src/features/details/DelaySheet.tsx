@@ -4,12 +4,12 @@ import { entryDetailsSchema, MAX_DELAY_MIN, MAX_LINE_LENGTH, type Entry } from '
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/Card';
 import { Chip, ChipRow } from '../../ui/Chip';
+import { FieldPair } from '../../ui/FieldPair';
 import { createOptionalField } from '../../ui/formFields';
 import { SaveErrorNotice } from '../../ui/SaveErrorNotice';
 import { Sheet } from '../../ui/Sheet';
@@ -46,6 +46,19 @@ export function DelaySheet({ entry, onClose }: { entry: Entry; onClose(): void }
     updateDetails.mutate(changes, { onSuccess: onClose });
   });
 
+  function renderDurationField(part: 'hours' | 'minutes'): ReactNode {
+    return (
+      <FormField
+        control={control}
+        name={`delayMin.${part}`}
+        label={t(`details.delay.${part}`)}
+        placeholder="0"
+        invalidMessage={t(`details.delay.${part}Invalid`, { max: MAX_DELAY_MIN / 60 })}
+        inputMode="decimal"
+      />
+    );
+  }
+
   return (
     <Sheet
       title={t('details.categories.delay')}
@@ -76,20 +89,10 @@ export function DelaySheet({ entry, onClose }: { entry: Entry; onClose(): void }
         ))}
       </ChipRow>
       <ListGroup>
-        <View style={styles.duration}>
-          {(['hours', 'minutes'] as const).map((part) => (
-            <View key={part} style={styles.part}>
-              <FormField
-                control={control}
-                name={`delayMin.${part}`}
-                label={t(`details.delay.${part}`)}
-                placeholder="0"
-                invalidMessage={t(`details.delay.${part}Invalid`, { max: MAX_DELAY_MIN / 60 })}
-                inputMode="decimal"
-              />
-            </View>
-          ))}
-        </View>
+        <FieldPair>
+          {renderDurationField('hours')}
+          {renderDurationField('minutes')}
+        </FieldPair>
         <FormField
           control={control}
           name="delayCause"
@@ -102,5 +105,3 @@ export function DelaySheet({ entry, onClose }: { entry: Entry; onClose(): void }
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ duration: { flexDirection: 'row' }, part: { flex: 1 } });

@@ -15,6 +15,7 @@ import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/tokens';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { LegalLinks } from '../settings/LegalLinks';
 import { BillingNotice } from './BillingNotice';
 import { OPTION_HEIGHT, PackageOptions } from './PackageOptions';
@@ -24,6 +25,7 @@ export function ProOffer({ isAtLimit }: { isAtLimit: boolean }): ReactNode {
   const { t } = useTranslation();
   const { data: packages = [], isFetching, refetch } = usePackagesQuery();
   const billing = useBillingMutation();
+  const isCompact = useIsCompactHeight();
   const [period, setPeriod] = useState<BillingPackage['period']>('annual');
   const selected = packages.find((candidate) => candidate.period === period) ?? packages[0];
   const isUnavailable = !selected && !isFetching;
@@ -43,9 +45,11 @@ export function ProOffer({ isAtLimit }: { isAtLimit: boolean }): ReactNode {
         />
       </ScreenHeader>
       <ScreenBody>
-        <View style={styles.cover}>
-          <DrawnCover variant={0} />
-        </View>
+        {!isCompact && (
+          <View style={styles.cover}>
+            <DrawnCover variant={0} />
+          </View>
+        )}
         <ScreenTitle
           title={t('paywall.title')}
           subtitle={

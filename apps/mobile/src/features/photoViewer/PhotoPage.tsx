@@ -96,7 +96,7 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
           </View>
         )}
         <PhotoCaption photo={photo} />
-        <Text variant="secondary" isCentered>
+        <Text variant="secondary" isCentered style={styles.dateTime}>
           {t(photo.isImported ? 'entry.photos.imported' : 'entry.photos.taken', { dateTime })}
         </Text>
         <View style={styles.row}>
@@ -132,5 +132,6 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  dateTime: { marginBottom: SPACING.sm },
   main: { flex: 1 },
 });

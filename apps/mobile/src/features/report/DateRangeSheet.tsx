@@ -27,7 +27,7 @@ export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps
     <Sheet
       title={t('report.period.title')}
       onClose={onClose}
-      footer={<Button label={t('common.done')} variant="strong" onPress={onClose} />}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <ListGroup>
         {RANGE_ENDS.map((end) => (
