@@ -47,6 +47,9 @@ export const scenes: Scenes = {
       ],
     });
     await phone.waitForText('2 entries waiting to sync');
+    // On a small phone the list scrolls when the projects change order.
+    await phone.page.mouse.move(160, 300);
+    await phone.page.mouse.wheel(0, -1000);
     await capture('projects-offline');
 
     const card = await phone.page.getByText('Dock Street Block B').boundingBox();

@@ -100,7 +100,7 @@ const useStyles = createStyles((colors) => ({
     paddingTop: SPACING.lg,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   handle: {
     position: 'absolute',
     top: SPACING.sm,
