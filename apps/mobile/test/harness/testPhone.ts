@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createHttpTranscriber } from '@sitelog/core';
+import { createChromiumPrinter } from '@sitelog/core/dev/chromiumPrinter';
 import { createFakeLocationProvider } from '@sitelog/core/dev/fakeLocationProvider';
 import { createFakeRecorder } from '@sitelog/core/dev/fakeRecorder';
 import { createNodeServices } from '@sitelog/core/dev/nodeServices';
@@ -74,6 +75,8 @@ export function createTestPhone(options: PhoneOptions = {}) {
     fetch: network.fetch,
     connectivity: network.connectivity,
     reportError: (error) => void reportedErrors.push(error),
+    // The default loads it with a dynamic import, which Jest does not support.
+    printer: createChromiumPrinter(directory),
     annotationRenderer: createSharpAnnotationRenderer(directory),
     recorder: {
       stop: recorder.stop,
