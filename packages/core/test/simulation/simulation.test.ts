@@ -12,6 +12,7 @@ import { runSchedule } from './runSchedule';
 
 const seed = Number(process.env.SIMULATION_SEED ?? 1);
 const runCount = Number(process.env.SIMULATION_RUN_COUNT ?? 12);
+const CONTENDED_RUN_COUNT = 4;
 const TIMEOUT_PER_RUN_MS = 60_000;
 
 const server = useTestServer({ runsWorkers: false });
@@ -39,5 +40,25 @@ it(
       numRuns: runCount,
       unbiased: true,
     });
+  },
+);
+
+// Among all the actions, an edit between another phone's lost response and its retry is too rare.
+const contendedAction = fc.oneof(
+  ...[...projectActions, ...phoneActions].filter(({ name }) =>
+    ['editProject', 'losePushResponses'].includes(name),
+  ),
+);
+
+it(
+  'loses no edit when phones change one row and repeat their pushes',
+  { timeout: (CONTENDED_RUN_COUNT + 100) * TIMEOUT_PER_RUN_MS },
+  async () => {
+    const contendedSchedule = fc.array(contendedAction, { minLength: 30, maxLength: 30 });
+    const property = fc.asyncProperty(contendedSchedule, (actions) =>
+      runSchedule(server, 'pro', actions),
+    );
+
+    await fc.assert(property, { seed, numRuns: CONTENDED_RUN_COUNT, unbiased: true });
   },
 );

@@ -14,7 +14,7 @@ export function defineAction(name, weight, parameters, run) {
       run: (world, phone) => run(world, phone, values),
       [fc.toStringMethod]: () => `${name}(${JSON.stringify(values)})`,
     }));
-  return { weight, arbitrary };
+  return { name, weight, arbitrary };
 }
 
 /** Small, so that phones often choose the same row. */
