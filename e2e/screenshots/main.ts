@@ -6,8 +6,9 @@ import type { Browser } from 'playwright-core';
 
 import { exitWithError, StartupError } from '../../apps/server/src/config/startupError';
 import { checkChromium } from '../../scripts/dev/checkChromium';
-import { launchBrowser } from '../support/browser';
+import { DEFAULT_LOCALE, launchBrowser } from '../support/browser';
 import { obtainPreview } from '../support/devProcess';
+import { listLayoutProblems } from '../support/layoutProblems';
 import { openPhone, type PhoneOptions } from '../support/phone';
 import { captureScreen, type Theme } from './capture';
 import type { Scenes } from './scene';
@@ -43,12 +44,13 @@ async function runScene(
   const getPath = (stem: string) => path.join(options.outputDirectory, `${stem}.png`);
   const phone = await openPhone(browser, options);
 
-  async function capture(captureName: string) {
-    for (const theme of themes) {
-      await captureScreen(phone.page, theme, getPath(`${captureName}-${theme}`));
-    }
-    console.log(captureName);
-  }
+  const capture = (captureName: string) =>
+    phone.runInLocale(async () => {
+      for (const theme of themes) {
+        await captureScreen(phone.page, theme, getPath(`${captureName}-${theme}`));
+      }
+      console.log([captureName, ...(await listLayoutProblems(phone.page))].join('\n  '));
+    });
 
   try {
     await run(phone, capture);
@@ -85,7 +87,7 @@ new Command('npm run screenshots --')
   .option('--filter <pattern>', 'a regular expression for scene names', '')
   .option('--width <points>', "the phone's width, such as 320 or 430", Number, 390)
   .addOption(new Option('--theme <theme>', 'one theme only').choices(['light', 'dark']))
-  .option('--locale <tag>', "the phone's language", 'en-GB')
+  .option('--locale <tag>', "the phone's language", DEFAULT_LOCALE)
   .option('--text-scale <factor>', 'the system text size, 2 for 200%', Number, 1)
   .option('--pixel-ratio <factor>', 'pixels per point', Number, 2)
   .addOption(new Option('--preview-url <url>', 'use a running preview').env('PREVIEW_URL'))

@@ -2,6 +2,8 @@ import type { Browser, BrowserContext, BrowserContextOptions } from 'playwright-
 
 import { launchChromium } from '../../packages/core/dev/chromium';
 
+export const DEFAULT_LOCALE = 'en-GB';
+
 const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 120_000;
 
@@ -18,7 +20,7 @@ export async function createContext(
   browser: Browser,
   options: BrowserContextOptions,
 ): Promise<BrowserContext> {
-  const context = await browser.newContext({ locale: 'en-GB', ...options });
+  const context = await browser.newContext({ locale: DEFAULT_LOCALE, ...options });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   // Without Metro's sockets, saving a source file does not reload the page during a run.

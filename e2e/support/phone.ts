@@ -6,14 +6,14 @@ import type { DevControls } from '../../apps/mobile/dev/browser/devControls';
 import { PHONE_WINDOW_NAME } from '../../apps/mobile/dev/browser/phoneRemote';
 import type { SetupRequest } from '../../apps/mobile/dev/demo/accountSetup';
 import { API_HEADER_NAME, ERROR_STATUSES, type ErrorCode } from '../../packages/protocol/src';
-import { createContext } from './browser';
+import { createContext, DEFAULT_LOCALE } from './browser';
 
 const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 640, 390: 844, 430: 932 };
 
 export interface PhoneOptions {
   previewUrl: string;
   width?: number;
-  /** The phone's language, which the app follows. */
+  /** The phone's language. It sets the layout direction, and the texts in `runInLocale`. */
   locale?: string;
   textScale?: number;
   pixelRatio?: number;
@@ -25,7 +25,7 @@ export function createEmail(): string {
   return `site.${randomUUID().slice(0, 8)}@example.com`;
 }
 
-async function loadPhoneWindow(page: Page, url: string, textScale: number) {
+async function loadPhoneWindow(page: Page, url: string, fontScale: number) {
   const bundleResponse = page.waitForResponse(/\.bundle/, { timeout: 0 });
   await page.goto(url);
   const response = await bundleResponse;
@@ -34,14 +34,21 @@ async function loadPhoneWindow(page: Page, url: string, textScale: number) {
     throw new Error(`Metro could not bundle the app: ${message}`);
   }
   await page.waitForFunction(() => window.phone);
-  await page.addStyleTag({
-    content: `#root, [aria-modal] { text-size-adjust: ${textScale * 100}% }`,
-  });
+  await page.evaluate((fontScale) => {
+    window.phone?.controls.device.setState({ fontScale });
+    return window.phone?.showLanguage('en');
+  }, fontScale);
 }
 
 /** Starts the app on an empty phone, without the preview page around it. */
 export async function openPhone(browser: Browser, options: PhoneOptions) {
-  const { previewUrl, width = 390, locale = 'en-GB', textScale = 1, pixelRatio = 1 } = options;
+  const {
+    previewUrl,
+    width = 390,
+    locale = DEFAULT_LOCALE,
+    textScale = 1,
+    pixelRatio = 1,
+  } = options;
   const context = await createContext(browser, {
     viewport: { width, height: HEIGHTS_BY_WIDTH[width] ?? 844 },
     deviceScaleFactor: pixelRatio,
@@ -49,6 +56,10 @@ export async function openPhone(browser: Browser, options: PhoneOptions) {
     locale,
   });
   await context.addInitScript(`window.name = '${PHONE_WINDOW_NAME}'`);
+  await context.addInitScript(
+    (languages) => Object.defineProperty(navigator, 'languages', { value: languages }),
+    [locale, DEFAULT_LOCALE],
+  );
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`Uncaught in the app: ${error.stack}`));
   page.on('console', (message) => {
@@ -60,6 +71,9 @@ export async function openPhone(browser: Browser, options: PhoneOptions) {
   const matchPath = (pathPrefix: string) => (url: URL) => url.pathname.startsWith(pathPrefix);
   const setUp = (request: SetupRequest) =>
     page.evaluate((request) => window.phone?.setUpAccount(request) ?? [], request);
+
+  const showLanguage = (tag: string) =>
+    page.evaluate((tag) => window.phone?.showLanguage(tag), tag);
 
   return {
     page,
@@ -81,6 +95,12 @@ export async function openPhone(browser: Browser, options: PhoneOptions) {
         name,
         changes,
       ] as const),
+
+    /** Shows the phone's language during `action`. Otherwise controls are found in English. */
+    async runInLocale<Result>(action: () => Promise<Result>) {
+      await showLanguage(locale);
+      return action().finally(() => showLanguage('en'));
+    },
 
     getSignInCode: (address = email) =>
       page.evaluate((address) => window.phone?.fetchSignInCode(address) ?? '', address),

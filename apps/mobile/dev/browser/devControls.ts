@@ -9,6 +9,8 @@ export interface DeviceSettings extends Record<PermissionName, PermissionStatus>
   gps: 'available' | 'searching' | 'off';
   /** Replaces the browser's estimate of the free disk space. */
   availableBytes: number | null;
+  /** The system's text size, 2 for 200%. */
+  fontScale: number;
 }
 
 /** Regular expressions for SQL statements, with which a test reaches loading and error states. */
@@ -41,6 +43,7 @@ export function createDevControls(): DevControls {
     location: 'undetermined',
     gps: 'available',
     availableBytes: null,
+    fontScale: 1,
   }));
   return {
     device: persistStore('dev.device', device),

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { create } from 'zustand';
 
 import type { LayoutDirection } from '../../src/services';
 
-const useLayoutDirection = create<{ dir: LayoutDirection }>(() => ({ dir: 'ltr' }));
+const useLayoutDirection = create<{ dir?: LayoutDirection }>(() => ({}));
 
-/** A page changes its direction without a reload. */
+/** The first call precedes the first screen. A later change reloads the app, as on a phone. */
 export async function applyLayoutDirection(dir: LayoutDirection): Promise<void> {
+  const currentDir = useLayoutDirection.getState().dir;
+  if (currentDir !== undefined && currentDir !== dir) return location.reload();
+
+  // react-native-web leaves this constant out, and libraries read it as the screens load.
+  I18nManager.isRTL = dir === 'rtl';
   document.documentElement.dir = dir;
   useLayoutDirection.setState({ dir });
 }

@@ -14,6 +14,8 @@ export interface PhoneRemote {
   fetchSignInCode(email: string): Promise<string>;
   interruptRecording(): void;
   openRoute(path: string): void;
+  /** Changes the texts until the next launch, and leaves the layout direction as it is. */
+  showLanguage(localeTag: string): Promise<void>;
 }
 
 declare global {

@@ -4,7 +4,9 @@ import { registerRootComponent } from 'expo';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { createRoot } from 'react-dom/client';
+import { useTranslation } from 'react-i18next';
 
+import { selectInterfaceLanguage } from '../../src/i18n/interfaceLanguage';
 import { createApp } from '../../src/shell/createApp';
 import { useAccountManager, useServices } from '../../src/shell/servicesContext';
 import { setUpAccount } from '../demo/accountSetup';
@@ -15,6 +17,7 @@ import { createDevControls, type DevControls } from './devControls';
 import { DirectionRoot } from './layoutDirection';
 import { PHONE_READY_EVENT } from './phoneRemote';
 import { createRecorder, type BrowserRecorder } from './recorder';
+import { TextScaleRoot } from './textScale';
 
 interface RemoteBridgeProps {
   controls: DevControls;
@@ -25,6 +28,7 @@ interface RemoteBridgeProps {
 function RemoteBridge({ controls, recorder }: RemoteBridgeProps): null {
   const services = useServices();
   const accountManager = useAccountManager();
+  const { changeLanguage } = useTranslation().i18n;
   useEffect(() => {
     window.phone = {
       controls,
@@ -32,9 +36,10 @@ function RemoteBridge({ controls, recorder }: RemoteBridgeProps): null {
       fetchSignInCode,
       interruptRecording: recorder.interrupt,
       openRoute: (path) => router.push(path as Href),
+      showLanguage: async (tag) => void (await changeLanguage(selectInterfaceLanguage([tag]))),
     };
     window.frameElement?.dispatchEvent(new Event(PHONE_READY_EVENT));
-  }, [accountManager, controls, recorder, services]);
+  }, [accountManager, changeLanguage, controls, recorder, services]);
   return null;
 }
 
@@ -54,7 +59,9 @@ export function startPhone(): void {
   const App = createApp(async () => services, bridge);
   registerRootComponent(() => (
     <DirectionRoot>
-      <App />
+      <TextScaleRoot device={controls.device}>
+        <App />
+      </TextScaleRoot>
     </DirectionRoot>
   ));
 }

@@ -28,7 +28,7 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
         </View>
       )}
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" isCentered style={styles.title}>
+        <Text role="heading" variant="largeHeading" isCentered>
           {title}
         </Text>
         <Text color="secondaryText" isCentered>
@@ -52,5 +52,4 @@ const useStyles = createStyles((colors) => ({
   },
   disc: { padding: 28, borderRadius: RADIUS.full, backgroundColor: colors.accent },
   texts: { gap: SPACING.sm, maxWidth: 340 },
-  title: { fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
 }));

@@ -1,17 +1,14 @@
-import { Children, type ReactNode } from 'react';
-import {
-  Text as NativeText,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Children, use, type ReactNode } from 'react';
+import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { SystemTextContext } from './systemText';
 import { useColors } from './theme';
 import { FONTS, TYPOGRAPHY, type ColorName } from './tokens';
 
 /** Titles are large already, and at twice their size one word would not fit a line. */
 const MAX_TITLE_SCALE = 1.4;
 
+const ARABIC_LINE_HEIGHT_RATIO = 1.5;
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
 /** Coordinates, timers and codes have no letter from which iOS could tell their direction. */
 const ONLY_NUMBERS = /^[\d\s.,:+\-−×]+$/;
@@ -22,10 +19,15 @@ function getPlainText(children: ReactNode): string {
     .join('');
 }
 
-/** Inter has no Arabic letters, and letter spacing would break their joins. */
+/** Inter has no Arabic letters. Spacing would break their joins, and a tight line cuts them off. */
 function getArabicStyle(variant: keyof typeof TYPOGRAPHY): TextStyle {
-  const fontWeight = TYPOGRAPHY[variant].fontFamily === FONTS.regular ? 'normal' : 'bold';
-  return { fontFamily: 'System', fontWeight, letterSpacing: 0 };
+  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  return {
+    fontFamily: 'System',
+    fontWeight: fontFamily === FONTS.regular ? 'normal' : 'bold',
+    letterSpacing: 0,
+    lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO),
+  };
 }
 
 interface TextProps extends NativeTextProps {
@@ -44,6 +46,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const { Text: NativeText } = use(SystemTextContext);
   const colors = useColors();
   const text = getPlainText(props.children);
   return (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import type { TextStyle, ViewStyle } from 'react-native';
+import { I18nManager, type TextStyle, type ViewStyle } from 'react-native';
 
+/** Follows the layout, not the language: a language chosen during a recording is not mirrored. */
 export function useIsRightToLeft(): boolean {
-  return useTranslation().i18n.dir() === 'rtl';
+  return I18nManager.isRTL;
 }
 
 /** Returns the style of a row that runs left to right in every language, as time and digits do. */

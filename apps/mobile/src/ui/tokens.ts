@@ -75,6 +75,7 @@ export const SCREEN_MARGIN = SPACING.lg;
 export const RADIUS = { tag: 8, image: 12, notice: 16, button: 18, card: 20, sheet: 28, full: 999 };
 export const TOUCH_TARGET_SIZE = 48;
 export const MAIN_BUTTON_HEIGHT = 60;
+export const HEADER_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.sm;
 
 export const FONTS = {
   regular: 'Inter_400Regular',
@@ -84,6 +85,7 @@ export const FONTS = {
 
 export const TYPOGRAPHY = {
   title: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },
+  largeHeading: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
   heading: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
   button: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.1 },
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 24 },

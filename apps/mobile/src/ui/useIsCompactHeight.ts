@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from './systemText';
+
 const MIN_REGULAR_HEIGHT = 700;
 
 /** True on a small phone or with large text, where decoration must make room for content. */
 export function useIsCompactHeight(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_HEIGHT;
+  return useWindowDimensions().height / useFontScale() < MIN_REGULAR_HEIGHT;
 }
