@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { HEADER_HEIGHT, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
 /** Goes back, or to Projects when a link opened this screen directly. */
 export function goBack(): void {
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: TOUCH_TARGET_SIZE + 2 * SPACING.sm,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: SCREEN_MARGIN,
   },
   title: { flex: 1 },

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { HEADER_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
 const TOAST_DURATION_MS = { success: 2500, error: 6000 };
 
@@ -28,7 +28,8 @@ export function useShowToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + SPACING.sm;
+  // Below the header, whose buttons a long message would cover.
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
