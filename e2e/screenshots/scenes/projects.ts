@@ -54,9 +54,10 @@ export const scenes: Scenes = {
 
     const card = await phone.page.getByText('Dock Street Block B').boundingBox();
     const swipeY = card?.y ?? 0;
-    await phone.page.mouse.move(250, swipeY);
+    const isRightToLeft = (await phone.page.locator('html').getAttribute('dir')) === 'rtl';
+    await phone.page.mouse.move(isRightToLeft ? 40 : 250, swipeY);
     await phone.page.mouse.down();
-    await phone.page.mouse.move(40, swipeY, { steps: 8 });
+    await phone.page.mouse.move(isRightToLeft ? 250 : 40, swipeY, { steps: 8 });
     await phone.page.getByRole('button', { name: 'Archive', exact: true }).waitFor();
     await phone.page.mouse.up();
     await capture('projects-swiped');

@@ -3,13 +3,14 @@ import { MAX_CREW_SIZE, type Crew } from '@sitelog/protocol';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../shell/servicesContext';
 import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Stepper } from '../../ui/Stepper';
+import { useFontScale } from '../../ui/systemText';
 import { Text } from '../../ui/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -42,7 +43,7 @@ function CrewRow({ crew, onPress }: { crew: Crew; onPress(): void }): ReactNode 
   const { playHaptic } = useServices();
   const { formatHours } = useDayFormatters();
   const adjustPeople = useAdjustPeopleMutation(crew.id);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { company, trade, peopleCount } = crew;
   const hours = crew.hours !== null && t('daySheet.hours', { hours: formatHours(crew.hours) });
   const details = [trade, hours].filter(Boolean).join(' · ');

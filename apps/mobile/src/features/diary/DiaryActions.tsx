@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { BottomBar } from '../../ui/Screen';
+import { useFontScale } from '../../ui/systemText';
 
 /** Below this width, in points at normal text size, three labelled buttons do not fit one row. */
 const MIN_LABELLED_WIDTH = 360;
@@ -19,8 +20,7 @@ interface DiaryActionsProps {
 
 export function DiaryActions({ projectId, onStartLog }: DiaryActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
+  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_LABELLED_WIDTH;
 
   function openCapture(query: string): void {
     onStartLog?.();
