@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and i18next would silently fall back to one/other.
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { createInstance, type i18n } from 'i18next';
 
