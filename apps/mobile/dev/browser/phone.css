@@ -8,7 +8,7 @@
   scrollbar-width: none;
 }
 
-.phone #root input,
+.phone :is(#root, [aria-modal]) input,
 .phone textarea {
   outline: none;
 }

@@ -14,7 +14,6 @@ interface IconButtonProps {
   fill?: ColorName | null;
   color?: ColorName;
   isFilled?: boolean;
-  isDirectional?: boolean;
   isDisabled?: boolean;
 }
 

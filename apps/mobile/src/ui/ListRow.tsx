@@ -76,7 +76,7 @@ export function ListRow({
       <RowContent {...content} />
       {children}
       {accessory !== 'none' && (
-        <Icon icon={accessory === 'link' ? ArrowUpRight : ChevronRight} size={20} isDirectional />
+        <Icon icon={accessory === 'link' ? ArrowUpRight : ChevronRight} size={20} />
       )}
     </Touchable>
   );

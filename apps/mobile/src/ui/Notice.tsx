@@ -6,6 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SPACING, type Tone } from './tokens';
+import { useAlertAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone: Tone;
@@ -18,6 +19,7 @@ interface NoticeProps {
 /** Explains a condition inside a screen, and offers the way forward. */
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Fill`];
+  useAlertAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <View accessible role="alert" style={styles.content}>

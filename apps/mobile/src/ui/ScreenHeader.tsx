@@ -36,7 +36,7 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       {exit === 'back' && (
-        <IconButton label={t('common.back')} icon={ChevronLeft} isDirectional onPress={onExit} />
+        <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onExit} />
       )}
       {exit === 'close' && <IconButton label={t('common.close')} icon={X} onPress={onExit} />}
       <View style={styles.title}>

@@ -2,13 +2,13 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useInputAlignment } from './layoutDirection';
-import { createStyles, useColors, useIsDark } from './theme';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from './tokens';
+import { Input } from './Input';
+import { createStyles } from './theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
 interface SearchFieldProps {
   label: string;
@@ -20,23 +20,17 @@ interface SearchFieldProps {
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
-  const isDark = useIsDark();
-  const alignment = useInputAlignment();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={20} color="secondaryText" />
-      <TextInput
+      <Input
         role="searchbox"
-        aria-label={label}
+        label={label}
         placeholder={label}
-        placeholderTextColor={colors.placeholder}
-        cursorColor={colors.text}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, alignment]}
+        style={styles.input}
         {...inputProps}
       />
       {inputProps.value !== '' && (
@@ -60,15 +54,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.surface,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET_SIZE,
-    padding: 0,
-    fontFamily: TYPOGRAPHY.body.fontFamily,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_SIZE },
 }));

@@ -6,7 +6,7 @@ import ReanimatedSwipeable, {
 
 import type { SheetAction } from './ActionSheet';
 import { Icon } from './Icon';
-import { useIsRightToLeft } from './layoutDirection';
+import { isRightToLeft } from './layoutDirection';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SPACING } from './tokens';
@@ -22,7 +22,6 @@ interface SwipeRowProps {
 /** Reveals buttons when its card is swiped towards the start of the line. */
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
   const colors = useColors();
-  const isRightToLeft = useIsRightToLeft();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -56,8 +55,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
       ref={swipeableRef}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={isRightToLeft ? renderActions : undefined}
-      renderRightActions={isRightToLeft ? undefined : renderActions}
+      renderLeftActions={isRightToLeft() ? renderActions : undefined}
+      renderRightActions={isRightToLeft() ? undefined : renderActions}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}

@@ -1,44 +1,36 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { Icon } from './Icon';
-import { useInputAlignment } from './layoutDirection';
+import { Input } from './Input';
 import { Text } from './Text';
-import { createStyles, useColors, useIsDark } from './theme';
 import { SPACING, TYPOGRAPHY } from './tokens';
+import { useAlertAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<{ focus(): void }>;
   label: string;
   error?: string;
 }
 
 /** A labelled input that fills one row of a `ListGroup`. */
-export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  const isDark = useIsDark();
-  const alignment = useInputAlignment();
+export function TextField({ ref, label, error, style, ...inputProps }: TextFieldProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+  useAlertAnnouncement(error);
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => inputRef.current?.focus()}
-      style={styles.field}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.field}>
       <Text aria-hidden variant={isFocused ? 'tag' : 'caption'}>
         {label}
       </Text>
-      <TextInput
+      <Input
         ref={inputRef}
-        aria-label={label}
-        placeholderTextColor={colors.placeholder}
-        cursorColor={colors.text}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        label={label}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
@@ -48,7 +40,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        style={[styles.input, alignment, inputProps.multiline && styles.multiline, style]}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
       />
       {error !== undefined && (
         <View accessible role="alert" style={styles.error}>
@@ -70,37 +62,32 @@ interface FormFieldProps<Values extends FieldValues, Output> extends TextInputPr
   invalidMessage?: string;
 }
 
-/** A `TextField` that is bound to a react-hook-form field. */
+/** A `TextField` that is bound to a react-hook-form field, and takes the focus when refused. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   invalidMessage,
   ...props
 }: FormFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.invalid ? invalidMessage : undefined}
       {...props}
     />
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.sm },
-  input: {
-    // A line height would push single-line text off centre on iOS.
-    fontFamily: TYPOGRAPHY.body.fontFamily,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: colors.text,
-    minHeight: 28,
-    padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minHeight: 28 },
   multiline: {
     minHeight: 76,
     paddingTop: 2,
@@ -109,4 +96,4 @@ const useStyles = createStyles((colors) => ({
   },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: SPACING.xs },
   errorText: { flex: 1 },
-}));
+});

@@ -13,3 +13,10 @@ export function useAnnouncement(message: string | null): void {
     previousMessage.current = message;
   }, [message, isFocused]);
 }
+
+/** Has a screen reader say `message` when it appears. On a phone, the `alert` role is silent. */
+export function useAlertAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

@@ -23,9 +23,10 @@ import { SPACING } from '../../ui/tokens';
 import { useLeaveGuard } from '../capture/useLeaveGuard';
 import { AnnotationCanvas } from './AnnotationCanvas';
 import { CanvasOverlay } from './CanvasOverlay';
+import { ColorPicker } from './ColorPicker';
 import { LabelSheet } from './LabelSheet';
-import { ColorPicker, ToolPicker } from './Pickers';
 import { useAnnotatePhotoMutation } from './queries';
+import { ToolPicker } from './ToolPicker';
 
 interface PhotoEditorProps {
   photo: AnnotatablePhoto;
@@ -59,14 +60,12 @@ export function PhotoEditor({ photo, imageUri }: PhotoEditorProps): ReactNode {
         <IconButton
           label={t('annotate.undo')}
           icon={Undo2}
-          isDirectional
           isDisabled={!hasChanges || isSaving}
           onPress={editor.undo}
         />
         <IconButton
           label={t('annotate.redo')}
           icon={Redo2}
-          isDirectional
           isDisabled={future.length === 0 || isSaving}
           onPress={editor.redo}
         />
@@ -84,7 +83,9 @@ export function PhotoEditor({ photo, imageUri }: PhotoEditorProps): ReactNode {
             message={t('annotate.saveFailed.message')}
           />
         )}
-        <ToolPicker editor={editor} />
+        <View style={isSaving && styles.locked}>
+          <ToolPicker editor={editor} />
+        </View>
         <View style={styles.actions}>
           <ColorPicker editor={editor} />
           <Button

@@ -49,7 +49,7 @@ export function LanguageSelectors({ projectId, languages }: LanguageSelectorsPro
   return (
     <View style={styles.row}>
       {renderChip('spokenLang')}
-      <Icon icon={ArrowRight} size={16} isDirectional />
+      <Icon icon={ArrowRight} size={16} />
       {renderChip('transcriptLang')}
       {openField && (
         <LanguageSheet

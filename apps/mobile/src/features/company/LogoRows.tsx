@@ -32,7 +32,7 @@ export function LogoRows({ hasLogo }: { hasLogo: boolean }): ReactNode {
       <ListGroup footer={t('company.logo.hint')}>
         {chooseLogo.isPending ? (
           <ListRow icon={ImagePlus} title={t('company.logo.preparing')}>
-            <ActivityIndicator color={colors.secondaryText} />
+            <ActivityIndicator aria-hidden color={colors.secondaryText} />
           </ListRow>
         ) : (
           <ListRow

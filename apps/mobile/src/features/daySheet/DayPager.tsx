@@ -31,7 +31,6 @@ export function DayPager({ date }: { date: string }): ReactNode {
       <IconButton
         label={t('daySheet.previousDay')}
         icon={ArrowLeft}
-        isDirectional
         onPress={() => showDate(addDays(date, -1))}
       />
       <IconButton
@@ -42,7 +41,6 @@ export function DayPager({ date }: { date: string }): ReactNode {
       <IconButton
         label={t('daySheet.nextDay')}
         icon={ArrowRight}
-        isDirectional
         isDisabled={date >= today}
         onPress={() => showDate(addDays(date, 1))}
       />

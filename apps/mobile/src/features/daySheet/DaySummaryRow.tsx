@@ -64,7 +64,7 @@ export function DaySummaryRow({ projectId, date }: Day): ReactNode {
         <Text variant="secondaryStrong" style={styles.linkLabel}>
           {t('daySheet.title')}
         </Text>
-        <Icon icon={ChevronRight} size={18} isDirectional />
+        <Icon icon={ChevronRight} size={18} />
       </View>
     </Touchable>
   );

@@ -15,7 +15,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
-import { useIsRightToLeft } from '../../ui/layoutDirection';
+import { isRightToLeft } from '../../ui/layoutDirection';
 import { Notice } from '../../ui/Notice';
 import { BottomBar } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -35,7 +35,6 @@ interface PhotoPageProps {
 
 export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPageProps): ReactNode {
   const { t } = useTranslation();
-  const isRightToLeft = useIsRightToLeft();
   const dateTime = useFormatters().formatDateTime(photo.takenAt, tzOffsetMin);
   const zoomRef = useRef<ZoomHandle>(null);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -62,7 +61,7 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
       <ZoomableView
         ref={zoomRef}
         onZoomChange={setIsZoomed}
-        onSwipe={(direction) => onStep(isRightToLeft ? -direction : direction)}
+        onSwipe={(direction) => onStep(isRightToLeft() ? -direction : direction)}
       >
         {uri && (
           <Image
@@ -104,7 +103,6 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
             <IconButton
               label={t('entry.photos.previous')}
               icon={ChevronLeft}
-              isDirectional
               isDisabled={index === 0}
               onPress={() => onStep(-1)}
             />
@@ -119,7 +117,6 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
             <IconButton
               label={t('entry.photos.next')}
               icon={ChevronRight}
-              isDirectional
               isDisabled={index === total - 1}
               onPress={() => onStep(1)}
             />

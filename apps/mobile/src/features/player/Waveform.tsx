@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 
-import { useLeftToRightRow } from '../../ui/layoutDirection';
+import { getLeftToRightRowStyle } from '../../ui/layoutDirection';
 import { createStyles } from '../../ui/theme';
 import { TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { findCursor, sumDurations } from './clipCursor';
@@ -33,7 +33,7 @@ interface WaveformProps {
 export function Waveform({ clips, positionSec, onSeek }: WaveformProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const rowStyle = useLeftToRightRow();
+  const rowStyle = getLeftToRightRowStyle();
   const [width, setWidth] = useState(0);
   const [dragSec, setDragSec] = useState<number | null>(null);
   const durationSec = sumDurations(clips);

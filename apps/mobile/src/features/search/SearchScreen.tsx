@@ -69,7 +69,7 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen>
       <View style={styles.bar}>
-        <IconButton label={t('common.back')} icon={ChevronLeft} isDirectional onPress={goBack} />
+        <IconButton label={t('common.back')} icon={ChevronLeft} onPress={goBack} />
         <View style={styles.fill}>
           <SearchField
             label={t('search.placeholder')}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { useLeftToRightRow } from '../../ui/layoutDirection';
+import { getLeftToRightRowStyle } from '../../ui/layoutDirection';
 import { Text } from '../../ui/Text';
 import { createStyles, useIsDark } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
@@ -31,7 +31,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
   const styles = useStyles();
   return (
     <View>
-      <View aria-hidden style={[styles.boxes, useLeftToRightRow()]}>
+      <View aria-hidden style={[styles.boxes, getLeftToRightRowStyle()]}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <View
             key={index}

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -13,30 +13,25 @@ import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useRejectionsQuery, useSyncActivity, useWaitingCountQuery } from './queries';
+import { useSyncActivity } from './queries';
+import { useUnsyncedSummary } from './useUnsyncedSummary';
 
 /** Says how much is not backed up yet, and opens the list. It is absent when all is synced. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const activity = useSyncActivity();
-  const waitingCount = useWaitingCountQuery().data;
-  const rejectionCount = useRejectionsQuery().data?.length ?? 0;
+  const summary = useUnsyncedSummary();
+  const announcement = summary?.title ?? t('sync.doneTitle');
+  useAnnouncement(summary === undefined ? null : announcement);
+  if (!summary) return null;
 
-  const needsAttention = rejectionCount > 0;
-  const isVisible = needsAttention || Boolean(waitingCount);
-  const label = needsAttention
-    ? t('sync.attention', { count: rejectionCount })
-    : t('sync.waiting', { count: waitingCount ?? 0 });
-  const announcement = isVisible ? label : t('sync.doneTitle');
-  useAnnouncement(waitingCount === undefined ? null : announcement);
-  if (!isVisible) return null;
-
+  const { title, subtitle, needsAttention } = summary;
   const color = needsAttention ? 'danger' : 'onStrong';
   const activityIcon = activity === 'offline' || activity === 'failing' ? CloudOff : CloudUpload;
   return (
     <Touchable
-      label={label}
+      label={[title, subtitle].filter(Boolean).join('. ')}
       onPress={() => router.navigate('/sync')}
       style={[
         styles.banner,
@@ -44,10 +39,17 @@ export function SyncBanner(): ReactNode {
       ]}
     >
       <Icon icon={needsAttention ? CircleAlert : activityIcon} size={20} color={color} />
-      <Text variant="secondaryStrong" color={color} style={styles.label}>
-        {label}
-      </Text>
-      <Icon icon={ChevronRight} size={20} color={color} isDirectional />
+      <View style={styles.texts}>
+        <Text variant="secondaryStrong" color={color}>
+          {title}
+        </Text>
+        {subtitle !== null && (
+          <Text variant="caption" color={color}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <Icon icon={ChevronRight} size={20} color={color} />
     </Touchable>
   );
 }
@@ -62,5 +64,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.notice,
   },
-  label: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -1,0 +1,40 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { isRightToLeft } from './layoutDirection';
+import { createStyles, useColors, useIsDark } from './theme';
+import { TYPOGRAPHY } from './tokens';
+
+interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  /** What a screen reader says. */
+  label: string;
+}
+
+/** The base of every text input, with the theme's type and colours and no frame. */
+export function Input({ label, style, ...props }: InputProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const isDark = useIsDark();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.placeholder}
+      cursorColor={colors.text}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      // Unlike `Text`, an input is not mirrored natively.
+      style={[styles.input, { textAlign: isRightToLeft() ? 'right' : 'left' }, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  input: {
+    // A line height would push single-line text off centre on iOS.
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    padding: 0,
+  },
+}));
