@@ -88,7 +88,7 @@ export const scenes: Scenes = {
     await capture('defect-capture');
     await phone.press('Save');
     await phone.press('After the repair');
-    await phone.waitForText('This entry shows its repair');
+    await phone.waitForText('Repair of');
     await capture('defect-repair-entry');
     await phone.press(/^Back$/);
     await scrollToText(phone, 'Reopen defect');

@@ -1,10 +1,5 @@
-import type { Entry } from '@sitelog/protocol';
-import { and, eq, isNotNull } from 'drizzle-orm';
-
-import { entries } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import { selectEntryRow, updateEntryDetails, writeEntryDetails } from '../entries/entryDetails';
-import { selectEntryView, type EntryView } from '../entries/entryViews';
 
 /**
  * A defect that is closed already keeps its closing time. One that has been deleted or given
@@ -30,32 +25,4 @@ export function closeDefect(store: Store, defectId: string): Promise<void> {
 /** The closing entry stays in the diary, without its link. */
 export function reopenDefect(store: Store, defectId: string): Promise<void> {
   return updateEntryDetails(store, defectId, { defectClosedAt: null, defectClosingEntryId: null });
-}
-
-export interface DefectLinks {
-  /** The entry that shows the repair of this defect, unless it has been deleted. */
-  closingEntry: EntryView | null;
-  /** The defect whose repair this entry shows. */
-  repairedDefect: Entry | null;
-}
-
-export function getDefectLinks(store: Store, entryId: string): Promise<DefectLinks> {
-  return store.read(async (db) => {
-    const closingEntryId = (await selectEntryRow(db, entryId))?.defectClosingEntryId;
-    const repairedDefect = await db
-      .select()
-      .from(entries)
-      .where(
-        and(
-          eq(entries.defectClosingEntryId, entryId),
-          eq(entries.category, 'defect'),
-          isNotNull(entries.defectClosedAt),
-        ),
-      )
-      .get();
-    return {
-      closingEntry: closingEntryId ? await selectEntryView(db, closingEntryId) : null,
-      repairedDefect: repairedDefect ?? null,
-    };
-  });
 }

@@ -1,3 +1,3 @@
-export { closeDefect, getDefectLinks, reopenDefect, type DefectLinks } from './closeDefect';
+export { closeDefect, reopenDefect } from './closeDefect';
 export * from './defectLists';
 export * from './defectStatus';

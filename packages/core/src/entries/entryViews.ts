@@ -11,6 +11,7 @@ import {
   transcriptionJobs,
   transcripts,
 } from '../database/schema';
+import { selectRepairedDefects, type RepairedDefect } from '../defects/repairedDefects';
 import { entrySyncState, type SyncState } from '../sync/syncState';
 import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
 
@@ -21,6 +22,8 @@ export interface EntryView extends Entry {
   photos: Photo[];
   /** Null for an entry without audio. */
   transcript: TranscriptView | null;
+  /** The defect whose repair this entry shows. */
+  repairedDefect: RepairedDefect | null;
 }
 
 export interface EntrySelection {
@@ -56,7 +59,7 @@ export async function selectEntryViews(
       .select()
       .from(photos)
       .where(inArray(photos.entryId, entryIds))
-      .orderBy(asc(photos.position)),
+      .orderBy(asc(photos.position), asc(photos.id)),
   );
   const transcriptGroups = groupByEntry(
     await db.select().from(transcripts).where(inArray(transcripts.entryId, entryIds)),
@@ -67,6 +70,7 @@ export async function selectEntryViews(
   const jobGroups = groupByEntry(
     await db.select().from(transcriptionJobs).where(inArray(transcriptionJobs.entryId, entryIds)),
   );
+  const repairedDefects = await selectRepairedDefects(db, entryIds);
 
   return entryRows.map((entry) => {
     const transcript = transcriptGroups.get(entry.id)?.[0];
@@ -77,6 +81,7 @@ export async function selectEntryViews(
       clips: clipGroups.get(entry.id) ?? [],
       photos: photoGroups.get(entry.id) ?? [],
       transcript: transcript ? buildTranscriptView(transcript, edits, job) : null,
+      repairedDefect: repairedDefects.get(entry.id) ?? null,
     };
   });
 }

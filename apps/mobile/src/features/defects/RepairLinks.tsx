@@ -1,7 +1,7 @@
+import type { EntryView } from '@sitelog/core';
 import type { Entry } from '@sitelog/protocol';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,9 +10,9 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../ui/tokens';
-import { getDefectName } from '../details/categoryTags';
+import { getRepairTag } from '../details/categoryTags';
+import { useEntryQuery } from '../entry/queries';
 import { StoredImage } from '../media/StoredImage';
-import { useDefectLinksQuery } from './queries';
 
 export function openRepairCapture({ id, projectId }: Entry): void {
   router.navigate(`/projects/${projectId}/capture?start=camera&defectId=${id}`);
@@ -23,21 +23,23 @@ function openEntry(entryId: string): void {
   router.push(`/entries/${entryId}`);
 }
 
-/** Leads from a closed defect to its "after" entry, or offers to make one. */
-export function ClosingEntryRow({ defect }: { defect: Entry }): ReactNode {
+function AfterPhotoRow({ defect }: { defect: Entry }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={Camera}
+      title={t('defects.close.withPhoto')}
+      onPress={() => openRepairCapture(defect)}
+    />
+  );
+}
+
+function ClosingEntryLink({ defect, entryId }: { defect: Entry; entryId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const closingEntry = useDefectLinksQuery(defect.id).data?.closingEntry;
+  const closingEntry = useEntryQuery(entryId).data;
   if (closingEntry === undefined) return null;
-  if (closingEntry === null) {
-    return (
-      <ListRow
-        icon={Camera}
-        title={t('defects.close.withPhoto')}
-        onPress={() => openRepairCapture(defect)}
-      />
-    );
-  }
+  if (closingEntry === null) return <AfterPhotoRow defect={defect} />;
 
   const [photo] = closingEntry.photos;
   return (
@@ -53,17 +55,24 @@ export function ClosingEntryRow({ defect }: { defect: Entry }): ReactNode {
   );
 }
 
+/** Leads from a closed defect to its "after" entry, or offers to make one. */
+export function ClosingEntryRow({ defect }: { defect: Entry }): ReactNode {
+  if (defect.defectClosingEntryId === null) return <AfterPhotoRow defect={defect} />;
+  return <ClosingEntryLink defect={defect} entryId={defect.defectClosingEntryId} />;
+}
+
 /** Leads from an "after" entry to its defect. Any other entry shows nothing. */
-export function RepairedDefectLink({ entryId }: { entryId: string }): ReactNode {
+export function RepairedDefectLink({ entry }: { entry: EntryView }): ReactNode {
   const { t } = useTranslation();
-  const defect = useDefectLinksQuery(entryId).data?.repairedDefect;
-  if (!defect) return null;
+  const defect = entry.repairedDefect;
+  const tag = getRepairTag(t, entry);
+  if (!defect || !tag) return null;
   return (
     <ListGroup>
       <ListRow
-        icon={Flag}
-        title={t('defects.withStatus.closed', { name: getDefectName(t, defect.defectNumber) })}
-        subtitle={t('defects.repair.defect')}
+        icon={tag.icon}
+        title={tag.label}
+        subtitle={defect.title ?? t('defects.repair.openDefect')}
         isStrong
         onPress={() => openEntry(defect.id)}
       />

@@ -106,7 +106,7 @@ describe('an "after" photo', () => {
 
     await pressControl('Save');
     await pressControl(/^After the repair/);
-    await pressControl('Defect · Closed, This entry shows its repair');
+    await pressControl(/^Repair of a defect/);
 
     await waitFor(() => expect(screen).toHavePathname(`/entries/${app.data}`));
   });

@@ -1,10 +1,8 @@
 import {
   closeDefect,
   countDefects,
-  getDefectLinks,
   getDefectPage,
   reopenDefect,
-  type DefectLinks,
   type DefectList,
   type DefectPage,
 } from '@sitelog/core';
@@ -42,14 +40,6 @@ export function useDefectCountsQuery(
   return useQuery({
     queryKey: ['defectCounts', projectId],
     queryFn: () => countDefects(store, projectId),
-  });
-}
-
-export function useDefectLinksQuery(entryId: string): UseQueryResult<DefectLinks> {
-  const { store } = useAccount();
-  return useQuery({
-    queryKey: ['defectLinks', entryId],
-    queryFn: () => getDefectLinks(store, entryId),
   });
 }
 

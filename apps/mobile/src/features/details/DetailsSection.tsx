@@ -6,7 +6,6 @@ import { ListGroup } from '../../ui/Card';
 import { ChipRow } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
 import { DefectGroup } from '../defects/DefectGroup';
-import { RepairedDefectLink } from '../defects/RepairLinks';
 import { CategoryChips } from './CategoryChips';
 import { getCategoryTag } from './categoryTags';
 import { DelaySheet } from './DelaySheet';
@@ -48,7 +47,6 @@ export function DetailsSection({ entry }: { entry: Entry }): ReactNode {
       </ChipRow>
       {entry.category === 'delay' && <DelayGroup entry={entry} />}
       {entry.category === 'defect' && <DefectGroup defect={entry} />}
-      <RepairedDefectLink entryId={entry.id} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { EntryView } from '@sitelog/core';
 import type { Category, Entry } from '@sitelog/protocol';
 import type { TFunction } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -9,6 +10,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { TagProps } from '../../ui/Tag';
 
@@ -74,4 +76,16 @@ export function getCategoryTag(
   return defectClosedAt === null
     ? { ...tag, label: name }
     : { icon: CircleCheck, tone: 'success', label: t('defects.withStatus.closed', { name }) };
+}
+
+/** Returns the tag of an "after" entry, which names its defect, and null for any other entry. */
+export function getRepairTag(
+  t: TFunction,
+  { repairedDefect }: Pick<EntryView, 'repairedDefect'>,
+): TagProps | null {
+  if (repairedDefect === null) return null;
+  const number = repairedDefect.defectNumber;
+  const label =
+    number === null ? t('defects.repair.ofUnnumbered') : t('defects.repair.ofNumbered', { number });
+  return { icon: Wrench, tone: 'success', label };
 }

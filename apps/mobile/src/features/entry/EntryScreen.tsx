@@ -17,6 +17,7 @@ import { Screen, ScreenBody } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { Touchable } from '../../ui/Touchable';
 import { CloseDefectBar } from '../defects/CloseDefectBar';
+import { RepairedDefectLink } from '../defects/RepairLinks';
 import { getCategoryTag } from '../details/categoryTags';
 import { DetailsSection } from '../details/DetailsSection';
 import { EntryPlayer } from '../player/EntryPlayer';
@@ -75,6 +76,7 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
         >
           <ScreenTitle title={title} subtitle={subtitle} />
         </Touchable>
+        <RepairedDefectLink entry={entry} />
         {entry.photos.length > 0 && <EntryPhotos entry={entry} />}
         {transcript && (
           <Card>

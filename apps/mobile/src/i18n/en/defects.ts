@@ -34,7 +34,9 @@ export const defects = {
   },
   repair: {
     entry: 'After the repair',
-    defect: 'This entry shows its repair',
+    ofNumbered: 'Repair of defect {{number}}',
+    ofUnnumbered: 'Repair of a defect',
+    openDefect: 'Open the defect',
     closes: 'Saving closes {{name}}',
     shows: 'Shows the repair of {{name}}',
     unlink: 'Remove this link',
