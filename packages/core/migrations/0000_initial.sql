@@ -62,6 +62,12 @@ CREATE TABLE `drafts` (
 	`content` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `photo_drafts` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`photos` text NOT NULL,
+	`is_awaiting_photo` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -207,6 +213,7 @@ CREATE TABLE `entries` (
 	`spoken_lang` text NOT NULL,
 	`transcript_lang` text NOT NULL,
 	`updated_at` text NOT NULL,
+	`photo_removed_at` text,
 	`received_at` text
 );
 --> statement-breakpoint
@@ -220,6 +227,7 @@ CREATE TABLE `media_files` (
 	`project_id` text NOT NULL,
 	`entry_id` text,
 	`report_id` text,
+	`photo_id` text,
 	`kind` text NOT NULL,
 	`extension` text NOT NULL,
 	`size_bytes` integer NOT NULL,
@@ -235,6 +243,7 @@ CREATE TABLE `photos` (
 	`entry_id` text NOT NULL,
 	`position` integer NOT NULL,
 	`taken_at` text NOT NULL,
+	`added_at` text,
 	`caption` text,
 	`is_imported` integer NOT NULL,
 	`width` integer NOT NULL,

@@ -39,3 +39,8 @@ CREATE TRIGGER search_change_photo AFTER UPDATE ON photos
 WHEN new.caption IS NOT old.caption BEGIN
   INSERT INTO search_queue (entry_id) VALUES (new.entry_id) ON CONFLICT DO NOTHING;
 END;
+--> statement-breakpoint
+CREATE TRIGGER search_remove_photo AFTER DELETE ON photos
+WHEN old.caption IS NOT NULL BEGIN
+  INSERT INTO search_queue (entry_id) VALUES (old.entry_id) ON CONFLICT DO NOTHING;
+END;
