@@ -114,6 +114,7 @@ CREATE TABLE "entries" (
 	"spoken_lang" text NOT NULL,
 	"transcript_lang" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"photo_removed_at" timestamp (3) with time zone,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "entries_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -126,6 +127,7 @@ CREATE TABLE "media_files" (
 	"project_id" uuid NOT NULL,
 	"entry_id" uuid,
 	"report_id" uuid,
+	"photo_id" uuid,
 	"kind" text NOT NULL,
 	"extension" text NOT NULL,
 	"size_bytes" integer NOT NULL,
@@ -148,6 +150,7 @@ CREATE TABLE "photos" (
 	"entry_id" uuid NOT NULL,
 	"position" smallint NOT NULL,
 	"taken_at" timestamp (3) with time zone NOT NULL,
+	"added_at" timestamp (3) with time zone,
 	"caption" text,
 	"is_imported" boolean NOT NULL,
 	"width" integer NOT NULL,
