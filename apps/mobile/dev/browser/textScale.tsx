@@ -1,13 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
+import { use, useMemo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SystemTextContext, useFontScale } from '../../src/ui/systemText';
+import { SystemTextContext } from '../../src/ui/systemText';
 import type { DevControls } from './devControls';
 
 /** react-native-web ignores `maxFontSizeMultiplier`. */
 function ScaledText({ maxFontSizeMultiplier = Infinity, style, ...props }: TextProps): ReactNode {
-  const isCapped = useFontScale() > maxFontSizeMultiplier;
+  const { fontScale = 1 } = use(SystemTextContext);
+  const isCapped = fontScale > maxFontSizeMultiplier;
   const cappedStyle: object = { textSizeAdjust: `${maxFontSizeMultiplier * 100}%` };
   return <Text style={[style, isCapped && cappedStyle]} {...props} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent } from './Icon';
+import { InlineIcon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
@@ -40,11 +40,11 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'strong' : fill] }]}>
-        {icon && <Icon icon={icon} size={16} color={color} />}
+        {icon && <InlineIcon icon={icon} size={16} color={color} />}
         <Text variant="secondaryStrong" color={color} style={styles.label}>
           {label}
         </Text>
-        {endIcon && <Icon icon={endIcon} size={16} color={color} />}
+        {endIcon && <InlineIcon icon={endIcon} size={16} color={color} />}
       </View>
     </Touchable>
   );
@@ -66,7 +66,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', flexShrink: 1 },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    flexShrink: 1,
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -76,7 +81,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET_SIZE,
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.sheet,
   },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Divider } from './Card';
 import { createStyles } from './theme';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 /** Two short fields side by side, which keeps the form above the keyboard on a small phone. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
   const styles = useStyles();
+  const isSideBySide = !useIsCompactWidth();
   return (
-    <View style={styles.pair}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.divider} />
-      <View style={styles.half}>{children[1]}</View>
+    <View style={isSideBySide && styles.pair}>
+      <View style={isSideBySide && styles.half}>{children[0]}</View>
+      {isSideBySide ? <View style={styles.divider} /> : <Divider />}
+      <View style={isSideBySide && styles.half}>{children[1]}</View>
     </View>
   );
 }

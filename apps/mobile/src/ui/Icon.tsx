@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isRightToLeft } from './layoutDirection';
+import { useFontScale } from './systemText';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
@@ -35,6 +36,8 @@ const DIRECTIONAL_ICONS = new Set([
   Undo2,
 ]);
 
+const MAX_INLINE_SCALE = 1.5;
+
 interface IconProps {
   icon: IconComponent;
   size?: number;
@@ -50,6 +53,11 @@ export function Icon({ icon: Glyph, size = 22, color = 'text', isFilled }: IconP
       <Glyph size={size} color={colorValue} fill={isFilled ? colorValue : 'none'} />
     </View>
   );
+}
+
+/** An icon beside text, which grows with the text size. */
+export function InlineIcon({ size, ...props }: IconProps & { size: number }): ReactNode {
+  return <Icon size={size * Math.min(useFontScale(), MAX_INLINE_SCALE)} {...props} />;
 }
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

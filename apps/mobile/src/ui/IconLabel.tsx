@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent } from './Icon';
+import { InlineIcon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { SPACING, type ColorName } from './tokens';
 
@@ -21,7 +21,7 @@ export function IconLabel({
 }: IconLabelProps): ReactNode {
   return (
     <View style={styles.row}>
-      <Icon icon={icon} size={variant === 'caption' ? 14 : 17} color={color} />
+      <InlineIcon icon={icon} size={variant === 'caption' ? 14 : 17} color={color} />
       <Text variant={variant} color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { isRightToLeft } from './layoutDirection';
+import { MAX_FONT_SCALE } from './systemText';
 import { createStyles, useColors, useIsDark } from './theme';
 import { TYPOGRAPHY } from './tokens';
 
@@ -20,6 +21,7 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.placeholder}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       cursorColor={colors.text}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       // Unlike `Text`, an input is not mirrored natively.

@@ -10,6 +10,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface RowContentProps {
   title: string;
@@ -28,9 +29,10 @@ function getRowLabel({ title, subtitle, value }: RowContentProps): string {
 function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, value, icon, isStrong, isDanger } = props;
   const color = isDanger ? 'danger' : 'text';
+  const isCompact = useIsCompactWidth();
   return (
     <>
-      {icon && <Icon icon={icon} color={color} />}
+      {icon && !isCompact && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <Text variant={isStrong ? 'bodyStrong' : 'body'} color={color}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
-import { Icon, type IconComponent } from './Icon';
+import { InlineIcon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SPACING, type Tone } from './tokens';
@@ -23,7 +23,7 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <View accessible role="alert" style={styles.content}>
-        <Icon icon={icon} size={20} color={tone} />
+        <InlineIcon icon={icon} size={20} color={tone} />
         <View style={styles.texts}>
           <Text variant="secondaryStrong" color={tone}>
             {title}

@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { HEADER_HEIGHT, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
+/** The title shares one line with the buttons. */
+const MAX_BAR_TITLE_SCALE = 1.2;
+
 /** Goes back, or to Projects when a link opened this screen directly. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -46,6 +49,7 @@ export function ScreenHeader({
             variant={isRoot ? 'title' : 'bodyStrong'}
             isCentered={!isRoot}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
           >
             {title}
           </Text>

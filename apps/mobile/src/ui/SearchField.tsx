@@ -30,7 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, inputProps.value === '' && styles.emptyInput]}
         {...inputProps}
       />
       {inputProps.value !== '' && (
@@ -55,4 +55,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_SIZE },
+  emptyInput: { marginEnd: SPACING.lg },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent } from './Icon';
+import { InlineIcon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SPACING, type Tone } from './tokens';
@@ -17,7 +17,7 @@ export function Tag({ label, icon, tone }: TagProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Fill`];
   return (
     <View style={[styles.tag, { backgroundColor }]}>
-      <Icon icon={icon} size={14} color={tone} />
+      <InlineIcon icon={icon} size={14} color={tone} />
       <Text variant="tag" color={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,12 +1,18 @@
 import { Children, use, type ReactNode } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { SystemTextContext } from './systemText';
+import { MAX_FONT_SCALE, SystemTextContext } from './systemText';
 import { useColors } from './theme';
 import { FONTS, TYPOGRAPHY, type ColorName } from './tokens';
 
-/** Titles are large already, and at twice their size one word would not fit a line. */
-const MAX_TITLE_SCALE = 1.4;
+type Variant = keyof typeof TYPOGRAPHY;
+
+/** Headings are large already, and at twice their size one word would not fit a line. */
+const MAX_HEADING_SCALES: Partial<Record<Variant, number>> = {
+  title: 1.4,
+  largeHeading: 1.5,
+  heading: 1.7,
+};
 
 const ARABIC_LINE_HEIGHT_RATIO = 1.5;
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
@@ -20,7 +26,7 @@ function getPlainText(children: ReactNode): string {
 }
 
 /** Inter has no Arabic letters. Spacing would break their joins, and a tight line cuts them off. */
-function getArabicStyle(variant: keyof typeof TYPOGRAPHY): TextStyle {
+function getArabicStyle(variant: Variant): TextStyle {
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
   return {
     fontFamily: 'System',
@@ -30,8 +36,8 @@ function getArabicStyle(variant: keyof typeof TYPOGRAPHY): TextStyle {
   };
 }
 
-interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPOGRAPHY;
+export interface TextProps extends NativeTextProps {
+  variant?: Variant;
   color?: ColorName;
   isCentered?: boolean;
   /** Gives all digits one width, so that times line up and timers do not jitter. */
@@ -51,7 +57,7 @@ export function Text({
   const text = getPlainText(props.children);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         // React Native reads `left` as the start of the layout, whatever the text's own direction.

@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Pressable, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Input } from './Input';
 import { Text } from './Text';
 import { SPACING, TYPOGRAPHY } from './tokens';
@@ -44,7 +44,7 @@ export function TextField({ ref, label, error, style, ...inputProps }: TextField
       />
       {error !== undefined && (
         <View accessible role="alert" style={styles.error}>
-          <Icon icon={CircleAlert} size={16} color="danger" />
+          <InlineIcon icon={CircleAlert} size={16} color="danger" />
           <Text variant="tag" color="danger" style={styles.errorText}>
             {error}
           </Text>
@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     lineHeight: TYPOGRAPHY.body.lineHeight,
     textAlignVertical: 'top',
   },
-  error: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: SPACING.xs },
+  error: { flexDirection: 'row', gap: 6, paddingVertical: SPACING.xs },
   errorText: { flex: 1 },
 });

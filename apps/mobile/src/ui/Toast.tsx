@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { HEADER_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
+import { HEADER_HEIGHT, MAIN_BUTTON_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
 
 const TOAST_DURATION_MS = { success: 2500, error: 6000 };
 
@@ -43,13 +43,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={setToast}>
       {children}
       {toast && (
-        <Animated.View key={toast.message} entering={FadeInUp} style={[styles.layer, { top }]}>
-          <View style={styles.toast}>
-            <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="onStrong" />
-            <Text variant="secondaryStrong" color="onStrong" style={styles.message}>
-              {toast.message}
-            </Text>
-          </View>
+        <Animated.View key={toast.message} entering={FadeInUp} style={[styles.toast, { top }]}>
+          <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="onStrong" />
+          <Text variant="secondaryStrong" color="onStrong" style={styles.message}>
+            {toast.message}
+          </Text>
         </Animated.View>
       )}
     </ShowToastContext>
@@ -57,21 +55,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const useStyles = createStyles((colors) => ({
-  layer: {
+  toast: {
     position: 'absolute',
     start: SCREEN_MARGIN,
     end: SCREEN_MARGIN,
-    alignItems: 'center',
     pointerEvents: 'none',
-  },
-  toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: MAIN_BUTTON_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.sheet,
+    borderRadius: RADIUS.notice,
     backgroundColor: colors.strong,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },

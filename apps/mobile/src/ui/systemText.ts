@@ -1,6 +1,9 @@
 import { createContext, use, type ComponentType } from 'react';
 import { Text, useWindowDimensions, type TextProps } from 'react-native';
 
+/** iOS goes up to 3.6, at which a line of a phone no longer holds one long word. */
+export const MAX_FONT_SCALE = 2;
+
 interface SystemText {
   Text: ComponentType<TextProps>;
   /** Replaces the window's `fontScale`. */
@@ -10,8 +13,8 @@ interface SystemText {
 /** The platform's scalable text. An entry point whose platform has none provides a stand-in. */
 export const SystemTextContext = createContext<SystemText>({ Text });
 
-/** Returns the system's text size, 2 for 200%. */
+/** Returns the size of body text, 2 for 200%. */
 export function useFontScale(): number {
   const window = useWindowDimensions();
-  return use(SystemTextContext).fontScale ?? window.fontScale;
+  return Math.min(use(SystemTextContext).fontScale ?? window.fontScale, MAX_FONT_SCALE);
 }

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { SPACING } from '../../ui/tokens';
+import { useIsCompactWidth } from '../../ui/useIsCompactWidth';
 import { LanguageSheet } from '../languages/LanguageSheet';
 import { useSetLanguagesMutation } from './queries';
 
@@ -31,6 +32,7 @@ interface LanguageSelectorsProps {
 export function LanguageSelectors({ projectId, languages }: LanguageSelectorsProps): ReactNode {
   const { t } = useTranslation();
   const setLanguages = useSetLanguagesMutation(projectId);
+  const isCompact = useIsCompactWidth();
   const [openField, setOpenField] = useState<keyof DraftLanguages | null>(null);
 
   function renderChip(field: keyof DraftLanguages): ReactNode {
@@ -49,7 +51,7 @@ export function LanguageSelectors({ projectId, languages }: LanguageSelectorsPro
   return (
     <View style={styles.row}>
       {renderChip('spokenLang')}
-      <Icon icon={ArrowRight} size={16} />
+      {!isCompact && <Icon icon={ArrowRight} size={16} />}
       {renderChip('transcriptLang')}
       {openField && (
         <LanguageSheet
@@ -69,6 +71,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
 });

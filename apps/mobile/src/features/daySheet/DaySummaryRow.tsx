@@ -73,21 +73,25 @@ export function DaySummaryRow({ projectId, date }: Day): ReactNode {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
     minHeight: TOUCH_TARGET_SIZE,
     // The touch target reaches into the space around the line.
     marginVertical: -SPACING.sm,
     paddingVertical: SPACING.sm,
   },
   facts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '50%' },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2, flexShrink: 1, marginStart: 'auto' },
   linkLabel: { flexShrink: 1 },
 });

@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsCompactWidth } from '../../ui/useIsCompactWidth';
 import { useUpdateDaySheetMutation, type DayPage } from './queries';
 import { TemperatureSheet } from './TemperatureSheet';
 import { useDayFormatters } from './useDayFormatters';
@@ -26,6 +27,7 @@ interface WeatherOptionProps {
 function WeatherOption({ weather, isSelected, onPress }: WeatherOptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactWidth();
   const label = t(`daySheet.weather.${weather}`);
   const color = isSelected ? 'onStrong' : 'text';
   return (
@@ -34,7 +36,7 @@ function WeatherOption({ weather, isSelected, onPress }: WeatherOptionProps): Re
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isCompact && styles.compactOption, isSelected && styles.selected]}
     >
       <Icon icon={getWeatherIcon(weather)} size={24} color={color} />
       <Text variant="tag" color={color} isCentered>
@@ -101,5 +103,6 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.xs,
     borderRadius: RADIUS.image,
   },
+  compactOption: { minWidth: '33%', paddingVertical: SPACING.sm },
   selected: { backgroundColor: colors.strong },
 }));
