@@ -11,6 +11,7 @@ export * from './ports';
 export * from './projects';
 export * from './report';
 export * from './sync';
+export * from './text/getExcerpt';
 export * from './text/parseNumber';
 export { createBackgroundTask } from './time/backgroundTask';
 export * from './time/localTime';

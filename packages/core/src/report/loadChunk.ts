@@ -39,7 +39,8 @@ export async function selectNumberedEntries(
       view.defectClosedAt === defectClosedAt &&
       photos.every(({ fileId }, index) => view.photos[index]?.printFileId === fileId);
     if (!isUnchanged) throw new ReportGenerationError({ kind: 'entries_changed' });
-    return { ...view, entryNumber };
+    // A photo that was added since has not been counted or downloaded.
+    return { ...view, entryNumber, photos: view.photos.slice(0, photos.length) };
   });
 }
 

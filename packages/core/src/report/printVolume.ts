@@ -93,6 +93,7 @@ export async function printVolume(
     title: report.title,
     author: report.inspectorName,
     language: locale.tag,
+    direction: locale.labels.direction,
     createdAt: report.createdAt,
   });
   for (const [chunkIndex, chunk] of job.chunks.entries()) {

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { addEntry, createPhotos, openReportPhone, readReport } from '../../test/reportFixtures';
+import { entries } from '../database/schema';
 import { updatePhotoCaption } from '../entries/entryDetails';
 
 const DEFECT = { category: 'defect', defectCompany: 'Apex Scaffolding' };
@@ -69,6 +71,40 @@ describe("an entry's details", () => {
 
     expect(whole.text).toContain('Closed 15:00 · After the repair No. 2');
     expect(partial.text).not.toContain('After the repair');
+  });
+});
+
+describe('the entry that shows a repair', () => {
+  async function openPhoneWithRepair(defectNumber) {
+    const phone = await openReportPhone();
+    const defectClosingEntryId = await addEntry(phone, { recordedAt: CLOSED_AT });
+    const defect = { ...DEFECT, title: 'Toe board', defectClosedAt: CLOSED_AT };
+    const defectId = await addEntry(phone, { ...defect, defectClosingEntryId });
+    await phone.store.write(({ db }) =>
+      db.update(entries).set({ defectNumber }).where(eq(entries.id, defectId)),
+    );
+    return phone;
+  }
+
+  it('names the defect and refers to its entry', async () => {
+    const { text } = await readReport(await openPhoneWithRepair(12));
+
+    expect(text).toMatch(/No\. 2 Repair of defect 12.*Before the repair No\. 1 · Toe board/);
+  });
+
+  it('gives only the number of a defect that is not in the report', async () => {
+    const selection = { excludedCategories: ['defect'] };
+
+    const { text } = await readReport(await openPhoneWithRepair(12), { selection });
+
+    expect(text).toContain('Repair of defect 12');
+    expect(text).not.toContain('Toe board');
+  });
+
+  it('is tagged before the defect has a number', async () => {
+    const { text } = await readReport(await openPhoneWithRepair(null));
+
+    expect(text).toContain('Repair of a defect');
   });
 });
 

@@ -79,7 +79,7 @@ async function selectOutlineEntries(
     .leftJoin(mediaFiles, eq(mediaFiles.id, photos.printFileId))
     .leftJoin(localFiles, eq(localFiles.id, photos.printFileId))
     .where(inArray(photos.entryId, db.select({ id: entries.id }).from(entries).where(isSelected)))
-    .orderBy(asc(photos.position));
+    .orderBy(asc(photos.position), asc(photos.id));
 
   const entriesById = new Map(outline.map((entry) => [entry.id, entry]));
   for (const row of photoRows) {

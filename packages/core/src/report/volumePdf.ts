@@ -1,6 +1,7 @@
 import { ParseSpeeds, PDFDocument, rgb, StandardFonts, type PDFPage } from '@cantoo/pdf-lib';
 
 import type { PageLayout } from '../ports';
+import type { ReportLabels } from './labels/reportLabels';
 
 const FOOTER_HEIGHT_PT = 16;
 const FOOTER_BOTTOM_PT = 22;
@@ -12,6 +13,7 @@ export interface PdfMetadata {
   title: string;
   author: string;
   language: string;
+  direction: ReportLabels['direction'];
   createdAt: string;
 }
 
@@ -27,6 +29,7 @@ async function stampFooters(
   pages: PDFPage[],
   footerPage: PDFPage,
   { marginsPt }: PageLayout,
+  direction: PdfMetadata['direction'],
 ): Promise<void> {
   const top = footerPage.getHeight() - marginsPt.top;
   const footer = await pdf.embedPage(footerPage, {
@@ -39,10 +42,10 @@ async function stampFooters(
 
   for (const [pageIndex, page] of pages.entries()) {
     const pageNumber = `${pageIndex + 1} / ${pages.length}`;
+    const widthPt = font.widthOfTextAtSize(pageNumber, PAGE_NUMBER_SIZE_PT);
     page.drawPage(footer, { x: 0, y: FOOTER_BOTTOM_PT });
     page.drawText(pageNumber, {
-      x:
-        page.getWidth() - marginsPt.right - font.widthOfTextAtSize(pageNumber, PAGE_NUMBER_SIZE_PT),
+      x: direction === 'rtl' ? marginsPt.left : page.getWidth() - marginsPt.right - widthPt,
       y: PAGE_NUMBER_BASELINE_PT,
       font,
       size: PAGE_NUMBER_SIZE_PT,
@@ -73,7 +76,7 @@ export async function createVolumePdf(
       const [footerPage, ...pages] = copiedPages;
       if (!footerPage) throw new Error('the printer returned a PDF without pages');
       for (const page of pages) pdf.addPage(page);
-      await stampFooters(pdf, pages, footerPage, layout);
+      await stampFooters(pdf, pages, footerPage, layout, metadata.direction);
       // Object streams would be compressed in JavaScript, to save little beside the photos.
       return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
     },

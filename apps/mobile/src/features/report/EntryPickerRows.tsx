@@ -1,4 +1,4 @@
-import type { EntryView, ReportDay } from '@sitelog/core';
+import { getExcerpt, type EntryView, type ReportDay } from '@sitelog/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -74,12 +74,6 @@ export function DayRow({
   );
 }
 
-function getExcerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd() + ellipsis;
-}
-
 interface EntryRowProps {
   entry: EntryView;
   isIncluded: boolean;
@@ -91,7 +85,7 @@ export function EntryRow({ entry, isIncluded, isLast, onToggle }: EntryRowProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const time = useFormatters().formatTime(entry.recordedAt, entry.tzOffsetMin);
-  const text = getExcerpt(entry.title ?? entry.transcript?.text ?? '');
+  const text = getExcerpt(entry.title ?? entry.transcript?.text ?? '', MAX_EXCERPT_LENGTH);
   const photos =
     entry.photos.length > 0 ? t('common.photoCount', { count: entry.photos.length }) : null;
   return (

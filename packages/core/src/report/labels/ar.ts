@@ -37,12 +37,17 @@ const LANGUAGE_NAMES: Record<Language, string> = {
   zh: 'الصينية',
 };
 
+/** Keeps a Latin name or a code such as `1234-ABCD` in its own order inside an Arabic sentence. */
+function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 export const ar: ReportLabels = {
   defaultLocale: 'ar',
   direction: 'rtl',
   dailyTitle: 'تقرير الموقع اليومي',
   periodTitle: 'تقرير الموقع',
-  reference: (code) => `التقرير ${code}`,
+  reference: (code) => `التقرير ${isolateText(code)}`,
   volume: (volumeNumber, volumeCount) => `الجزء ${volumeNumber} من ${volumeCount}`,
   client: 'العميل',
   site: 'الموقع',
@@ -97,6 +102,9 @@ export const ar: ReportLabels = {
     dueDate: 'الموعد',
     closedAt: 'أُغلق',
     repairEntry: 'بعد الإصلاح',
+    numberedRepair: (defectNumber) => `إصلاح العيب ${defectNumber}`,
+    unnumberedRepair: 'إصلاح عيب',
+    defectEntry: 'قبل الإصلاح',
   },
   defectTable: {
     title: 'العيوب المفتوحة',
@@ -123,7 +131,7 @@ export const ar: ReportLabels = {
     conditions: { clear: 'صحو', cloudy: 'غائم', rain: 'مطر', wind: 'رياح', snow: 'ثلج' },
   },
   signOff: {
-    signedBy: (signerName) => `اعتمده ${signerName}`,
+    signedBy: (signerName) => `اعتمده ${isolateText(signerName)}`,
     typedName: 'وُقّع باسم مكتوب',
     unchanged: 'لا تغييرات بعده',
     changesTitle: 'تغييرات لاحقة لا يشملها التوقيع',

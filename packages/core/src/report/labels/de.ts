@@ -88,6 +88,9 @@ export const de: ReportLabels = {
     dueDate: 'Frist',
     closedAt: 'Behoben',
     repairEntry: 'Nach der Behebung',
+    numberedRepair: (defectNumber) => `Behebung von Mangel ${defectNumber}`,
+    unnumberedRepair: 'Behebung eines Mangels',
+    defectEntry: 'Vor der Behebung',
   },
   defectTable: {
     title: 'Offene Mängel',

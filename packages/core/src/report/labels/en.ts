@@ -63,6 +63,9 @@ export const en: ReportLabels = {
     dueDate: 'Due',
     closedAt: 'Closed',
     repairEntry: 'After the repair',
+    numberedRepair: (defectNumber) => `Repair of defect ${defectNumber}`,
+    unnumberedRepair: 'Repair of a defect',
+    defectEntry: 'Before the repair',
   },
   defectTable: {
     title: 'Open defects',

@@ -98,6 +98,9 @@ export const es: ReportLabels = {
     dueDate: 'Fecha límite',
     closedAt: 'Cerrado',
     repairEntry: 'Tras la reparación',
+    numberedRepair: (defectNumber) => `Reparación del defecto ${defectNumber}`,
+    unnumberedRepair: 'Reparación de un defecto',
+    defectEntry: 'Antes de la reparación',
   },
   defectTable: {
     title: 'Defectos abiertos',

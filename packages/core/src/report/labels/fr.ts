@@ -89,6 +89,9 @@ export const fr: ReportLabels = {
     dueDate: 'Échéance',
     closedAt: 'Levée',
     repairEntry: 'Après la reprise',
+    numberedRepair: (defectNumber) => `Reprise de la réserve ${defectNumber}`,
+    unnumberedRepair: 'Reprise d’une réserve',
+    defectEntry: 'Avant la reprise',
   },
   defectTable: {
     title: 'Réserves ouvertes',

@@ -100,6 +100,9 @@ export const pl: ReportLabels = {
     dueDate: 'Termin',
     closedAt: 'Zamknięto',
     repairEntry: 'Po naprawie',
+    numberedRepair: (defectNumber) => `Naprawa usterki ${defectNumber}`,
+    unnumberedRepair: 'Naprawa usterki',
+    defectEntry: 'Przed naprawą',
   },
   defectTable: {
     title: 'Otwarte usterki',

@@ -61,6 +61,11 @@ export interface ReportLabels {
     dueDate: string;
     closedAt: string;
     repairEntry: string;
+    /** Tags the entry that shows a repair. */
+    numberedRepair(defectNumber: number): string;
+    unnumberedRepair: string;
+    /** Precedes the number of the defect's own entry. */
+    defectEntry: string;
   };
   defectTable: {
     title: string;

@@ -1,11 +1,12 @@
 import type { Category, Entry } from '@sitelog/protocol';
 
 import { getDefectStatus } from '../../defects/defectStatus';
+import type { EntryView } from '../../entries';
 import { formatLocalDate } from '../../time/localTime';
 import type { ReportLabels } from '../labels/reportLabels';
 import { SHORT_DATE_FORMAT } from '../reportLocale';
 import { formatEntryTime } from './entryTime';
-import { html, joinParts, renderParts, type Html } from './html';
+import { html, joinParts, renderIsolated, renderParts, type Html } from './html';
 import type { ReportContent } from './reportContent';
 
 interface TagStyle {
@@ -58,8 +59,16 @@ export function renderCategoryTag({ locale, issueDate }: ReportContent, entry: E
   return renderTag(TAG_STYLES[category], joinParts([labels.categories[category], duration]));
 }
 
+export function renderRepairTag(labels: ReportLabels, { repairedDefect }: EntryView): Html | null {
+  if (!repairedDefect) return null;
+  const { defectNumber } = repairedDefect;
+  const { numberedRepair, unnumberedRepair } = labels.defect;
+  const label = defectNumber === null ? unnumberedRepair : numberedRepair(defectNumber);
+  return renderTag(CLOSED_DEFECT_STYLE, label);
+}
+
 function renderField(label: string, value: string | null): Html | null {
-  return value ? html`<b>${label}</b> <bdi>${value}</bdi>` : null;
+  return value ? html`<b>${label}</b> ${renderIsolated(value)}` : null;
 }
 
 function renderDefectFields({ locale, entryNumbers }: ReportContent, entry: Entry): Html | null {
@@ -79,6 +88,17 @@ function renderDefectFields({ locale, entryNumbers }: ReportContent, entry: Entr
     ),
     renderField(labels.defect.repairEntry, repairNumber ? labels.entryNumber(repairNumber) : null),
   ]);
+}
+
+/** The defect's title is printed only when its entry is in the report. */
+export function renderRepairFields(
+  { locale: { labels }, entryNumbers }: ReportContent,
+  { repairedDefect }: EntryView,
+): Html | null {
+  const entryNumber = repairedDefect && entryNumbers.get(repairedDefect.id);
+  if (!entryNumber) return null;
+  const field = renderField(labels.defect.defectEntry, labels.entryNumber(entryNumber));
+  return html`<p class="entry-fields">${renderParts([field, repairedDefect.title])}</p>`;
 }
 
 /** An entry keeps the fields of its former categories, which must not be printed. */

@@ -3,7 +3,7 @@ import { formatDateRange, LONG_DATE_FORMAT } from '../reportLocale';
 import { getReportReference } from '../reportNames';
 import { listOutlineEntries } from '../reportOutline';
 import { renderFigures } from './figures';
-import { html, joinParts, type Html } from './html';
+import { html, joinParts, renderIsolated, type Html } from './html';
 import type { ReportContent, VolumeContent } from './reportContent';
 
 /** Past either length the text wraps so much that the cover needs smaller type to fit one page. */
@@ -36,7 +36,7 @@ function renderLetterhead(content: ReportContent, volume: VolumeContent): Html {
   const { name, logo } = content.company;
   return html`<div class="letterhead">
     ${logo && html`<img src="${logo}" />`}
-    <p class="company-name"><bdi>${name}</bdi></p>
+    <p class="company-name">${renderIsolated(name)}</p>
     <p class="cover-reference">${formatReference(content, volume)}</p>
   </div>`;
 }
@@ -57,7 +57,7 @@ function renderDetails(content: ReportContent, volume: VolumeContent): Html {
       value &&
       html`<div class="detail keep">
         <dt>${label}</dt>
-        <dd><bdi>${value}</bdi></dd>
+        <dd>${renderIsolated(value)}</dd>
       </div>`,
   );
   return html`<dl>${rows}</dl>`;
@@ -87,8 +87,8 @@ export function renderCover(
   return html`<section class="page cover ${variants}" style="max-height: ${maxHeightPt}pt">
     ${renderLetterhead(content, volume)}
     <div class="cover-accent"></div>
-    <h1><bdi>${report.title}</bdi></h1>
-    <p class="cover-project"><bdi>${project.name}</bdi></p>
+    <h1>${renderIsolated(report.title)}</h1>
+    <p class="cover-project">${renderIsolated(project.name)}</p>
     ${photoSource && html`<img class="cover-photo" src="${photoSource}" />`}
     ${renderDetails(content, volume)} ${renderFigures(content)}
     ${omittedEntryCount > 0 && html`<p class="cover-omission">${locale.selectPlural(locale.labels.omittedEntries, omittedEntryCount)}</p>`}

@@ -2,7 +2,7 @@ import type { Crew, Equipment } from '@sitelog/protocol';
 
 import type { DaySheetView } from '../../daySheet/daySheetViews';
 import type { ReportLocale } from '../reportLocale';
-import { html, renderParts, type Html } from './html';
+import { html, renderIsolated, renderParts, type Html } from './html';
 import { renderParagraphs } from './transcript';
 
 /** Up to this many rows fit on one page, which the two columns of a flex container must. */
@@ -11,8 +11,8 @@ const MAX_SIDE_BY_SIDE_ROW_COUNT = 12;
 function renderCrew({ formatCount }: ReportLocale, crew: Crew): Html {
   const { peopleCount, hours } = crew;
   return html`<tr>
-    <td><bdi>${crew.company}</bdi></td>
-    <td><bdi>${crew.trade}</bdi></td>
+    <td>${renderIsolated(crew.company)}</td>
+    <td>${renderIsolated(crew.trade)}</td>
     <td class="number">${formatCount(peopleCount)}</td>
     <td class="number">${hours === null ? '–' : formatCount(hours)}</td>
     <td class="number">${hours === null ? '–' : formatCount(peopleCount * hours)}</td>
@@ -47,7 +47,7 @@ function describeEquipment({ labels, formatHours }: ReportLocale, item: Equipmen
     item.workingHours !== null && labels.daySheet.working(formatHours(item.workingHours)),
     item.idleHours !== null && labels.daySheet.idle(formatHours(item.idleHours)),
   ]);
-  return html`<bdi>${item.name}</bdi> <span class="equipment-hours note">${hours}</span>`;
+  return html`${renderIsolated(item.name)} <span class="equipment-hours note">${hours}</span>`;
 }
 
 function renderList(heading: string, items: Html[]): Html | null {

@@ -1,7 +1,8 @@
 import { getDefectStatus } from '../../defects/defectStatus';
+import { getExcerpt } from '../../text/getExcerpt';
 import { formatLocalDate } from '../../time/localTime';
 import { SHORT_DATE_FORMAT } from '../reportLocale';
-import { html, type Html } from './html';
+import { html, renderIsolated, type Html } from './html';
 import type { NumberedEntry, ReportContent } from './reportContent';
 
 const MAX_DESCRIPTION_LENGTH = 120;
@@ -10,9 +11,7 @@ const MAX_DESCRIPTION_LENGTH = 120;
 const NO_DUE_DATE = '9999-99-99';
 
 function describeDefect({ title, transcript }: NumberedEntry): string {
-  const characters = [...(title ?? transcript?.text ?? '')];
-  const ellipsis = characters.length > MAX_DESCRIPTION_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_DESCRIPTION_LENGTH).join('').trimEnd() + ellipsis || '–';
+  return getExcerpt(title ?? transcript?.text ?? '', MAX_DESCRIPTION_LENGTH) || '–';
 }
 
 function compareDefects(a: NumberedEntry, b: NumberedEntry): number {
@@ -27,9 +26,9 @@ function renderRow({ locale, issueDate }: ReportContent, defect: NumberedEntry):
   const isOverdue = getDefectStatus(defect, issueDate) === 'overdue';
   return html`<tr>
     <td><b>${defect.defectNumber ?? '–'}</b></td>
-    <td><bdi>${describeDefect(defect)}</bdi></td>
-    <td><bdi>${defect.siteLocation ?? '–'}</bdi></td>
-    <td><bdi>${defect.defectCompany ?? '–'}</bdi></td>
+    <td>${renderIsolated(describeDefect(defect))}</td>
+    <td>${renderIsolated(defect.siteLocation ?? '–')}</td>
+    <td>${renderIsolated(defect.defectCompany ?? '–')}</td>
     <td>
       ${defect.defectDueDate ? formatDate(defect.defectDueDate) : '–'}
       ${isOverdue && html`<p class="overdue">${labels.defect.statuses.overdue}</p>`}

@@ -1,4 +1,5 @@
 import { formatReference } from './cover';
+import { getTextDirection } from './direction';
 import { html, type Html } from './html';
 import type { ReportContent, VolumeContent } from './reportContent';
 import { STYLES } from './styles';
@@ -8,10 +9,12 @@ import { STYLES } from './styles';
  * iOS cannot repeat a footer, and the PDF library cannot shape text in every script.
  */
 export function renderFooterPage(content: ReportContent, volume: VolumeContent): Html {
-  return html`<section class="page" dir="ltr">
+  return html`<section class="page">
     <p class="footer">
-      <span class="footer-project" dir="auto">${content.project.name}</span>
-      <span>· <bdi>${formatReference(content, volume)}</bdi></span>
+      <span class="footer-project" dir="${getTextDirection(content.project.name)}"
+        >${content.project.name}</span
+      >
+      <span class="footer-reference">· ${formatReference(content, volume)}</span>
     </p>
   </section>`;
 }

@@ -3,9 +3,14 @@ import { AUDIO_LINK_LIFETIME_DAYS, getAudioLinkPath } from '@sitelog/protocol';
 import { formatCoordinates, type EntryView } from '../../entries';
 import { addDays, formatDuration, formatLocalDate, formatTime } from '../../time/localTime';
 import { formatUtcOffset, LONG_DATE_FORMAT, type ReportLocale } from '../reportLocale';
-import { renderCategoryFields, renderCategoryTag } from './category';
+import {
+  renderCategoryFields,
+  renderCategoryTag,
+  renderRepairFields,
+  renderRepairTag,
+} from './category';
 import { formatEntryTime } from './entryTime';
-import { html, renderParts, type Html } from './html';
+import { html, renderIsolated, renderParts, type Html } from './html';
 import { renderPhotoRows } from './photos';
 import type { NumberedEntry, PhotoSources, ReportContent } from './reportContent';
 import { isShortTranscript, renderTranscript } from './transcript';
@@ -55,10 +60,12 @@ function renderTime(locale: ReportLocale, entry: NumberedEntry, showsUtcOffset: 
 }
 
 function renderHeading(content: ReportContent, entry: EntryView): Html | null {
-  const tag = renderCategoryTag(content, entry);
-  if (!entry.title && !tag) return null;
+  const repairTag = renderRepairTag(content.locale.labels, entry);
+  const categoryTag = renderCategoryTag(content, entry);
+  if (!entry.title && !repairTag && !categoryTag) return null;
   return html`<h3>
-    ${entry.title && html`<span class="entry-title"><bdi>${entry.title}</bdi></span>`} ${tag}
+    ${entry.title && html`<span class="entry-title">${renderIsolated(entry.title)}</span>`}
+    ${repairTag} ${categoryTag}
   </h3>`;
 }
 
@@ -75,6 +82,7 @@ export function renderEntry(
   const text = [
     hasNothingToShow && html`<p class="transcript-status">${locale.labels.photosNotIncluded}</p>`,
     renderTranscript(locale.labels, entry),
+    renderRepairFields(content, entry),
     renderCategoryFields(content, entry),
     renderFacts(content, entry),
     renderAudioLink(content, entry),

@@ -1,4 +1,4 @@
-import type { Entry } from '@sitelog/protocol';
+import { findLanguage, type Entry } from '@sitelog/protocol';
 
 import { formatDateHeading, formatLocalDate, formatTime, toLocalDate } from '../../time/localTime';
 import { LONG_DATE_FORMAT, SHORT_DATE_FORMAT } from '../reportLocale';
@@ -9,7 +9,8 @@ export function formatDayTitle(date: string, locale: string): string {
 
 export function formatDateTime(timestamp: string, tzOffsetMin: number, locale: string): string {
   const date = formatLocalDate(toLocalDate(timestamp, tzOffsetMin), locale, SHORT_DATE_FORMAT);
-  return `${date}, ${formatTime(timestamp, tzOffsetMin, locale)}`;
+  const comma = findLanguage(locale) === 'ar' ? '،' : ',';
+  return `${date}${comma} ${formatTime(timestamp, tzOffsetMin, locale)}`;
 }
 
 /** Formats an instant in the entry's own time zone, with its date when that is another day. */

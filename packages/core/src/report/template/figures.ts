@@ -5,8 +5,12 @@ import type { ReportContent } from './reportContent';
 
 const MAX_FIGURE_COUNT = 5;
 
+/** Units are smaller than digits, so that `12 godz. 30 min` fits beside four other figures. */
 function renderFigure(value: string, label: string): Html {
-  return html`<p class="figure"><b>${value}</b> ${label}</p>`;
+  const words = value
+    .split(' ')
+    .map((word) => (/\d/.test(word) ? html` ${word}` : html`<small> ${word}</small>`));
+  return html`<p class="figure"><b>${words}</b> ${label}</p>`;
 }
 
 /** Sums the whole report on the cover of each volume, and leaves out a figure of zero. */

@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 
+import { getTextDirection } from './direction';
+
 /** Markup that is already escaped. */
 export interface Html {
   readonly markup: string;
@@ -25,10 +27,16 @@ export function joinParts(parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Gives `value` its own direction inside a line, which keeps the page's alignment. */
+export function renderIsolated(value: HtmlValue): Html {
+  const direction = typeof value === 'string' ? getTextDirection(value) : 'auto';
+  return html`<bdi dir="${direction}">${value}</bdi>`;
+}
+
 /** Like `joinParts`, but each part keeps its own direction, as a user's text and coordinates must. */
 export function renderParts(parts: HtmlValue[]): Html | null {
   const items = parts
     .filter(Boolean)
-    .map((part, index) => html`${index > 0 && ' · '}<bdi>${part}</bdi>`);
+    .map((part, index) => html`${index > 0 && ' · '}${renderIsolated(part)}`);
   return items.length > 0 ? html`${items}` : null;
 }

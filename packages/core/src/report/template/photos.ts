@@ -2,7 +2,7 @@ import type { Photo } from '@sitelog/protocol';
 
 import type { ReportLocale } from '../reportLocale';
 import { formatEntryTime } from './entryTime';
-import { html, joinParts, type Html } from './html';
+import { html, joinParts, renderIsolated, type Html } from './html';
 import type { NumberedEntry, PhotoSources } from './reportContent';
 
 /** Percentages of the row's width. The height lets three rows fit on a page. */
@@ -62,7 +62,7 @@ export function renderPhotoRows(
       (photo) =>
         html`<div class="photo" style="width: ${heightPercent * getCellAspectRatio(photo)}%">
           ${renderImage(locale, photo, sources.get(photo.printFileId))}
-          ${photo.caption && html`<p class="photo-caption" dir="auto">${photo.caption}</p>`}
+          ${photo.caption && html`<p class="photo-caption">${renderIsolated(photo.caption)}</p>`}
           <p class="note">${formatPhotoFacts(locale, entry, photo)}</p>
         </div>`,
     );

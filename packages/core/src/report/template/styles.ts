@@ -33,10 +33,12 @@ table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 
 tr { page-break-inside: avoid; }
 th, td { padding: 4.5pt 0; padding-inline-end: 6pt; border-bottom: 0.5pt solid #d5d7d9; text-align: start; vertical-align: top; }
 th { vertical-align: bottom; line-height: 1.2; }
-.number { padding-inline-start: 6pt; padding-inline-end: 0; text-align: end; }
+/* Digits run left to right in Arabic too, so their units line up on the right. */
+.number { padding-inline-start: 6pt; padding-inline-end: 0; text-align: right; }
 
 .footer { font-size: 7.5pt; line-height: 12pt; color: #4c535a; white-space: nowrap; display: flex; width: 88%; }
-.footer-project { overflow: hidden; text-overflow: ellipsis; margin-right: 0.3em; }
+.footer-project { overflow: hidden; text-overflow: ellipsis; }
+.footer-reference { margin-inline-start: 0.3em; }
 
 .cover { display: flex; flex-direction: column; }
 .cover > * { flex: none; }
@@ -53,7 +55,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .cover > .cover-photo { flex: 0 1 auto; width: 100%; height: 300pt; min-height: 60pt; object-fit: cover; border-radius: 5pt; margin-bottom: 14pt; }
 .cover-compact h1 { font-size: 20pt; }
 .cover-compact .cover-project { font-size: 12pt; margin-bottom: 14pt; }
-.cover-compact .cover-accent { margin-top: 12pt; }
+.cover-compact .cover-accent { margin-top: 22pt; }
 .detail { display: flex; align-items: baseline; padding: 5pt 0; border-bottom: 0.5pt solid #d5d7d9; }
 .detail dt { width: 21%; font-size: 8.5pt; font-weight: 700; color: #4c535a; }
 .detail dd { width: 79%; }
@@ -61,6 +63,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .figure { flex: 1; border-top: 1.5pt solid #14171a; padding-top: 5pt; color: #4c535a; }
 .figure + .figure { margin-inline-start: 14pt; }
 .figure b { display: block; white-space: nowrap; font-size: 22pt; line-height: 1.15; letter-spacing: -0.02em; color: #14171a; }
+.figure small { font-size: 12pt; letter-spacing: 0; }
 .cover-omission { margin-top: 14pt; font-size: 9pt; color: #4c535a; }
 
 .day-heading { border-bottom: 2pt solid #14171a; padding-bottom: 5pt; }
@@ -128,6 +131,10 @@ th { vertical-align: bottom; line-height: 1.2; }
 
 .defects > .note { margin: 6pt 0 4pt; }
 .overdue { font-size: 8pt; font-weight: 700; color: #8f1d12; }
+
+/* Letter spacing breaks the joins of Arabic. */
+html[dir='rtl'] h1, html[dir='rtl'] h2 { letter-spacing: 0; }
+html[dir='rtl'] .audio-link a { text-align: right; }
 `;
 
 export const STYLES: Html = { markup: `<style>${FONT_FACES.join('')}${RULES}</style>` };

@@ -1,6 +1,7 @@
 import type { EntryView } from '../../entries';
 import type { TranscriptView } from '../../transcription/transcriptView';
 import type { ReportLabels } from '../labels/reportLabels';
+import { getTextDirection } from './direction';
 import { html, type Html } from './html';
 
 /** Low enough for wide scripts such as Chinese. */
@@ -14,7 +15,10 @@ function splitParagraphs(text: string): string[] {
 /** Each paragraph takes its direction from its own text. */
 export function renderParagraphs(text: string, language = ''): Html[] {
   return splitParagraphs(text).map(
-    (paragraph) => html`<p class="paragraph" dir="auto" lang="${language}">${paragraph}</p>`,
+    (paragraph) =>
+      html`<p class="paragraph" dir="${getTextDirection(paragraph)}" lang="${language}">
+        ${paragraph}
+      </p>`,
   );
 }
 
