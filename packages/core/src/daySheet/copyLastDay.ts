@@ -10,8 +10,9 @@ import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
 import { selectDaySheet } from './daySheetViews';
 
-/** The crews and equipment of the last day with any, without those that the target day has. */
+/** Copies of the crews and equipment that the target day lacks. */
 export interface CopySource {
+  /** The last day that has any crew or equipment. */
   date: string;
   crews: Crew[];
   equipment: Equipment[];
@@ -33,23 +34,29 @@ async function selectLastDate(db: Database, day: Day): Promise<string | undefine
   return dates.sort().at(-1);
 }
 
-function getCopyId(sourceId: string, date: string): string {
-  return deriveId('copy', sourceId, date);
-}
-
 function getName(row: Crew | Equipment): string {
   return foldText('company' in row ? `${row.company}\n${row.trade ?? ''}` : row.name);
 }
 
-/** Leaves out a row that was copied to `date` already, or was typed in there by hand. */
-function filterMissing<Row extends Crew | Equipment>(
-  sourceRows: Row[],
-  targetRows: Row[],
-  date: string,
-): Row[] {
+/**
+ * A copy's id comes from its name, not from its source's id, so that two offline phones create one
+ * row even when their last days differ. Rows of one name, such as two shifts, are numbered.
+ */
+function buildCopies<Row extends Crew | Equipment>(sourceRows: Row[], date: string): Row[] {
+  const nameCounts = new Map<string, number>();
+  return sourceRows.map((row) => {
+    const name = getName(row);
+    const nameIndex = nameCounts.get(name) ?? 0;
+    nameCounts.set(name, nameIndex + 1);
+    return { ...row, date, id: deriveId('copy', row.projectId, date, name, String(nameIndex)) };
+  });
+}
+
+/** Leaves out a row that was copied already, or was typed in by hand. */
+function filterMissing<Row extends Crew | Equipment>(copies: Row[], targetRows: Row[]): Row[] {
   const ids = new Set(targetRows.map((row) => row.id));
   const names = new Set(targetRows.map(getName));
-  return sourceRows.filter((row) => !ids.has(getCopyId(row.id, date)) && !names.has(getName(row)));
+  return copies.filter((row) => !ids.has(row.id) && !names.has(getName(row)));
 }
 
 async function selectCopySource(db: Database, day: Day): Promise<CopySource | null> {
@@ -58,8 +65,8 @@ async function selectCopySource(db: Database, day: Day): Promise<CopySource | nu
   const source = await selectDaySheet(db, { projectId: day.projectId, date });
   const target = await selectDaySheet(db, day);
   const missing = {
-    crews: filterMissing(source.crews, target.crews, day.date),
-    equipment: filterMissing(source.equipment, target.equipment, day.date),
+    crews: filterMissing(buildCopies(source.crews, day.date), target.crews),
+    equipment: filterMissing(buildCopies(source.equipment, day.date), target.equipment),
   };
   return missing.crews.length + missing.equipment.length > 0 ? { date, ...missing } : null;
 }
@@ -69,17 +76,11 @@ export function getCopySource(store: Store, day: Day): Promise<CopySource | null
   return store.read((db) => selectCopySource(db, day));
 }
 
-async function copyRow(
-  transaction: Transaction,
-  source: Crew | Equipment,
-  date: string,
-  createdAt: string,
-): Promise<void> {
-  const rowId = getCopyId(source.id, date);
-  const table = 'company' in source ? crews : equipment;
+async function writeCopy(transaction: Transaction, values: Crew | Equipment): Promise<void> {
+  const rowId = values.id;
+  const table = 'company' in values ? crews : equipment;
   const wasRemoved = (await transaction.db.$count(table, eq(table.id, rowId))) > 0;
-  // Each mutation's schema drops the fields that it does not carry, such as the source's id.
-  const values = { ...source, date, createdAt };
+  // Each mutation's schema drops the fields that it does not carry, such as the id.
   await applyChange(
     transaction,
     'company' in values
@@ -96,7 +97,7 @@ export function copyLastDay(store: Store, day: Day): Promise<void> {
     for (const [index, row] of [...source.crews, ...source.equipment].entries()) {
       // A millisecond apart, so that the copies keep their order.
       const createdAt = new Date(Date.parse(transaction.timestamp) + index).toISOString();
-      await copyRow(transaction, row, day.date, createdAt);
+      await writeCopy(transaction, { ...row, createdAt });
     }
   });
 }

@@ -153,6 +153,16 @@ describe('copyLastDay', () => {
     expect(await getCopySource(store, monday)).toBeNull();
   });
 
+  it('copies both shifts of one company and trade', async () => {
+    const { account, store, friday, monday } = await openProject();
+    await createTestCrew(account, friday, { company: 'Harlow', hours: 8 });
+    await createTestCrew(account, friday, { company: 'Harlow', hours: 4 });
+
+    await copyLastDay(store, monday);
+
+    expect(await listCompanies(store, monday)).toEqual(['Harlow', 'Harlow']);
+  });
+
   it('skips a crew that was typed in by hand', async () => {
     const { account, store, friday, monday } = await openProject();
     await createTestCrew(account, friday, { company: 'Harlow' });

@@ -74,6 +74,22 @@ it('makes no duplicate, and loses no edit, when two phones copy the last day', a
   expect(sheet.equipment).toHaveLength(1);
 });
 
+it('makes no duplicate when two phones copy from different last days', async () => {
+  const { phone, otherPhone, projectId, friday, monday, goOffline, converge } = await createPair();
+  await createTestCrew(phone, friday, { company: 'Harlow' });
+  await syncInTurn(phone, otherPhone);
+  goOffline();
+  const saturday = { projectId, date: '2027-01-09' };
+  await copyLastDay(phone.store, saturday);
+  await createTestCrew(phone, saturday, { company: 'Apex' });
+
+  await copyLastDay(phone.store, monday);
+  await copyLastDay(otherPhone.store, monday);
+
+  const sheet = await converge((store) => getDaySheet(store, monday));
+  expect(sheet.crews.map((crew) => crew.company).sort()).toEqual(['Apex', 'Harlow']);
+});
+
 it('shows a day that was signed offline as unchanged on both phones', async () => {
   const { phone, projectId, monday, goOffline, converge } = await createPair();
   goOffline();
