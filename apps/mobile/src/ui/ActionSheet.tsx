@@ -1,12 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { ListGroup } from './Card';
 import type { IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
-
-/** iOS refuses to present a dialog, camera or share sheet while this one is being dismissed. */
-const DISMISSAL_DELAY_MS = 80;
 
 export interface SheetAction {
   title: string;
@@ -20,24 +17,30 @@ interface ActionSheetProps {
   title: string;
   actions: SheetAction[];
   onClose(): void;
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
-/** A menu. It calls `onClose` before the chosen action. */
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
-  function runAction(action: SheetAction): void {
+/** A menu. The chosen action runs once `onClose` has unmounted it, so it can open anything. */
+export function ActionSheet({ title, actions, onClose, children }: ActionSheetProps): ReactNode {
+  const chosenActionRef = useRef<SheetAction>(null);
+  useEffect(() => () => chosenActionRef.current?.onPress(), []);
+
+  function chooseAction(action: SheetAction): void {
+    chosenActionRef.current = action;
     onClose();
-    setTimeout(action.onPress, DISMISSAL_DELAY_MS);
   }
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <ListGroup>
         {actions.map((action) => (
           <ListRow
             key={action.title}
             {...action}
             accessory="none"
-            onPress={() => runAction(action)}
+            onPress={() => chooseAction(action)}
           />
         ))}
       </ListGroup>

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 interface WindowProps {
   label: string;
@@ -10,7 +11,39 @@ interface WindowProps {
 
 const SetDialogContext = createContext<((dialog: WindowProps | null) => void) | null>(null);
 
-/** A transparent native window above the screen. It also draws any `DialogWindow` inside it. */
+/**
+ * On iOS, `Modal` presents a view controller. It cannot appear beside another or while one is being
+ * dismissed, and of two nested ones that unmount together, the outer stays and blocks every touch.
+ * An overlay is a plain view in the app's window, so it can mount and unmount in any order.
+ */
+function IosWindow({ children }: WindowProps): ReactNode {
+  // An input under the overlay would keep the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      {/* Touches bubble through the React tree, and must not reach a pressable ancestor. */}
+      <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.fill}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+function AndroidWindow({ label, onRequestClose, children }: WindowProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+/** A transparent layer above the screen. It also draws any `DialogWindow` inside it. */
 export function ModalWindow({ label, onRequestClose, children }: WindowProps): ReactNode {
   const [dialog, setDialog] = useState<WindowProps | null>(null);
   const dialogLabel = dialog?.label;
@@ -21,25 +54,23 @@ export function ModalWindow({ label, onRequestClose, children }: WindowProps): R
     AccessibilityInfo.announceForAccessibility(dialogLabel);
   }, [dialogLabel]);
 
+  const NativeWindow = Platform.OS === 'ios' ? IosWindow : AndroidWindow;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={dialogLabel ?? label}
+    <NativeWindow
+      label={dialogLabel ?? label}
       onRequestClose={dialog?.onRequestClose ?? onRequestClose}
     >
       <View aria-hidden={dialog !== null} collapsable={false} style={styles.fill}>
         <SetDialogContext value={setDialog}>{children}</SetDialogContext>
       </View>
       {dialog && <View style={StyleSheet.absoluteFill}>{dialog.children}</View>}
-    </Modal>
+    </NativeWindow>
   );
 }
 
 /**
- * Shares the enclosing `ModalWindow`, if there is one. When nested modals unmount together, iOS
- * dismisses only the inner one, and the outer one then blocks every touch.
+ * Shares the enclosing `ModalWindow`, if there is one. On Android the keyboard library tracks one
+ * window at a time, and the form under the dialog needs it again.
  */
 export function DialogWindow(props: WindowProps): ReactNode {
   const setDialog = use(SetDialogContext);
