@@ -22,3 +22,4 @@ export * from './rows/supportRequest';
 export * from './rows/transcript';
 export * from './rows/user';
 export * from './tables';
+export * from './toAsciiDigits';

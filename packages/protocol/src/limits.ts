@@ -19,6 +19,8 @@ export const MAX_SIGNED_ITEM_COUNT = 5000;
 export const MAX_CLIP_DURATION_SEC = 600;
 export const MAX_CLIPS_PER_ENTRY = 50;
 export const MAX_PHOTOS_PER_ENTRY = 20;
+/** A photo that is added later follows the last one, so removals leave gaps. */
+export const MAX_PHOTO_POSITION = 32_767;
 export const MAX_WAVEFORM_LENGTH = 64;
 export const MAX_ANNOTATION_SHAPE_COUNT = 200;
 export const MAX_STROKE_POINT_COUNT = 500;

@@ -44,13 +44,14 @@ export const MUTATIONS = {
     operation: 'create',
     values: entrySchema
       .omit({ id: true, receivedAt: true, defectNumber: true })
-      .extend(entryDetailsSchema.partial().shape),
+      .extend(entryDetailsSchema.partial().shape)
+      .partial({ photoRemovedAt: true }),
   },
   updateEntry: {
     table: 'entries',
     operation: 'update',
     values: entrySchema
-      .pick({ spokenLang: true, transcriptLang: true, updatedAt: true })
+      .pick({ spokenLang: true, transcriptLang: true, updatedAt: true, photoRemovedAt: true })
       .extend(entryDetailsSchema.shape)
       .partial(),
   },
@@ -69,7 +70,7 @@ export const MUTATIONS = {
   createPhoto: {
     table: 'photos',
     operation: 'create',
-    values: photoSchema.omit({ id: true }).partial({ caption: true }),
+    values: photoSchema.omit({ id: true }).partial({ caption: true, addedAt: true }),
   },
   updatePhotoCaption: {
     table: 'photos',
@@ -87,6 +88,7 @@ export const MUTATIONS = {
       printFileId: true,
     }),
   },
+  deletePhoto: { table: 'photos', operation: 'delete', values: noValuesSchema },
   createTranscript: {
     table: 'transcripts',
     operation: 'create',
@@ -145,6 +147,7 @@ export const MUTATIONS = {
     operation: 'create',
     values: mediaFileSchema
       .omit({ id: true, uploadedAt: true })
+      .partial({ photoId: true })
       .refine((file) => (file.entryId === null) !== (file.reportId === null), {
         error: 'exactly one of entryId and reportId must be set',
       })

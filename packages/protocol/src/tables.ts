@@ -43,11 +43,12 @@ export const PARENT_FIELDS = {
   projects: 'projectId',
   entries: 'entryId',
   reports: 'reportId',
+  photos: 'photoId',
 } as const;
 
 export type ParentTableName = keyof typeof PARENT_FIELDS;
 
-export const parentTableNameSchema = z.enum(['projects', 'entries', 'reports']);
+export const parentTableNameSchema = z.enum(['projects', 'entries', 'reports', 'photos']);
 
 export function listDescendantTables(table: ParentTableName): TableName[] {
   return TABLE_NAMES.filter((name) => PARENT_FIELDS[table] in ROW_SCHEMAS[name].shape);

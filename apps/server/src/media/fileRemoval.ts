@@ -15,16 +15,16 @@ export const FILE_REMOVAL_QUEUE = 'remove-files';
 export interface FileRemovalJob {
   userId: string;
   deletedRows: DeletedRow[];
+  /** Below the media directory. */
+  photoFilePaths: string[];
 }
 
 /** The job commits with the tombstones, so a crash at any point still ends with the files gone. */
 export async function queueFileRemoval(
   transaction: Transaction,
   jobQueue: JobQueue,
-  userId: string,
-  deletedRows: DeletedRow[],
+  job: FileRemovalJob,
 ): Promise<void> {
-  const job: FileRemovalJob = { userId, deletedRows };
   await jobQueue.send(FILE_REMOVAL_QUEUE, job, {
     ...PERSISTENT_RETRY_OPTIONS,
     db: getJobDatabase(transaction),
@@ -32,6 +32,7 @@ export async function queueFileRemoval(
 }
 
 async function listRowDirectories(projectsDirectory: string, row: DeletedRow): Promise<string[]> {
+  if (row.tableName === 'photos') return [];
   if (row.tableName === 'projects') return [path.join(projectsDirectory, row.id)];
   // The project is unknown when a restore lost the row and left its files.
   const projectIds = row.projectId ? [row.projectId] : await listDirectory(projectsDirectory);
@@ -41,13 +42,16 @@ async function listRowDirectories(projectsDirectory: string, row: DeletedRow): P
 export async function removeDeletedFiles(
   db: Database,
   mediaDirectory: string,
-  { userId, deletedRows }: FileRemovalJob,
+  { userId, deletedRows, photoFilePaths }: FileRemovalJob,
 ): Promise<void> {
   const projectsDirectory = path.join(getUserDirectory(mediaDirectory, userId), 'projects');
   for (const row of deletedRows) {
     for (const directory of await listRowDirectories(projectsDirectory, row)) {
       await rm(directory, { recursive: true, force: true });
     }
+  }
+  for (const filePath of photoFilePaths) {
+    await rm(path.join(mediaDirectory, filePath), { force: true });
   }
   await removePartialFiles(
     mediaDirectory,

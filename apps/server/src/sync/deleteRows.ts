@@ -1,4 +1,5 @@
 import {
+  getRemotePath,
   listDescendantTables,
   PARENT_FIELDS,
   type ParentTableName,
@@ -53,19 +54,40 @@ async function deleteRowTrees(
   await transaction.delete(parent).where(and(eq(parent.userId, userId), matchIds(parent.id, ids)));
 }
 
-/** Replaces rows and their descendants with tombstones, numbered from `latestVersion` + 1. */
+async function selectPhotoFilePaths(
+  transaction: Transaction,
+  userId: string,
+  photoIds: string[],
+): Promise<string[]> {
+  if (photoIds.length === 0) return [];
+  const files = await transaction
+    .select()
+    .from(mediaFiles)
+    .where(and(eq(mediaFiles.userId, userId), matchIds(mediaFiles.photoId, photoIds)));
+  return files.map((file) => getRemotePath(userId, file));
+}
+
+/**
+ * Replaces rows and their descendants with tombstones, numbered from `latestVersion` + 1. Returns
+ * the paths of the deleted photos' files, which share their entry's directory with other files.
+ */
 export async function deleteRows(
   transaction: Transaction,
   userId: string,
   rows: DeletedRow[],
   latestVersion: number,
-): Promise<void> {
+): Promise<string[]> {
+  const listIds = (tableName: ParentTableName): string[] =>
+    rows.filter((row) => row.tableName === tableName).map((row) => row.id);
+  const photoFilePaths = await selectPhotoFilePaths(transaction, userId, listIds('photos'));
+
   await transaction
     .insert(tombstones)
     .values(rows.map((row, index) => ({ ...row, userId, version: latestVersion + index + 1 })));
 
   for (const parentName of PARENT_TABLE_NAMES) {
-    const ids = rows.filter((row) => row.tableName === parentName).map((row) => row.id);
+    const ids = listIds(parentName);
     if (ids.length > 0) await deleteRowTrees(transaction, userId, parentName, ids);
   }
+  return photoFilePaths;
 }

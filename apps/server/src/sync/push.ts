@@ -54,8 +54,9 @@ async function writeBatch(
   }
   // Deletions come last, so that they also remove rows that this batch created.
   if (batch.deletedRows.length > 0) {
-    await deleteRows(transaction, userId, batch.deletedRows, latestVersion);
-    await queueFileRemoval(transaction, jobQueue, userId, batch.deletedRows);
+    const { deletedRows } = batch;
+    const photoFilePaths = await deleteRows(transaction, userId, deletedRows, latestVersion);
+    await queueFileRemoval(transaction, jobQueue, { userId, deletedRows, photoFilePaths });
     latestVersion += batch.deletedRows.length;
   }
   await transaction

@@ -12,18 +12,22 @@ import {
   type DraftLanguages,
 } from './draft';
 import { linkDraftToDefect } from './draftDefect';
-import {
-  addDraftPhotos,
-  finishDraftPhotos,
-  removeDraftPhoto,
-  type AddedPhotos,
-} from './draftPhotos';
+import { createDraftPhotoList } from './draftPhotoList';
 import { createDraftWriter, type DraftWriterDependencies } from './draftWriter';
+import { createEntryPhotoAdder, type EntryPhotoAdder } from './entryPhotoAdder';
 import { storeAnnotation, type RenderedAnnotation } from './photoAnnotation';
+import {
+  finishPhotos,
+  importPhotos,
+  removePhoto,
+  type AddedPhotos,
+  type PhotoList,
+} from './photoImport';
 
 /** Changes drafts, of which a project has at most one. Read them with `getDraftContent`. */
 export interface CaptureManager {
   state: CaptureStateStore;
+  entryPhotos: EntryPhotoAdder;
   /** Resolves when the drafts of an earlier launch have their clips and photo copies. */
   waitForRecovery(): Promise<void>;
   /** The caller obtains the microphone permission first. */
@@ -59,7 +63,8 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
   const { store, reportError } = dependencies;
   const state = createCaptureState();
   const writer = createDraftWriter(dependencies, state);
-  const photoDependencies = { ...dependencies, writer };
+  const getPhotoList = (projectId: string): PhotoList =>
+    createDraftPhotoList(store, writer, projectId);
   const clipRecorder = createClipRecorder(dependencies, state, writer, () => {
     stopRecording().catch(reportError);
   });
@@ -67,6 +72,7 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
   // Separate locks, so that stopping a recording never waits for a batch of photos.
   const audioMutex = new Mutex();
   const photoMutex = new Mutex();
+  const entryPhotos = createEntryPhotoAdder(dependencies, photoMutex);
 
   function stopRecording(): Promise<void> {
     return audioMutex.runExclusive(clipRecorder.stop);
@@ -82,7 +88,9 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
   }
 
   function addPhotos(projectId: string, photos: PickedPhoto[]): Promise<AddedPhotos> {
-    return photoMutex.runExclusive(() => addDraftPhotos(photoDependencies, projectId, photos));
+    return photoMutex.runExclusive(() =>
+      importPhotos(dependencies, getPhotoList(projectId), photos),
+    );
   }
 
   async function pickPhotos(
@@ -117,11 +125,13 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
       await clipRecorder.recover(projectId);
       await store.write((transaction) => deleteEmptyDraft(transaction, projectId));
     }),
-    recoverDrafts(photoMutex, (projectId) => finishDraftPhotos(photoDependencies, projectId)),
+    recoverDrafts(photoMutex, (projectId) => finishPhotos(dependencies, getPhotoList(projectId))),
+    entryPhotos.recoverPhotos(),
   ]).catch(reportError);
 
   return {
     state,
+    entryPhotos,
     stopRecording,
     addPhotos,
     pickPhotos,
@@ -145,10 +155,12 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
     },
 
     removePhoto: (projectId, photoId) =>
-      photoMutex.runExclusive(() => removeDraftPhoto(writer, projectId, photoId)),
+      photoMutex.runExclusive(() => removePhoto(getPhotoList(projectId), photoId)),
 
     annotatePhoto: (photoId, rendered) =>
-      photoMutex.runExclusive(() => storeAnnotation(photoDependencies, photoId, rendered)),
+      photoMutex.runExclusive(() =>
+        storeAnnotation({ ...dependencies, writer }, photoId, rendered),
+      ),
 
     setLanguages: (projectId, languages) => writer.update(projectId, () => languages),
 
@@ -160,7 +172,7 @@ export function createCaptureManager(dependencies: CaptureDependencies): Capture
     saveDraft: (projectId) =>
       closeDraft(projectId, async () => {
         await clipRecorder.recover(projectId);
-        await finishDraftPhotos(photoDependencies, projectId);
+        await finishPhotos(dependencies, getPhotoList(projectId));
         return store.write((transaction) => commitDraft(transaction, projectId));
       }),
 

@@ -3,14 +3,9 @@ import { eq } from 'drizzle-orm';
 import { drafts } from '../database/schema';
 import type { Transaction } from '../database/store';
 import { writeDefectClosure } from '../defects/closeDefect';
-import { createEntry, type NewPhoto } from '../entries/createEntry';
+import { createEntry } from '../entries/createEntry';
 import { queueFileDeletions } from '../media/fileDeletions';
-import { getDraftFileNames, hasDraftMedia, selectDraft, type DraftPhoto } from './draft';
-
-function toNewPhoto({ copies, ...photo }: DraftPhoto): NewPhoto {
-  if (!copies) throw new Error(`photo ${photo.id} has no copies`);
-  return { ...photo, ...copies };
-}
+import { getDraftFileNames, hasDraftMedia, selectDraft, toNewPhoto } from './draft';
 
 /** Turns the project's draft into an entry and returns its id, or null if there is nothing to save. */
 export async function commitDraft(

@@ -113,18 +113,21 @@ export async function updateDraft(
   return draft;
 }
 
+export function toNewPhoto({ copies, ...photo }: DraftPhoto): NewPhoto {
+  if (!copies) throw new Error(`photo ${photo.id} has no copies`);
+  return { ...photo, ...copies };
+}
+
+export function getPhotoFileNames({ original, annotated, copies }: DraftPhoto): string[] {
+  return [original, annotated, copies?.thumbnail, copies?.print].flatMap((file) =>
+    file ? [getFileName(file)] : [],
+  );
+}
+
 export function getDraftFileNames({ clips, photos, recordingId }: DraftContent): string[] {
-  const storedFiles = [
-    ...clips.map((clip) => clip.file),
-    ...photos.flatMap(({ original, annotated, copies }) => [
-      original,
-      annotated,
-      copies?.thumbnail,
-      copies?.print,
-    ]),
-  ];
   return [
-    ...storedFiles.flatMap((file) => (file ? [getFileName(file)] : [])),
+    ...clips.map((clip) => getFileName(clip.file)),
+    ...photos.flatMap(getPhotoFileNames),
     ...(recordingId === null ? [] : Object.values(getRecordingFileNames(recordingId))),
   ];
 }

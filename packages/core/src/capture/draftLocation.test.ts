@@ -11,7 +11,7 @@ async function recordWithLocationMode(mode) {
 }
 
 function isLocating({ capture }) {
-  return capture.state.getState().locatingProjectId !== null;
+  return capture.state.getState().locationSearches.some(({ status }) => status === 'running');
 }
 
 function waitForSearchEnd(phone) {

@@ -1,7 +1,7 @@
 import type { Store } from '../database/store';
 import { queueFileDeletions } from '../media/fileDeletions';
 import type { Clock, LocationProvider, ReportError } from '../ports';
-import type { CaptureStateStore } from './captureState';
+import type { CaptureStateStore, LocationSearch } from './captureState';
 import {
   getDraftFileNames,
   hasDraftMedia,
@@ -39,9 +39,8 @@ export function createDraftWriter(
   state: CaptureStateStore,
 ): DraftWriter {
   const closeController = new AbortController();
-  /** A draft from an earlier launch is never located, because the phone may have moved since. */
-  const unlocatedDraftIds = new Map<string, string>();
-  let latestDraftId: string | null = null;
+  /** By project id. A draft from an earlier launch gets none, because the phone may have moved. */
+  const unstartedSearches = new Map<string, LocationSearch>();
 
   function getStartValues(): Partial<DraftContent> {
     const timeMs = clock.getTimeMs();
@@ -50,6 +49,19 @@ export function createDraftWriter(
       tzOffsetMin: clock.getTzOffsetMin(timeMs),
       location: UNAVAILABLE_LOCATION,
     };
+  }
+
+  function addSearch(search: LocationSearch): void {
+    unstartedSearches.set(search.projectId, search);
+    state.setState(({ locationSearches }) => ({ locationSearches: [...locationSearches, search] }));
+  }
+
+  function endSearch(search: LocationSearch, status: LocationSearch['status']): void {
+    state.setState(({ locationSearches }) => ({
+      locationSearches: locationSearches.map((item) =>
+        item === search ? { ...item, status } : item,
+      ),
+    }));
   }
 
   async function update(projectId: string, getChanges: GetChanges): Promise<void> {
@@ -62,7 +74,7 @@ export function createDraftWriter(
         isFirstMedia = !hasDraftMedia(previous) && hasDraftMedia({ ...previous, ...changes });
         return isFirstMedia ? { ...changes, ...getStartValues() } : changes;
       });
-      if (isFirstMedia) unlocatedDraftIds.set(projectId, draft.id);
+      if (isFirstMedia) addSearch({ projectId, draftId: draft.id, status: 'running' });
 
       const fileNames = new Set(getDraftFileNames(draft.content));
       const unusedFileNames = previousFileNames.filter((name) => !fileNames.has(name));
@@ -70,24 +82,23 @@ export function createDraftWriter(
     });
   }
 
-  async function searchLocation(projectId: string, draftId: string): Promise<void> {
+  async function runSearch(search: LocationSearch): Promise<void> {
     const { signal } = closeController;
-    state.setState({ locatingProjectId: projectId });
+    let isStored = false;
     try {
       const location = await findLocation(locationProvider, clock, signal);
       if (signal.aborted) return;
-      await store.write((transaction) => storeLocation(transaction, draftId, location));
+      await store.write((transaction) => storeLocation(transaction, search.draftId, location));
+      isStored = location.locationStatus !== 'unavailable';
     } finally {
-      if (latestDraftId === draftId) state.setState({ locatingProjectId: null });
+      endSearch(search, isStored ? 'stored' : 'failed');
     }
   }
 
   function locate(projectId: string): void {
-    const draftId = unlocatedDraftIds.get(projectId);
-    if (draftId === undefined) return;
-    unlocatedDraftIds.delete(projectId);
-    latestDraftId = draftId;
-    searchLocation(projectId, draftId).catch(reportError);
+    const search = unstartedSearches.get(projectId);
+    unstartedSearches.delete(projectId);
+    if (search) runSearch(search).catch(reportError);
   }
 
   return { update, locate, close: () => closeController.abort() };

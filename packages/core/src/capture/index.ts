@@ -1,6 +1,6 @@
 export { CaptureError, type CaptureErrorCode } from './captureError';
 export type { CaptureManager } from './captureManager';
-export type { AutomaticStopReason, CaptureState } from './captureState';
+export type { AutomaticStopReason, CaptureState, LocationSearch } from './captureState';
 export {
   getDraftContent,
   hasDraftMedia,
@@ -12,6 +12,7 @@ export {
   type DraftSummary,
   type EntryLocation,
 } from './draft';
+export { listUnfinishedPhotos } from './entryPhotoList';
 export { getAnnotatablePhoto, type AnnotatablePhoto } from './photoAnnotation';
-export type { AddedPhotos } from './draftPhotos';
+export type { AddedPhotos } from './photoImport';
 export { getStorageLevel, type StorageLevel } from './storageLevel';

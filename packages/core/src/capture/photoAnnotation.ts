@@ -3,12 +3,15 @@ import { eq } from 'drizzle-orm';
 
 import { photos } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
-import { createPhotoCopies } from '../media/photoCopies';
+import { queueFileDeletions } from '../media/fileDeletions';
+import { createPhotoCopies, type PhotoCopyDependencies } from '../media/photoCopies';
 import { registerFile, storeFile, type StoredFile } from '../media/storedFiles';
 import type { TemporaryImage } from '../ports';
 import { applyChange } from '../sync/applyChange';
 import { getDrafts } from './draft';
-import { updateDraftPhoto, type DraftPhotoDependencies } from './draftPhotos';
+import { createDraftPhotoList } from './draftPhotoList';
+import type { DraftWriter } from './draftWriter';
+import { updatePhoto } from './photoImport';
 
 /** A photo of a saved entry or, when `entryId` is null, of a draft. */
 export interface AnnotatablePhoto extends Pick<
@@ -44,7 +47,7 @@ export async function getAnnotatablePhoto(
 }
 
 async function createPhotoVersion(
-  dependencies: DraftPhotoDependencies,
+  dependencies: PhotoCopyDependencies,
   { originalFileId, width, height }: AnnotatablePhoto,
   rendered: RenderedAnnotation | null,
 ): Promise<PhotoVersion> {
@@ -60,15 +63,19 @@ async function createPhotoVersion(
   return { annotation, annotated: await storeFile(files, rendered.image.uri, identity), copies };
 }
 
+function listVersionFiles({ annotated, copies }: PhotoVersion): StoredFile[] {
+  return [annotated, copies.thumbnail, copies.print].filter((file) => file !== null);
+}
+
 /** The superseded files stay, because another phone's version of the photo may still use them. */
 async function updateSavedPhoto(
   transaction: Transaction,
   { id, projectId, entryId }: AnnotatablePhoto,
-  { annotation, annotated, copies }: PhotoVersion,
+  version: PhotoVersion,
 ): Promise<void> {
-  for (const file of [annotated, copies.thumbnail, copies.print]) {
-    if (file) await registerFile(transaction, file, { projectId, entryId, reportId: null });
-  }
+  const { annotation, annotated, copies } = version;
+  const owner = { projectId, entryId, reportId: null, photoId: id };
+  for (const file of listVersionFiles(version)) await registerFile(transaction, file, owner);
   await applyChange(transaction, {
     name: 'updatePhotoAnnotation',
     rowId: id,
@@ -82,7 +89,7 @@ async function updateSavedPhoto(
 }
 
 export async function storeAnnotation(
-  dependencies: DraftPhotoDependencies,
+  dependencies: PhotoCopyDependencies & { store: Store; writer: DraftWriter },
   photoId: string,
   rendered: RenderedAnnotation | null,
 ): Promise<void> {
@@ -90,6 +97,15 @@ export async function storeAnnotation(
   const photo = await getAnnotatablePhoto(store, photoId);
   if (!photo) throw new Error(`photo ${photoId} does not exist`);
   const version = await createPhotoVersion(dependencies, photo, rendered);
-  if (photo.entryId === null) await updateDraftPhoto(writer, photo.projectId, photoId, version);
-  else await store.write((transaction) => updateSavedPhoto(transaction, photo, version));
+  if (photo.entryId === null) {
+    return updatePhoto(createDraftPhotoList(store, writer, photo.projectId), photoId, version);
+  }
+  try {
+    await store.write((transaction) => updateSavedPhoto(transaction, photo, version));
+  } catch (error) {
+    // A pull may have deleted the photo while its files were being made.
+    const fileNames = listVersionFiles(version).map(getFileName);
+    await store.write(({ db }) => queueFileDeletions(db, fileNames));
+    throw error;
+  }
 }

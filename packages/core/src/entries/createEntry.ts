@@ -22,10 +22,41 @@ export interface NewPhoto
 
 export interface NewEntry
   extends
-    Omit<Entry, keyof EntryDetails | 'localDate' | 'updatedAt' | 'receivedAt' | 'defectNumber'>,
+    Omit<
+      Entry,
+      | keyof EntryDetails
+      | 'localDate'
+      | 'updatedAt'
+      | 'receivedAt'
+      | 'defectNumber'
+      | 'photoRemovedAt'
+    >,
     Partial<EntryDetails> {
   clips: NewClip[];
   photos: NewPhoto[];
+}
+
+/** Writes a photo and then its files, which the server accepts only for a photo that it has. */
+export async function createPhoto(
+  transaction: Transaction,
+  { id, original, annotated, thumbnail, print, ...photoValues }: NewPhoto,
+  placement: Pick<Photo, 'projectId' | 'entryId' | 'position'> & { addedAt?: string },
+): Promise<void> {
+  const values = {
+    ...placement,
+    ...photoValues,
+    originalFileId: original.id,
+    annotatedFileId: annotated?.id ?? null,
+    thumbnailFileId: thumbnail.id,
+    printFileId: print.id,
+  };
+  await applyChange(transaction, { name: 'createPhoto', rowId: id, values });
+
+  const { projectId, entryId } = placement;
+  const owner = { projectId, entryId, reportId: null, photoId: id };
+  for (const file of [original, annotated, thumbnail, print]) {
+    if (file) await registerFile(transaction, file, owner);
+  }
 }
 
 /** Writes an entry with its clips, photos and files, and queues its transcription. */
@@ -54,20 +85,7 @@ export async function createEntry(transaction: Transaction, entry: NewEntry): Pr
   }
 
   for (const [position, photo] of photos.entries()) {
-    const { id, original, annotated, thumbnail, print, ...photoValues } = photo;
-    for (const file of [original, annotated, thumbnail, print]) {
-      if (file) await registerFile(transaction, file, owner);
-    }
-    const values = {
-      ...scope,
-      ...photoValues,
-      position,
-      originalFileId: original.id,
-      annotatedFileId: annotated?.id ?? null,
-      thumbnailFileId: thumbnail.id,
-      printFileId: print.id,
-    };
-    await applyChange(transaction, { name: 'createPhoto', rowId: id, values });
+    await createPhoto(transaction, photo, { ...scope, position });
   }
 
   if (clips.length > 0) await createTranscript(transaction, entry);

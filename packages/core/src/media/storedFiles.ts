@@ -10,7 +10,8 @@ export type StoredFile = Pick<MediaFile, 'id' | 'kind' | 'extension' | 'sizeByte
 
 export type FileIdentity = Pick<MediaFile, 'id' | 'kind' | 'extension'>;
 
-export type FileOwner = Pick<MediaFile, 'projectId' | 'entryId' | 'reportId'>;
+export type FileOwner = Pick<MediaFile, 'projectId' | 'entryId' | 'reportId'> &
+  Partial<Pick<MediaFile, 'photoId'>>;
 
 export async function describeFile(files: FileStore, identity: FileIdentity): Promise<StoredFile> {
   const fileName = getFileName(identity);

@@ -27,6 +27,8 @@ type AnyRow = Record<string, unknown> & { id: string };
 interface Content {
   entryIds: string[];
   reportIds: string[];
+  /** The photo that is copied without its entry, if any. */
+  photoIds: string[];
   days: Day[];
   /** Only the files that are on this phone: the server has deleted the others. */
   files: MediaFile[];
@@ -35,30 +37,40 @@ interface Content {
 
 export async function selectContent(db: Database, rejectionId: string): Promise<Content> {
   const group = (await selectProblemGroups(db)).get(rejectionId);
-  const entryIds = group ? listOwnerIds(group, 'entryId') : [];
-  const reportIds = group ? listOwnerIds(group, 'reportId') : [];
+  const photoIds = group?.subject === 'photo' ? [group.id] : [];
+  const isWhole = group !== undefined && group.subject !== 'photo';
+  const entryIds = isWhole ? listOwnerIds(group, 'entryId') : [];
+  const reportIds = isWhole ? listOwnerIds(group, 'reportId') : [];
   // Only a project's rejection can be moved and have days.
-  const days = group ? listDates(group).map((date) => ({ projectId: group.id, date })) : [];
+  const days = isWhole ? listDates(group).map((date) => ({ projectId: group.id, date })) : [];
   const fileRows = await db
     .select({ file: mediaFiles })
     .from(mediaFiles)
     .innerJoin(localFiles, eq(localFiles.id, mediaFiles.id))
-    .where(or(inList(mediaFiles.entryId, entryIds), inList(mediaFiles.reportId, reportIds)));
-  const files = fileRows.map(({ file }) => file);
-  const fileIds = new Set(files.map((file) => file.id));
+    .where(
+      or(
+        inList(mediaFiles.entryId, entryIds),
+        inList(mediaFiles.reportId, reportIds),
+        inList(mediaFiles.photoId, photoIds),
+      ),
+    );
+  const fileIds = new Set(fileRows.map(({ file }) => file.id));
 
   const rows: Content['rows'] = [];
   for (const [tableName, name] of COPIED_TABLES) {
     const table = SYNCED_TABLES[tableName];
     const ownerId = 'entryId' in table ? table.entryId : table.id;
-    for (const row of await db
-      .select()
-      .from(table)
-      .where(inList(ownerId, [...entryIds, ...reportIds]))) {
+    const condition = or(inList(ownerId, [...entryIds, ...reportIds]), inList(table.id, photoIds));
+    for (const row of await db.select().from(table).where(condition)) {
       if (listFileIds(row).every((id) => fileIds.has(id))) rows.push({ name, row });
     }
   }
-  return { entryIds, reportIds, days, files, rows };
+  // The thumbnail of a photo that cannot be copied would have no parent.
+  const rowIds = new Set(rows.map(({ row }) => row.id));
+  const files = fileRows
+    .map(({ file }) => file)
+    .filter(({ photoId }) => photoId === null || rowIds.has(photoId));
+  return { entryIds, reportIds, photoIds, days, files, rows };
 }
 
 /** Replaces the ids in every field of `row` whose name says that it holds ids. */
@@ -90,8 +102,8 @@ export async function writeCopies(
     await applyChange(transaction, { name, rowId: id, values } as Change);
   }
   for (const file of content.files) {
-    const { entryId, reportId, ...copy } = replaceIds(file, newIds);
-    await registerFile(transaction, copy, { projectId, entryId, reportId });
+    const { entryId, reportId, photoId, ...copy } = replaceIds(file, newIds);
+    await registerFile(transaction, copy, { projectId, entryId, reportId, photoId });
   }
   for (const day of content.days) await copyDay(transaction, day, projectId, newIds);
   const isMoved = inList(transcriptionJobs.entryId, content.entryIds);

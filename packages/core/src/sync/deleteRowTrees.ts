@@ -1,5 +1,5 @@
 import { listDescendantTables, PARENT_FIELDS, type ParentTableName } from '@sitelog/protocol';
-import { getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../database/database';
@@ -25,6 +25,25 @@ export function matchParents(
   parentIds: string[],
 ): SQL {
   return inList(getTableColumns(table)[PARENT_FIELDS[parentTable]] as SQLiteColumn, parentIds);
+}
+
+/** Matches the mutations in `table` that hold content of the rows or of their descendants. */
+export function matchMutations(
+  db: Database,
+  table: typeof outbox | typeof rejectedMutations | typeof acknowledgedMutations,
+  parentTable: ParentTableName,
+  parentIds: string[],
+): SQL | undefined {
+  if (parentTable !== 'photos') return matchParents(table, parentTable, parentIds);
+  const fileIds = db
+    .select({ id: mediaFiles.id })
+    .from(mediaFiles)
+    .where(inList(mediaFiles.photoId, parentIds));
+  // A photo's own deletion has no `entryId`, and must outlive the photo.
+  return and(
+    isNotNull(table.entryId),
+    or(inList(table.rowId, parentIds), inArray(table.rowId, fileIds)),
+  );
 }
 
 async function deleteProjectState(db: Database, projectIds: string[]): Promise<void> {
@@ -54,8 +73,10 @@ export async function deleteRowTrees(
   await db.delete(transcriptionJobs).where(inList(transcriptionJobs.entryId, rowIds));
   await db.delete(deferredTombstones).where(inList(deferredTombstones.id, rowIds));
 
-  const descendants = listDescendantTables(tableName).map((name) => SYNCED_TABLES[name]);
-  for (const table of [...descendants, outbox, rejectedMutations, acknowledgedMutations]) {
+  for (const table of [outbox, rejectedMutations, acknowledgedMutations]) {
+    await db.delete(table).where(matchMutations(db, table, tableName, rowIds));
+  }
+  for (const table of listDescendantTables(tableName).map((name) => SYNCED_TABLES[name])) {
     await db.delete(table).where(matchParents(table, tableName, rowIds));
   }
   const table = SYNCED_TABLES[tableName];

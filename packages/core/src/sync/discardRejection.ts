@@ -60,6 +60,7 @@ export function discardRejection(store: Store, rejectionId: string): Promise<voi
     if (!group.isSubjectUnsynced || group.subject === 'supportRequest') {
       return undoMutations(transaction.db, group);
     }
+    if (group.subject === 'photo') return deleteRows(transaction, 'photos', [group.id]);
     await deleteRows(transaction, 'entries', listOwnerIds(group, 'entryId'));
     await deleteRows(transaction, 'reports', listOwnerIds(group, 'reportId'));
     if (group.subject !== 'project') return;

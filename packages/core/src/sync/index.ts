@@ -1,6 +1,6 @@
 export { discardRejection } from './discardRejection';
-export { listMoveTargets, moveRejection } from './moveRejection';
-export type { RejectionReason } from './problemGroups';
+export { keepRejectedPhoto, listMoveTargets, moveRejection } from './moveRejection';
+export type { RejectionReason } from './problems';
 export { listRejections, type Rejection, type Remedy } from './rejections';
 export { retryRejection } from './retryRejections';
 export type { SyncEngine } from './syncEngine';

@@ -61,6 +61,7 @@ export async function moveRejection(
       await writeCopies(transaction, content, projectId, newIds);
       await deleteRows(transaction, 'entries', content.entryIds);
       await deleteRows(transaction, 'reports', content.reportIds);
+      await deleteRows(transaction, 'photos', content.photoIds);
       await deleteDays(
         transaction.db,
         rejectionId,
@@ -71,5 +72,16 @@ export async function moveRejection(
     const fileNames = copies.map(({ file, id }) => getFileName({ ...file, id }));
     await store.write(({ db }) => queueFileDeletions(db, fileNames));
     throw error;
+  }
+}
+
+/** Saves a photo that another phone removed in its entry again, under a new id. */
+export async function keepRejectedPhoto(
+  account: { store: Store; files: FileStore },
+  rejectionId: string,
+): Promise<void> {
+  const group = (await account.store.read(selectProblemGroups)).get(rejectionId);
+  if (group?.subject === 'photo' && group.projectId !== null) {
+    await moveRejection(account, rejectionId, group.projectId);
   }
 }

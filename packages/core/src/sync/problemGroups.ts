@@ -1,28 +1,20 @@
-import { asc, eq, inArray, sql } from 'drizzle-orm';
-
 import type { Database } from '../database/database';
-import { deferredTombstones, mediaFiles, rejectedMutations, uploads } from '../database/schema';
-import type { Day } from '../daySheet/days';
+import { deferredTombstones } from '../database/schema';
 import { getDaySheetId } from '../daySheet/daySheetViews';
-import { selectDaysByRowId } from './dayRows';
-import type { RejectedMutation } from './mutationLog';
-
-/**
- * - `project_limit_exceeded`: syncs by itself after an upgrade, or after a project is deleted.
- * - `project_deleted`, `row_deleted`: another phone deleted the project, or the entry or report.
- * - `row_missing`: the server was restored, and the phone that made the row has not synced since.
- *   It syncs by itself when that phone has.
- * - `entry_limit_exceeded`: the entry has too many clips or photos.
- * - `invalid_mutation`, `server_failed`, `upload_refused`: the server would not or could not save it.
- * - `file_damaged`: a recording or photo on this phone is missing or corrupt.
- */
-export type RejectionReason = RejectedMutation['code'] | 'upload_refused' | 'file_damaged';
+import { selectProblems, type Problem, type RejectionReason } from './problems';
 
 export interface RejectionSubject {
   /** The id of the subject's row. `daySheet` stands for all rows of its day. */
   id: string;
   subject:
-    'project' | 'entry' | 'report' | 'daySheet' | 'companyProfile' | 'supportRequest' | 'settings';
+    | 'project'
+    | 'entry'
+    | 'photo'
+    | 'report'
+    | 'daySheet'
+    | 'companyProfile'
+    | 'supportRequest'
+    | 'settings';
 }
 
 /** Not a day sheet's or the company profile's: another phone may have created the same row. */
@@ -33,63 +25,39 @@ const SUBJECT_CREATION_NAMES: (string | null)[] = [
   'createSupportRequest',
 ];
 
-type Problem = Pick<RejectedMutation, 'rowId' | 'projectId' | 'entryId' | 'reportId'> & {
-  reason: RejectionReason;
-  /** The mutation's name, or null for a file or a deferred tombstone. */
-  name: string | null;
-  /** Set for a day sheet, a crew, a piece of equipment and a sign-off. */
-  day?: Day;
-};
-
-async function selectProblems(db: Database): Promise<Problem[]> {
-  const { rowId, projectId, entryId, reportId, code, mutation, sequence } = rejectedMutations;
-  const mutations = await db
-    .select({
-      rowId,
-      projectId,
-      entryId,
-      reportId,
-      reason: code,
-      name: sql<string>`${mutation} ->> 'name'`,
-    })
-    .from(rejectedMutations)
-    .orderBy(asc(sequence));
-  const files = await db
-    .select({ file: mediaFiles, reason: sql<RejectionReason>`${uploads.errorCode}` })
-    .from(uploads)
-    .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
-    .where(inArray(uploads.errorCode, ['row_deleted', 'upload_refused', 'file_damaged']));
-  const deletedProjects = await db
-    .select()
-    .from(deferredTombstones)
-    .where(eq(deferredTombstones.tableName, 'projects'));
-
-  const days = await selectDaysByRowId(
-    db,
-    mutations.map((row) => row.rowId),
-  );
-
-  const noScope = { entryId: null, reportId: null, name: null };
-  return [
-    ...deletedProjects.map(({ id }): Problem => ({
-      ...noScope,
-      rowId: id,
-      projectId: id,
-      reason: 'project_deleted',
-    })),
-    ...mutations.map((row) => ({ ...row, day: days.get(row.rowId) })),
-    ...files.map(({ file, reason }) => ({ ...file, rowId: file.id, reason, name: null })),
-  ];
-}
+const DELETION_REASONS: RejectionReason[] = ['project_deleted', 'row_deleted', 'photo_deleted'];
 
 function isProjectWide({ reason, name }: Problem): boolean {
   return reason === 'project_deleted' || name === 'createProject';
 }
 
-function getSubject(problem: Problem, projectWideIds: Set<string | null>): RejectionSubject {
-  const { projectId, entryId, reportId, rowId, name, day } = problem;
+/**
+ * Returns the photos that another phone removed from entries that still exist. The server refuses a
+ * photo of a deleted entry with the same code, so the entry must have other proof of its deletion.
+ */
+function listRemovedPhotoIds(
+  problems: Problem[],
+  deferredIds: Set<string | null>,
+): (string | null)[] {
+  const deletedEntryIds = problems
+    .filter(({ reason, photoId }) => reason === 'row_deleted' && photoId === null)
+    .map(({ entryId }) => entryId);
+  return problems
+    .filter(({ reason, photoId }) => reason === 'row_deleted' || deferredIds.has(photoId))
+    .filter(({ entryId }) => !deferredIds.has(entryId) && !deletedEntryIds.includes(entryId))
+    .map(({ photoId }) => photoId);
+}
+
+function getSubject(
+  problem: Problem,
+  projectWideIds: Set<string | null>,
+  removedPhotoIds: Set<string | null>,
+): RejectionSubject {
+  const { projectId, entryId, reportId, photoId, rowId, name, day } = problem;
   if (projectId !== null && projectWideIds.has(projectId))
     return { id: projectId, subject: 'project' };
+  if (photoId !== null && removedPhotoIds.has(photoId)) return { id: photoId, subject: 'photo' };
+  if (name === 'deletePhoto') return { id: rowId, subject: 'photo' };
   if (entryId !== null || name === 'deleteEntry') return { id: entryId ?? rowId, subject: 'entry' };
   if (reportId !== null || name === 'deleteReport')
     return { id: reportId ?? rowId, subject: 'report' };
@@ -115,12 +83,18 @@ export async function selectProblemGroups(db: Database): Promise<Map<string, Pro
   const problems = await selectProblems(db);
   const projectWideIds = new Set(problems.filter(isProjectWide).map((row) => row.projectId));
   const deletedIds = new Set((await db.select().from(deferredTombstones)).map(({ id }) => id));
+  const removedPhotoIds = new Set(listRemovedPhotoIds(problems, deletedIds));
+
+  function getReason({ id, subject }: RejectionSubject, problem: Problem): RejectionReason {
+    if (subject === 'photo' && removedPhotoIds.has(id)) return 'photo_deleted';
+    return subject !== 'project' && deletedIds.has(id) ? 'row_deleted' : problem.reason;
+  }
 
   const groups = new Map<string, ProblemGroup>();
   for (const problem of problems) {
-    const { id, subject } = getSubject(problem, projectWideIds);
-    const reason = subject !== 'project' && deletedIds.has(id) ? 'row_deleted' : problem.reason;
-    const isDeleted = reason === 'row_deleted' || reason === 'project_deleted';
+    const { id, subject } = getSubject(problem, projectWideIds, removedPhotoIds);
+    const reason = getReason({ id, subject }, problem);
+    const isDeleted = DELETION_REASONS.includes(reason);
     const group = groups.get(id) ?? {
       id,
       subject,

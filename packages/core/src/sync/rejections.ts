@@ -5,21 +5,18 @@ import type { Database } from '../database/database';
 import { inList } from '../database/inList';
 import { drafts, entries, projects, reports } from '../database/schema';
 import type { Store } from '../database/store';
-import {
-  listDates,
-  listOwnerIds,
-  selectProblemGroups,
-  type ProblemGroup,
-  type RejectionReason,
-} from './problemGroups';
+import { selectContent } from './copyContent';
+import { listDates, listOwnerIds, selectProblemGroups, type ProblemGroup } from './problemGroups';
+import type { RejectionReason } from './problems';
 
-/** `move` is `moveRejection`, and so on. */
-export type Remedy = 'retry' | 'move' | 'discard';
+/** `move` is `moveRejection`, `keep` is `keepRejectedPhoto`, and so on. */
+export type Remedy = 'retry' | 'move' | 'keep' | 'discard';
 
 const REMEDIES: Record<RejectionReason, Remedy[]> = {
   project_limit_exceeded: ['move', 'discard'],
   project_deleted: ['move', 'discard'],
   row_deleted: ['move', 'discard'],
+  photo_deleted: ['keep', 'discard'],
   row_missing: ['retry', 'discard'],
   entry_limit_exceeded: ['retry', 'discard'],
   invalid_mutation: ['retry', 'discard'],
@@ -63,6 +60,8 @@ async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejecti
   const isAvailable: Record<Remedy, boolean> = {
     retry: true,
     move: isMovable,
+    // The server has deleted the photo's files, so this phone must have them all.
+    keep: group.subject === 'photo' && (await selectContent(db, group.id)).rows.length > 0,
     // A deleted project that only its draft keeps here has nothing to discard.
     discard: isMovable || problems.some((problem) => problem.name !== null),
   };

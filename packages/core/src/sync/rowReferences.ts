@@ -11,5 +11,5 @@ export function listFileIds(row: object): string[] {
 
 /** Returns the ids of the parents and files that `row` cannot do without. */
 export function listReferencedIds(row: object): string[] {
-  return [...listIds(row, /^(project|entry|report)Id$/), ...listFileIds(row)];
+  return [...listIds(row, /^(project|entry|report|photo)Id$/), ...listFileIds(row)];
 }

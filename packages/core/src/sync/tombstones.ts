@@ -4,14 +4,13 @@ import {
   type ParentTableName,
   type Tombstone,
 } from '@sitelog/protocol';
-import { and, inArray, not } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { inList } from '../database/inList';
 import {
   acknowledgedMutations,
   deferredTombstones,
-  drafts,
   mediaFiles,
   outbox,
   rejectedMutations,
@@ -20,60 +19,16 @@ import {
 } from '../database/schema';
 import type { Transaction } from '../database/store';
 import { deleteUnprotectedDays } from './dayRows';
-import { deleteRowTrees, matchParents } from './deleteRowTrees';
-import { acknowledgeMutations, isUnsyncedContent } from './mutationLog';
+import { deleteRowTrees, matchMutations, matchParents } from './deleteRowTrees';
+import { acknowledgeMutations, requeueMutations } from './mutationLog';
+import { selectProtectedIds } from './protectedRows';
 
 export const DELETE_MUTATION_NAMES = {
   projects: 'deleteProject',
   entries: 'deleteEntry',
   reports: 'deleteReport',
+  photos: 'deletePhoto',
 } as const;
-
-/**
- * Returns the ids of the rows, at or below the rows `rowIds`, that hold a draft, an unconfirmed
- * file or unsynced content.
- */
-async function selectProtectedIds(
-  db: Database,
-  tableName: ParentTableName,
-  rowIds: string[],
-): Promise<Set<string>> {
-  const mutations = [];
-  for (const table of [outbox, rejectedMutations]) {
-    mutations.push(
-      ...(await db
-        .select()
-        .from(table)
-        .where(matchParents(table, tableName, rowIds))),
-    );
-  }
-  const unconfirmedFileIds = db
-    .select({ id: uploads.fileId })
-    .from(uploads)
-    .where(not(uploads.wasConfirmed));
-  const files = await db
-    .select()
-    .from(mediaFiles)
-    .where(
-      and(inArray(mediaFiles.id, unconfirmedFileIds), matchParents(mediaFiles, tableName, rowIds)),
-    );
-  const projectDrafts = await db
-    .select({ projectId: drafts.projectId })
-    .from(drafts)
-    .where(inList(drafts.projectId, rowIds));
-
-  const contentMutations = mutations.filter(isUnsyncedContent);
-  const ids = [...contentMutations, ...files].flatMap((row) => [
-    row.projectId,
-    row.entryId,
-    row.reportId,
-  ]);
-  return new Set([
-    ...ids.filter((id) => id !== null),
-    ...contentMutations.map((row) => row.rowId),
-    ...projectDrafts.map((row) => row.projectId),
-  ]);
-}
 
 /** Deletes the projects' entries, reports and days that hold nothing protected. */
 async function deleteUnprotectedChildren(
@@ -112,7 +67,7 @@ async function deleteOrDeferRows(
     .onConflictDoNothing();
   await db
     .delete(acknowledgedMutations)
-    .where(matchParents(acknowledgedMutations, tableName, deferredIds));
+    .where(matchMutations(db, acknowledgedMutations, tableName, deferredIds));
   const fileIds = db
     .select({ id: mediaFiles.id })
     .from(mediaFiles)
@@ -163,6 +118,11 @@ export async function applyTombstones(
     if (rowIds.length === 0) continue;
     await logDeletions(transaction, tableName, rowIds);
     await deleteOrDeferRows(transaction.db, tableName, rowIds);
+  }
+  // A removed photo may have made room for one that the server refused.
+  if (tombstones.some(({ table }) => table === 'photos')) {
+    const isOverLimit = eq(rejectedMutations.code, 'entry_limit_exceeded');
+    await requeueMutations(transaction.db, rejectedMutations, isOverLimit);
   }
 }
 

@@ -4,6 +4,7 @@ import { timestampSchema } from '../fields';
 import { languageSchema } from '../languages';
 import { SIGN_IN_CODE_LENGTH } from '../limits';
 import { userSchema } from '../rows/user';
+import { toAsciiDigits } from '../toAsciiDigits';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -12,7 +13,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH)
 /** Accepts a code as people paste it: `123 456`, `123-456`, or full-width digits. */
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((code) => toAsciiDigits(code.normalize('NFKC')).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
 export const requestCodeRequestSchema = z.object({

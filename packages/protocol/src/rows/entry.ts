@@ -50,6 +50,8 @@ export const entrySchema = z.object({
   spokenLang: languageSchema,
   transcriptLang: languageSchema,
   updatedAt: timestampSchema,
+  /** When a photo was last removed from the saved entry. */
+  photoRemovedAt: timestampSchema.nullable(),
   /** Stamped by the server. Null on a phone until the entry has been pulled back. */
   receivedAt: timestampSchema.nullable(),
   /** Assigned by the server when the entry first is a defect, and never reused in its project. */

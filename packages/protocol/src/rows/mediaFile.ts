@@ -16,6 +16,8 @@ export const mediaFileSchema = z.object({
   projectId: idSchema,
   entryId: idSchema.nullable(),
   reportId: idSchema.nullable(),
+  /** Set, with `entryId`, for every version and copy of a photo. */
+  photoId: idSchema.nullable(),
   kind: z.enum(['audio', 'thumbnail', 'print', 'annotated', 'original', 'report']),
   extension: z.enum(['m4a', 'wav', 'jpg', 'pdf']),
   sizeBytes: z.int32().positive(),

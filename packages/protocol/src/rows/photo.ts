@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
 import { idSchema, lineSchema, timestampSchema } from '../fields';
-import { MAX_PHOTOS_PER_ENTRY } from '../limits';
+import { MAX_PHOTO_POSITION } from '../limits';
 import { annotationSchema } from './annotation';
 import { entryChildFields } from './entry';
 
 export const photoSchema = z.object({
   ...entryChildFields,
-  position: z.int().nonnegative().lt(MAX_PHOTOS_PER_ENTRY),
+  /** Two phones can add photos at one position, so order by `position` and then by `id`. */
+  position: z.int().nonnegative().max(MAX_PHOTO_POSITION),
   takenAt: timestampSchema,
+  /** When it was added to its saved entry. Null for a photo that was saved with the entry. */
+  addedAt: timestampSchema.nullable(),
   caption: lineSchema.nullable(),
   /** True for a photo chosen from the library instead of taken for this entry. */
   isImported: z.boolean(),

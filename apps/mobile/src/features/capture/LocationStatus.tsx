@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenSettings } from './CaptureDialogs';
-import { useCaptureState } from './useCaptureState';
+import { useLocationStatus } from './useLocationStatus';
 
 interface LocationStatusProps {
   projectId: string;
@@ -21,9 +21,11 @@ interface LocationStatusProps {
 export function LocationStatus({ projectId, location }: LocationStatusProps): ReactNode {
   const { t } = useTranslation();
   const openSettings = useOpenSettings();
-  const isSearching = useCaptureState((state) => state.locatingProjectId === projectId);
+  const status = useLocationStatus(
+    location?.locationStatus ?? 'unavailable',
+    (search) => search.projectId === projectId,
+  );
   if (!location) return <View style={styles.row} />;
-  const status = isSearching ? 'searching' : location.locationStatus;
 
   function getText({ accuracyM }: EntryLocation): string {
     if (status !== 'ok') return t(`capture.location.${status}`);
@@ -35,7 +37,11 @@ export function LocationStatus({ projectId, location }: LocationStatusProps): Re
   const content = (
     <>
       <Icon icon={icon} size={16} color="secondaryText" />
-      <Text variant="secondary" style={[styles.text, status === 'denied' && styles.link]}>
+      <Text
+        variant="secondary"
+        maxFontSizeMultiplier={1.4}
+        style={[styles.text, status === 'denied' && styles.link]}
+      >
         {getText(location)}
       </Text>
     </>

@@ -1,11 +1,13 @@
 import type { Entry } from '@sitelog/protocol';
-import { and, count, eq, getTableName } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { Rejection } from '../rejection';
-import type { audioClips, photos } from '../schema';
+import { audioClips, photos } from '../schema';
 import { matchIds } from '../tables';
 import type { CreateRule, LoadCreateRule, RuleContext } from './createRule';
 import { assignDefectNumbers } from './defectNumbers';
+
+const LIMITED_TABLES = { audioClips, photos };
 
 export function loadEntryRule(context: RuleContext): CreateRule<Entry> {
   return {
@@ -14,27 +16,31 @@ export function loadEntryRule(context: RuleContext): CreateRule<Entry> {
   };
 }
 
-export function limitRowsPerEntry<Row extends { entryId: string }>(
-  table: typeof audioClips | typeof photos,
+export function limitRowsPerEntry<Row extends { id: string; entryId: string }>(
+  tableName: keyof typeof LIMITED_TABLES,
   maxRowCount: number,
 ): LoadCreateRule<Row> {
+  const table = LIMITED_TABLES[tableName];
   return async ({ transaction, batch }, newRows) => {
     const entryIds = newRows.map((row) => row.entryId);
     const groups = await transaction
-      .select({ entryId: table.entryId, rowCount: count() })
+      .select({ entryId: table.entryId, ids: sql<string[]>`json_agg(${table.id})` })
       .from(table)
       .where(and(eq(table.userId, batch.user.id), matchIds(table.entryId, entryIds)))
       .groupBy(table.entryId);
-    const rowCounts = new Map(groups.map(({ entryId, rowCount }) => [entryId, rowCount]));
+    const idsByEntry = new Map(groups.map(({ entryId, ids }) => [entryId, ids]));
 
     return {
       acceptRow(row) {
-        const rowCount = rowCounts.get(row.entryId) ?? 0;
-        if (rowCount >= maxRowCount) {
-          const message = `entry ${row.entryId} has ${maxRowCount} rows in ${getTableName(table)}`;
+        // An earlier mutation of this push may have deleted one.
+        const liveIds = (idsByEntry.get(row.entryId) ?? []).filter(
+          (id) => !batch.tombstones[tableName].has(id),
+        );
+        if (liveIds.length >= maxRowCount) {
+          const message = `entry ${row.entryId} has ${maxRowCount} rows in ${tableName}`;
           return new Rejection('entry_limit_exceeded', message);
         }
-        rowCounts.set(row.entryId, rowCount + 1);
+        idsByEntry.set(row.entryId, [...liveIds, row.id]);
         return row;
       },
     };

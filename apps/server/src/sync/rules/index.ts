@@ -9,7 +9,6 @@ import {
 } from '@sitelog/protocol';
 
 import { getNewRow, mapTables } from '../batch';
-import { audioClips, photos } from '../schema';
 import type { SyncedRow } from '../tables';
 import type { CreateRule, LoadCreateRule, RuleContext } from './createRule';
 import { limitRowsPerEntry, loadEntryRule } from './entries';
@@ -21,8 +20,8 @@ import { loadSupportRequestRule } from './supportRequests';
 /** A table without a rule accepts every valid row whose parents exist. */
 const RULE_LOADERS: { [Table in TableName]?: LoadCreateRule<Row<Table>> } = {
   projects: loadProjectRule,
-  audioClips: limitRowsPerEntry(audioClips, MAX_CLIPS_PER_ENTRY),
-  photos: limitRowsPerEntry(photos, MAX_PHOTOS_PER_ENTRY),
+  audioClips: limitRowsPerEntry('audioClips', MAX_CLIPS_PER_ENTRY),
+  photos: limitRowsPerEntry('photos', MAX_PHOTOS_PER_ENTRY),
   signOffs: ({ receivedAt }) => ({ acceptRow: (signOff) => ({ ...signOff, receivedAt }) }),
   reports: loadReportRule,
   mediaFiles: loadMediaFileRule,

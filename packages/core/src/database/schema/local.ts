@@ -1,7 +1,7 @@
 import type { Language } from '@sitelog/protocol';
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { DraftContent } from '../../capture/draft';
+import type { DraftContent, DraftPhoto } from '../../capture/draft';
 import type { ClipText } from '../../transcription/transcriptionJobs';
 
 /** Derived from `entries` by triggers, so that counting never scans a diary. */
@@ -20,6 +20,15 @@ export const drafts = sqliteTable('drafts', {
   id: text().primaryKey(),
   projectId: text().notNull(),
   content: text({ mode: 'json' }).$type<DraftContent>().notNull(),
+});
+
+/** The photos that are being added to a saved entry. The row lasts only until they are added. */
+export const photoDrafts = sqliteTable('photo_drafts', {
+  entryId: text().primaryKey(),
+  /** Their originals are stored, and their copies are not made yet. */
+  photos: text({ mode: 'json' }).$type<DraftPhoto[]>().notNull(),
+  /** Marks the entry that receives the photo if Android destroys the app behind the picker. */
+  isAwaitingPhoto: integer({ mode: 'boolean' }).notNull(),
 });
 
 /** The transcriptions whose retry schedule this phone owns. */

@@ -67,6 +67,7 @@ export const entries = sqliteTable(
     spokenLang: text().$type<Language>().notNull(),
     transcriptLang: text().$type<Language>().notNull(),
     updatedAt: text().notNull(),
+    photoRemovedAt: text(),
     receivedAt: text(),
   },
   (table) => [
@@ -111,6 +112,7 @@ export const photos = sqliteTable(
     ...entryChildColumns,
     position: integer().notNull(),
     takenAt: text().notNull(),
+    addedAt: text(),
     caption: text(),
     isImported: integer({ mode: 'boolean' }).notNull(),
     width: integer().notNull(),
@@ -175,6 +177,7 @@ export const mediaFiles = sqliteTable(
     projectId: text().notNull(),
     entryId: text(),
     reportId: text(),
+    photoId: text(),
     kind: text().$type<MediaFile['kind']>().notNull(),
     extension: text().$type<MediaFile['extension']>().notNull(),
     sizeBytes: integer().notNull(),

@@ -1,18 +1,25 @@
 import { getFileName, MAX_PHOTO_FILE_BYTES, MAX_PHOTOS_PER_ENTRY } from '@sitelog/protocol';
 
-import type { Store } from '../database/store';
 import { createPhotoCopies, type PhotoCopyDependencies } from '../media/photoCopies';
 import { describeFile } from '../media/storedFiles';
 import type { Clock, FileStore, PickedPhoto } from '../ports';
 import { CaptureError } from './captureError';
-import { getDraftContent, type DraftPhoto } from './draft';
-import type { DraftWriter } from './draftWriter';
+import type { DraftPhoto } from './draft';
 import { getStorageLevel } from './storageLevel';
 
-export interface DraftPhotoDependencies extends PhotoCopyDependencies {
-  store: Store;
+export interface PhotoImportDependencies extends PhotoCopyDependencies {
   clock: Clock;
-  writer: DraftWriter;
+}
+
+/** Stored photos that are on their way into an entry. */
+export interface PhotoList {
+  getPhotos(): Promise<DraftPhoto[]>;
+  /** Includes the photos that the entry has already. */
+  countPhotos(): Promise<number>;
+  /** Also deletes the files that the change leaves unused. */
+  updatePhotos(getPhotos: (photos: DraftPhoto[]) => DraftPhoto[]): Promise<void>;
+  /** Called between storing the originals and making their copies. */
+  onOriginalsStored?(): void;
 }
 
 export interface AddedPhotos {
@@ -29,13 +36,13 @@ async function toCaptureError(files: FileStore, cause: unknown): Promise<Capture
 }
 
 async function addOriginal(
-  { store, files, imageProcessor, createId, clock, writer }: DraftPhotoDependencies,
-  projectId: string,
+  { files, imageProcessor, createId, clock }: PhotoImportDependencies,
+  list: PhotoList,
   { uri, isImported, takenAt }: PickedPhoto,
 ): Promise<DraftPhoto> {
-  const photoCount = (await getDraftContent(store, projectId)).photos.length;
+  const photoCount = await list.countPhotos();
   if (photoCount >= MAX_PHOTOS_PER_ENTRY) {
-    throw new CaptureError('photo_limit_reached', `draft already has ${photoCount} photos`);
+    throw new CaptureError('photo_limit_reached', `entry already has ${photoCount} photos`);
   }
   const identity = { id: createId(), kind: 'original', extension: 'jpg' } as const;
   const fileName = getFileName(identity);
@@ -58,7 +65,7 @@ async function addOriginal(
       annotated: null,
       copies: null,
     };
-    await writer.update(projectId, ({ photos }) => ({ photos: [...photos, photo] }));
+    await list.updatePhotos((photos) => [...photos, photo]);
     return photo;
   } catch (error) {
     await files.deleteFile(fileName);
@@ -66,83 +73,75 @@ async function addOriginal(
   }
 }
 
-export function updateDraftPhoto(
-  writer: DraftWriter,
-  projectId: string,
+export function updatePhoto(
+  list: PhotoList,
   photoId: string,
   changes: Partial<DraftPhoto>,
 ): Promise<void> {
-  return writer.update(projectId, ({ photos }) => ({
-    photos: photos.map((photo) => (photo.id === photoId ? { ...photo, ...changes } : photo)),
-  }));
+  return list.updatePhotos((photos) =>
+    photos.map((photo) => (photo.id === photoId ? { ...photo, ...changes } : photo)),
+  );
 }
 
-export function removeDraftPhoto(
-  writer: DraftWriter,
-  projectId: string,
-  photoId: string,
-): Promise<void> {
-  return writer.update(projectId, ({ photos }) => ({
-    photos: photos.filter((photo) => photo.id !== photoId),
-  }));
+export function removePhoto(list: PhotoList, photoId: string): Promise<void> {
+  return list.updatePhotos((photos) => photos.filter((photo) => photo.id !== photoId));
 }
 
 async function addCopies(
-  dependencies: DraftPhotoDependencies,
-  projectId: string,
+  dependencies: PhotoImportDependencies,
+  list: PhotoList,
   { id, original, width, height }: DraftPhoto,
 ): Promise<void> {
-  const { files, writer } = dependencies;
+  const { files } = dependencies;
   try {
     const uri = await files.getUri(getFileName(original));
     const copies = await createPhotoCopies(dependencies, { uri, width, height });
-    await updateDraftPhoto(writer, projectId, id, { copies });
+    await updatePhoto(list, id, { copies });
   } catch (error) {
     throw await toCaptureError(files, error);
   }
 }
 
 /** Stores every original before it makes any copy, so that a crash loses as little as possible. */
-export async function addDraftPhotos(
-  dependencies: DraftPhotoDependencies,
-  projectId: string,
+export async function importPhotos(
+  dependencies: PhotoImportDependencies,
+  list: PhotoList,
   pickedPhotos: PickedPhoto[],
 ): Promise<AddedPhotos> {
-  const { files, writer } = dependencies;
+  const { files } = dependencies;
   const photos: DraftPhoto[] = [];
   const errors: CaptureError[] = [];
   for (const pickedPhoto of pickedPhotos) {
     try {
-      photos.push(await addOriginal(dependencies, projectId, pickedPhoto));
+      photos.push(await addOriginal(dependencies, list, pickedPhoto));
     } catch (error) {
       errors.push(await toCaptureError(files, error));
     }
   }
 
-  if (photos.length > 0) writer.locate(projectId);
+  if (photos.length > 0) list.onOriginalsStored?.();
 
   const photoIds: string[] = [];
   for (const photo of photos) {
     try {
-      await addCopies(dependencies, projectId, photo);
+      await addCopies(dependencies, list, photo);
       photoIds.push(photo.id);
     } catch (cause) {
       const error = await toCaptureError(files, cause);
       errors.push(error);
       // The library still has an imported photo. A camera photo exists nowhere else, so it stays.
-      if (photo.isImported) await removeDraftPhoto(writer, projectId, photo.id);
+      if (photo.isImported) await removePhoto(list, photo.id);
     }
   }
   return { photoIds, errors };
 }
 
 /** Makes the copies that a crash or a failure left unmade. */
-export async function finishDraftPhotos(
-  dependencies: DraftPhotoDependencies,
-  projectId: string,
+export async function finishPhotos(
+  dependencies: PhotoImportDependencies,
+  list: PhotoList,
 ): Promise<void> {
-  const { photos } = await getDraftContent(dependencies.store, projectId);
-  for (const photo of photos) {
-    if (photo.copies === null) await addCopies(dependencies, projectId, photo);
+  for (const photo of await list.getPhotos()) {
+    if (photo.copies === null) await addCopies(dependencies, list, photo);
   }
 }
