@@ -130,6 +130,15 @@ it('pages through the matches, newest first', async () => {
   expect(results.map((result) => result.entry.recordedAt)).toEqual(times);
 });
 
+it('finds entries of the same second that were indexed apart', async () => {
+  const diary = await openDiary({ title: 'Crack' }, { title: 'Crack' });
+  await runSearch(diary.store, 'crack');
+
+  await createTestEntry(diary, diary.projectId, { title: 'Crack' });
+
+  expect((await runSearch(diary.store, 'crack')).results).toHaveLength(3);
+});
+
 it('cuts a long text around its first match', async () => {
   const { store, entryIds } = await openDiary({});
   await editTranscript(store, entryIds[0], `${'before '.repeat(100)}crack ${'after '.repeat(100)}`);

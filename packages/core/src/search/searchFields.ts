@@ -1,17 +1,22 @@
-import type { EntryView } from '../entries/entryViews';
+import type { Entry, Photo, Transcript } from '@sitelog/protocol';
 
 export interface SearchField {
   name: 'title' | 'siteLocation' | 'transcript' | 'originalText' | 'caption';
   text: string;
 }
 
-/** Returns the texts of `entry` that a search covers. */
+interface EntryTexts extends Pick<Entry, 'title' | 'siteLocation'> {
+  transcript: Pick<Transcript, 'text' | 'originalText'> | null;
+  photos: Pick<Photo, 'caption'>[];
+}
+
+/** Returns the texts of an entry that a search covers. */
 export function listSearchFields({
   title,
   siteLocation,
   transcript,
   photos,
-}: EntryView): SearchField[] {
+}: EntryTexts): SearchField[] {
   const fields: [SearchField['name'], string | null | undefined][] = [
     ['title', title],
     ['siteLocation', siteLocation],

@@ -1,45 +1,83 @@
-import { between, desc, eq, inArray, max, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
-import { entries, searchDocuments, searchQueue } from '../database/schema';
+import { groupByEntry } from '../database/groupRows';
+import { inList } from '../database/inList';
+import {
+  entries,
+  photos,
+  searchDocuments,
+  searchQueue,
+  transcriptEdits,
+  transcripts,
+} from '../database/schema';
 import type { Store } from '../database/store';
-import { selectEntryViews, type EntryView } from '../entries/entryViews';
+import { buildTranscriptView } from '../transcription/transcriptView';
 import { listSearchFields } from './searchFields';
 import { toSearchText } from './searchText';
 
-const BATCH_ENTRY_COUNT = 200;
-const DOCUMENT_IDS_PER_SECOND = 1_000_000;
+const BATCH_ENTRY_COUNT = 500;
+const DOCUMENT_IDS_PER_SECOND = sql.raw('1000000');
+
+type SearchDocument = [id: number, text: string];
 
 /** A document's id follows its entry's time, so the index returns the newest matches first. */
-async function getDocumentId(db: Database, entry: EntryView): Promise<number> {
-  const { id, entryId } = searchDocuments;
-  const document = await db.select().from(searchDocuments).where(eq(entryId, entry.id)).get();
-  if (document) return document.id;
+async function assignDocumentIds(db: Database, entryIds: string[]): Promise<void> {
+  await db.run(sql`
+    with new_entries as (
+      select id, recorded_at, unixepoch(recorded_at) * ${DOCUMENT_IDS_PER_SECOND} as first_id
+      from entries
+      where ${inList(entries.id, entryIds)} and id not in (select entry_id from search_documents)
+    )
+    insert into search_documents (id, entry_id)
+    select row_number() over (partition by first_id order by recorded_at) + (
+      select coalesce(max(id), first_id) from search_documents
+      where id between first_id and first_id + ${DOCUMENT_IDS_PER_SECOND} - 1
+    ), id
+    from new_entries`);
+}
 
-  const firstId = Math.floor(Date.parse(entry.recordedAt) / 1000) * DOCUMENT_IDS_PER_SECOND;
-  const [sameSecond] = await db
-    .select({ lastId: max(id) })
-    .from(searchDocuments)
-    .where(between(id, firstId, firstId + DOCUMENT_IDS_PER_SECOND - 1));
-  const newId = (sameSecond?.lastId ?? firstId) + 1;
-  await db.insert(searchDocuments).values({ id: newId, entryId: entry.id });
-  return newId;
+/** Reads only the columns with text. Whole entry views would take several times as long. */
+async function selectDocuments(db: Database, entryIds: string[]): Promise<SearchDocument[]> {
+  const { id, title, siteLocation } = entries;
+  const entryRows = await db
+    .select({ id, title, siteLocation, documentId: searchDocuments.id })
+    .from(entries)
+    .innerJoin(searchDocuments, eq(searchDocuments.entryId, id))
+    .where(inList(id, entryIds));
+  const transcriptGroups = groupByEntry(
+    await db.select().from(transcripts).where(inList(transcripts.entryId, entryIds)),
+  );
+  const editGroups = groupByEntry(
+    await db.select().from(transcriptEdits).where(inList(transcriptEdits.entryId, entryIds)),
+  );
+  const photoGroups = groupByEntry(
+    await db
+      .select({ entryId: photos.entryId, caption: photos.caption })
+      .from(photos)
+      .where(inList(photos.entryId, entryIds)),
+  );
+
+  return entryRows.map((entry) => {
+    const transcript = transcriptGroups.get(entry.id)?.[0];
+    const edits = editGroups.get(entry.id) ?? [];
+    const fields = listSearchFields({
+      ...entry,
+      transcript: transcript ? buildTranscriptView(transcript, edits, undefined) : null,
+      photos: photoGroups.get(entry.id) ?? [],
+    });
+    return [entry.documentId, fields.map((field) => toSearchText(field.text)).join('')];
+  });
 }
 
 async function indexEntries(db: Database, entryIds: string[]): Promise<void> {
-  const selection = { where: inArray(entries.id, entryIds), orderBy: [], limit: entryIds.length };
-  const documents: [id: number, text: string][] = [];
-  for (const entry of await selectEntryViews(db, selection)) {
-    const text = listSearchFields(entry)
-      .map((field) => toSearchText(field.text))
-      .join('');
-    documents.push([await getDocumentId(db, entry), text]);
-  }
+  await assignDocumentIds(db, entryIds);
+  const documents = await selectDocuments(db, entryIds);
   // FTS5 writes a new segment whenever a rowid is lower than the one before.
   await db.run(sql`
     insert or replace into search_index (rowid, text)
     select value ->> 0, value ->> 1 from json_each(${JSON.stringify(documents)}) order by 1`);
-  await db.delete(searchQueue).where(inArray(searchQueue.entryId, entryIds));
+  await db.delete(searchQueue).where(inList(searchQueue.entryId, entryIds));
 }
 
 /**
