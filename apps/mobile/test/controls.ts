@@ -11,13 +11,17 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Brings the app back to the foreground. React Native's mock of `AppState` emits no events. */
-export function resumeApp() {
+/** React Native's mock of `AppState` emits no events. */
+export function setAppState(appState: 'active' | 'background') {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const activeCalls = calls.filter(
     (_, index) => results[index].value.remove.mock.calls.length === 0,
   );
   act(() => {
-    for (const [type, listener] of activeCalls) if (type === 'change') listener('active');
+    for (const [type, listener] of activeCalls) if (type === 'change') listener(appState);
   });
+}
+
+export function resumeApp() {
+  setAppState('active');
 }

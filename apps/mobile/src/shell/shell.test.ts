@@ -1,6 +1,7 @@
+import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, resumeApp } from '../../test/controls';
+import { pressControl, resumeApp, setAppState } from '../../test/controls';
 import { renderApp } from '../../test/renderApp';
 
 async function openProjects() {
@@ -16,6 +17,34 @@ it('syncs when the app returns to the foreground', async () => {
   resumeApp();
 
   expect(syncNow).toHaveBeenCalled();
+});
+
+it('slows the polling in the background', async () => {
+  const app = await openProjects();
+  const setForeground = jest.spyOn(app.getAccount().sync, 'setForeground');
+
+  setAppState('background');
+
+  expect(setForeground).toHaveBeenLastCalledWith(false);
+});
+
+it('starts and opens a diary while the server never answers', async () => {
+  async function seed(account) {
+    await createTestEntry(account, await createTestProject(account), { title: 'Slab pour' });
+  }
+  const app = await renderApp({ seed, isOffline: true });
+  const fetch = jest.fn(
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+  app.services.fetch = fetch;
+  app.setAirplaneMode(false);
+
+  await app.restart();
+  await pressControl(/^Dock Street Block B/);
+
+  expect(await screen.findByText('Slab pour')).toBeOnTheScreen();
+  expect(fetch).toHaveBeenCalled();
 });
 
 it('recovers from a failed database read with Try again', async () => {

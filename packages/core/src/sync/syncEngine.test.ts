@@ -1,5 +1,5 @@
 import { useTestServer } from '@sitelog/server/test/testServer';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { countWaitingEntries, getFirstDownloadProgress } from '.';
 import { createTestClip, createTestEntry } from '../../test/factories';
@@ -74,6 +74,29 @@ describe('when sync runs', () => {
     await expect(
       waitUntil(async () => (await getSyncState(phone, entryId)) === 'synced'),
     ).resolves.toBe(true);
+  });
+
+  it('pulls another phone’s change after 30 s in the foreground', async () => {
+    const { phone, otherPhone, entryId } = await createPhonePair(server);
+    await updateEntryTitle(otherPhone.store, entryId, 'Slab pour');
+    await otherPhone.syncNow();
+
+    phone.clock.advanceTime(30_000);
+
+    await expect(
+      waitUntil(async () => (await getTitle(phone, entryId)) === 'Slab pour'),
+    ).resolves.toBe(true);
+  });
+
+  it('schedules the next poll five minutes ahead in the background', async () => {
+    const { phone } = await createPhoneWithProject(server);
+    await phone.syncNow();
+    const schedule = vi.spyOn(phone.clock, 'schedule');
+
+    phone.account.sync.setForeground(false);
+    await phone.syncNow();
+
+    expect(schedule).toHaveBeenCalledExactlyOnceWith(expect.any(Function), 300_000);
   });
 
   it('makes one request and no commit when there is nothing to do', async () => {

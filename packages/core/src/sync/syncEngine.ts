@@ -15,8 +15,9 @@ import { createRowSync } from './rowSync';
 import type { SyncStatus } from './syncStatus';
 import { applyTombstones, selectDueTombstones } from './tombstones';
 
-/** How often an open app asks for other phones' changes. */
-const POLL_INTERVAL_MS = 5 * 60_000;
+/** How often the app asks for other phones' changes. A recording keeps it running in the background. */
+const FOREGROUND_POLL_INTERVAL_MS = 30_000;
+const BACKGROUND_POLL_INTERVAL_MS = 5 * 60_000;
 
 export interface SyncEngine {
   status: StoreApi<SyncStatus>;
@@ -24,6 +25,8 @@ export interface SyncEngine {
   syncNow(): Promise<void>;
   /** Like `syncNow`, but resolves without waiting for files. Suits pull-to-refresh. */
   syncRows(): Promise<void>;
+  /** Selects the delay that follows each later run. The engine starts in the foreground. */
+  setForeground(isForeground: boolean): void;
   stop(): Promise<void>;
 }
 
@@ -44,6 +47,7 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
   const exchangeRows = createRowSync(dependencies, () => void uploadQueue.run());
   let failureCount = 0;
   let isFirstRun = true;
+  let pollIntervalMs = FOREGROUND_POLL_INTERVAL_MS;
   let settings: { plan: string; uploadsPhotosOnWifiOnly: boolean } | null = null;
 
   async function runRowLoop(): Promise<number | null> {
@@ -59,7 +63,7 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
       await exchangeRows();
       failureCount = 0;
       status.setState({ activity: 'idle' });
-      return POLL_INTERVAL_MS;
+      return pollIntervalMs;
     } catch (error) {
       if (!(error instanceof ApiError)) reportError(error);
       status.setState({ activity: isUnreachableError(error) ? 'offline' : 'failing' });
@@ -112,6 +116,9 @@ export function startSyncEngine(dependencies: SyncDependencies): SyncEngine {
       await rowTask.run();
       await Promise.all([uploadQueue.waitUntilIdle(), downloadQueue.waitUntilIdle()]);
       await commitTask.waitUntilIdle();
+    },
+    setForeground(isForeground) {
+      pollIntervalMs = isForeground ? FOREGROUND_POLL_INTERVAL_MS : BACKGROUND_POLL_INTERVAL_MS;
     },
     async stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
