@@ -2,12 +2,18 @@ import { createTestEntry, createTestProject } from '@sitelog/core/test/factories
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from './controls';
-import { getSignInCode } from './harness/testAccount';
+import { getSignInCode, setUpAccount } from './harness/testAccount';
+import { createTestPhone } from './harness/testPhone';
 import { renderApp } from './renderApp';
 
 export async function seedTwoProjects(account) {
   await createTestProject(account, { name: 'Dock Street' });
   await createTestProject(account, { name: 'Mill Lane' });
+}
+
+/** Signs in on a new phone, runs `seed(account)` there, and syncs it. */
+export function changeOnOtherPhone(email, seed) {
+  return setUpAccount(createTestPhone(), { email, seed, isSynced: true });
 }
 
 export async function requestCode(email: string) {
@@ -25,6 +31,10 @@ export async function signInThroughScreens(email: string) {
 /** Starts on Projects, and ends in the new project's diary. */
 export async function createProjectThroughScreens(name: string) {
   await pressControl('New project');
+  await submitProjectSheet(name);
+}
+
+export async function submitProjectSheet(name: string) {
   await typeText('Project name', name);
   await pressControl('Create project');
   await screen.findByText('Your diary starts here');

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { companyProfiles, mediaFiles, outbox, projects, uploads } from '../database/schema';
@@ -12,7 +12,15 @@ export interface WaitingChanges {
   hasCompanyChange: boolean;
   /** Earlier days, projects, deletions, reports, settings and support requests. */
   otherChangeCount: number;
+  /** The total of the above, in which a day counts once. */
+  changeCount: number;
 }
+
+/** Any other error code is a rejection, which `listRejections` reports. */
+const isUploadWaiting = or(
+  isNull(uploads.errorCode),
+  eq(uploads.errorCode, 'storage_limit_exceeded'),
+);
 
 /** A report's rows and files count as the report. */
 async function selectChangedIds(db: Database): Promise<string[]> {
@@ -24,7 +32,7 @@ async function selectChangedIds(db: Database): Promise<string[]> {
     .select({ id: mediaFiles.reportId })
     .from(uploads)
     .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
-    .where(and(eq(uploads.kind, 'report'), isNull(uploads.errorCode)));
+    .where(and(eq(uploads.kind, 'report'), isUploadWaiting));
   return [...new Set([...changes, ...reportFiles].flatMap(({ id }) => id ?? []))];
 }
 
@@ -42,11 +50,13 @@ export async function selectWaitingChanges(db: Database, limit: number): Promise
 
   const profile = await db.select({ id: companyProfiles.id }).from(companyProfiles).get();
   const otherIds = changedIds.filter((id) => !daysByRowId.has(id) && id !== profile?.id);
+  const hasCompanyChange = profile !== undefined && changedIds.includes(profile.id);
   return {
     days: days
       .slice(0, limit)
       .map((day) => ({ ...day, projectName: projectNames.get(day.projectId) ?? null })),
-    hasCompanyChange: profile !== undefined && changedIds.includes(profile.id),
+    hasCompanyChange,
     otherChangeCount: otherIds.length + days.slice(limit).length,
+    changeCount: days.length + otherIds.length + Number(hasCompanyChange),
   };
 }

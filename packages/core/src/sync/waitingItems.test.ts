@@ -4,9 +4,10 @@ import { createTestCrew, signTestDay } from '../../test/dayFactories';
 import { createTestEntry, createTestProject } from '../../test/factories';
 import { openTestStore } from '../../test/testStore';
 import { updateCompanyName } from '../company';
+import { mediaFiles, uploads } from '../database/schema';
 import { deleteEntry, updateEntryTitle } from '../entries';
 import { updateProject } from '../projects';
-import { countWaitingEntries, getWaitingList, getWaitReason } from '.';
+import { countWaitingEntries, getWaitingCounts, getWaitingList, getWaitReason } from '.';
 
 async function createUnsyncedEntry() {
   const account = await openTestStore();
@@ -54,6 +55,30 @@ it('lists a change of the company profile apart from other changes', async () =>
     hasCompanyChange: true,
     otherChangeCount: 0,
   });
+});
+
+it('counts a day, the company profile and a project as changes, apart from entries', async () => {
+  const { account, store, projectId } = await createUnsyncedEntry();
+
+  await signTestDay(account, { projectId, date: '2027-01-11' });
+  await updateCompanyName(store, 'Apex');
+
+  expect(await getWaitingCounts(store)).toEqual({ entryCount: 1, changeCount: 3 });
+});
+
+it('keeps a report waiting while the backup has no room for its PDF', async () => {
+  const { store } = await openTestStore();
+  const owner = { id: 'file', projectId: 'project', reportId: 'report' };
+  const content = { kind: 'report', extension: 'pdf', sizeBytes: 1, sha256: '' };
+
+  await store.write(async ({ db }) => {
+    await db.insert(mediaFiles).values({ ...owner, ...content });
+    await db
+      .insert(uploads)
+      .values({ fileId: 'file', kind: 'report', errorCode: 'storage_limit_exceeded' });
+  });
+
+  expect(await getWaitingList(store)).toMatchObject({ changeCount: 1, isOverStorageLimit: true });
 });
 
 it('lists the newest entries up to the limit, and counts them all', async () => {

@@ -33,6 +33,19 @@ export function countWaitingEntries(store: Store): Promise<number> {
   return store.read((db) => db.$count(entries, isEntryWaiting));
 }
 
+export interface WaitingCounts {
+  entryCount: number;
+  /** Day sheets with their sign-offs, projects, reports, deletions and settings. */
+  changeCount: number;
+}
+
+export function getWaitingCounts(store: Store): Promise<WaitingCounts> {
+  return store.read(async (db) => ({
+    entryCount: await db.$count(entries, isEntryWaiting),
+    changeCount: (await selectWaitingChanges(db, 0)).changeCount,
+  }));
+}
+
 /** The state of a set of files in the upload queue. */
 interface WaitingFiles {
   /** The size of all the files, and of those among them that the server has not confirmed. */
@@ -54,6 +67,8 @@ export interface WaitingList extends WaitingChanges {
   /** The newest of the `entryCount` waiting entries. */
   entries: WaitingEntry[];
   entryCount: number;
+  /** True when the server has no room for some file, of an entry or a report. */
+  isOverStorageLimit: boolean;
 }
 
 async function selectWaitingEntries(db: Database, limit: number): Promise<WaitingEntry[]> {
@@ -109,6 +124,8 @@ export function getWaitingList(store: Store, limit = 50): Promise<WaitingList> {
   return store.read(async (db) => ({
     entries: await selectWaitingEntries(db, limit),
     entryCount: await db.$count(entries, isEntryWaiting),
+    isOverStorageLimit:
+      (await db.$count(uploads, eq(uploads.errorCode, 'storage_limit_exceeded'))) > 0,
     ...(await selectWaitingChanges(db, limit)),
   }));
 }

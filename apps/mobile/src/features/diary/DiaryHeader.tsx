@@ -48,7 +48,12 @@ export function DiaryHeader({ project, latestDate, onJumpToDate }: DiaryHeaderPr
         icon: Files,
         onPress: () => router.navigate(`${projectPath}/reports`),
       },
-      { title: t('sync.keep.title'), icon: Download, onPress: () => setOpenOverlay('keep') },
+      {
+        title: t('sync.keep.title'),
+        subtitle: t('sync.keep.summary'),
+        icon: Download,
+        onPress: () => setOpenOverlay('keep'),
+      },
     ],
     onDeleted: () => router.dismissTo('/'),
   });

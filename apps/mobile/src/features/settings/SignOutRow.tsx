@@ -8,12 +8,12 @@ import { useAccountManager } from '../../shell/servicesContext';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
-import { useWaitingCountQuery } from '../sync/queries';
+import { useUnsyncedSummary } from '../sync/useUnsyncedSummary';
 
 export function SignOutRow({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const accountManager = useAccountManager();
-  const waitingCount = useWaitingCountQuery().data ?? 0;
+  const unsyncedLines = useUnsyncedSummary()?.lines ?? [];
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({ mutationFn: () => accountManager.signOut() });
 
@@ -34,11 +34,11 @@ export function SignOutRow({ email }: { email: string }): ReactNode {
           onConfirm={() => signOut.mutate()}
           onCancel={() => setIsConfirming(false)}
         >
-          {waitingCount > 0 && (
+          {unsyncedLines.length > 0 && (
             <Notice
               tone="warning"
               icon={CloudOff}
-              title={t('sync.waiting', { count: waitingCount })}
+              title={unsyncedLines.join('\n')}
               message={t('settings.signOut.unsyncedMessage', { email })}
             />
           )}

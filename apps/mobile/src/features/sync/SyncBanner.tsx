@@ -22,16 +22,16 @@ export function SyncBanner(): ReactNode {
   const colors = useColors();
   const activity = useSyncActivity();
   const summary = useUnsyncedSummary();
-  const announcement = summary?.title ?? t('sync.doneTitle');
-  useAnnouncement(summary === undefined ? null : announcement);
-  if (!summary) return null;
+  const [title, ...details] = summary?.lines ?? [];
+  useAnnouncement(summary ? (title ?? t('sync.doneTitle')) : null);
+  if (!summary || title === undefined) return null;
 
-  const { title, subtitle, needsAttention } = summary;
+  const { lines, needsAttention } = summary;
   const color = needsAttention ? 'danger' : 'onStrong';
   const activityIcon = activity === 'offline' || activity === 'failing' ? CloudOff : CloudUpload;
   return (
     <Touchable
-      label={[title, subtitle].filter(Boolean).join('. ')}
+      label={lines.join('. ')}
       onPress={() => router.navigate('/sync')}
       style={[
         styles.banner,
@@ -43,11 +43,11 @@ export function SyncBanner(): ReactNode {
         <Text variant="secondaryStrong" color={color}>
           {title}
         </Text>
-        {subtitle !== null && (
-          <Text variant="caption" color={color}>
-            {subtitle}
+        {details.map((line) => (
+          <Text key={line} variant="caption" color={color}>
+            {line}
           </Text>
-        )}
+        ))}
       </View>
       <Icon icon={ChevronRight} size={20} color={color} />
     </Touchable>

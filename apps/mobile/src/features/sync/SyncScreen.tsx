@@ -16,7 +16,7 @@ import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { useRejectionsQuery, useSyncActivity, useWaitingListQuery } from './queries';
 import { RejectionCard } from './RejectionCard';
 import { usePullToRefresh } from './usePullToRefresh';
-import { hasWaitingChanges, WaitingChangesGroup } from './WaitingChangesGroup';
+import { WaitingChangesGroup } from './WaitingChangesGroup';
 import { WaitingEntryRow } from './WaitingEntryRow';
 
 function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
@@ -25,7 +25,7 @@ function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
   const hiddenCount = entryCount - entries.length;
   return (
     <>
-      {entries.some((entry) => entry.isOverStorageLimit) && (
+      {waiting.isOverStorageLimit && (
         <Notice
           tone="danger"
           icon={HardDrive}
@@ -43,7 +43,7 @@ function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
           ))}
         </ListGroup>
       )}
-      {hasWaitingChanges(waiting) && <WaitingChangesGroup waiting={waiting} />}
+      {waiting.changeCount > 0 && <WaitingChangesGroup waiting={waiting} />}
     </>
   );
 }
@@ -56,7 +56,7 @@ export function SyncScreen(): ReactNode {
   const { refreshing, onRefresh } = usePullToRefresh();
   if (!waiting || !rejections) return <LoadingScreen cardHeights={[96, 96]} />;
 
-  const isDone = waiting.entryCount + rejections.length === 0 && !hasWaitingChanges(waiting);
+  const isDone = waiting.entryCount + waiting.changeCount + rejections.length === 0;
   return (
     <Screen>
       <ScreenHeader />

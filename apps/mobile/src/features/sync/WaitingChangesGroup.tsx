@@ -7,10 +7,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 
-export function hasWaitingChanges(waiting: WaitingList): boolean {
-  return waiting.days.length > 0 || waiting.hasCompanyChange || waiting.otherChangeCount > 0;
-}
-
 /** Lists what is waiting to sync, apart from entries. */
 export function WaitingChangesGroup({ waiting }: { waiting: WaitingList }): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import {
-  countWaitingEntries,
   discardRejection,
   getFirstDownloadProgress,
   getProjectStorage,
+  getWaitingCounts,
   getWaitingList,
   listMoveTargets,
   listRejections,
@@ -12,6 +12,7 @@ import {
   type ProjectStorage,
   type Rejection,
   type SyncStatus,
+  type WaitingCounts,
   type WaitingList,
 } from '@sitelog/core';
 import {
@@ -30,9 +31,9 @@ export function useSyncActivity(): SyncStatus['activity'] {
   return useStore(useAccount().sync.status, (status) => status.activity);
 }
 
-export function useWaitingCountQuery(): UseQueryResult<number> {
+export function useWaitingCountsQuery(): UseQueryResult<WaitingCounts> {
   const { store } = useAccount();
-  return useQuery({ queryKey: ['waitingCount'], queryFn: () => countWaitingEntries(store) });
+  return useQuery({ queryKey: ['waitingCounts'], queryFn: () => getWaitingCounts(store) });
 }
 
 export function useWaitingListQuery(): UseQueryResult<WaitingList> {

@@ -1,17 +1,11 @@
 import { deleteProject, getDiaryPage, updateCompanyName, updatePreferences } from '@sitelog/core';
-import { createTestCrew } from '@sitelog/core/test/dayFactories';
+import { createTestCrew, signTestDay } from '@sitelog/core/test/dayFactories';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/controls';
-import { seedTwoProjects } from '../../../test/diaryDriver';
-import { setUpAccount } from '../../../test/harness/testAccount';
-import { createTestPhone } from '../../../test/harness/testPhone';
+import { changeOnOtherPhone, seedTwoProjects } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
-
-function changeOnOtherPhone(email, seed) {
-  return setUpAccount(createTestPhone(), { email, seed, isSynced: true });
-}
 
 async function seedPhotoEntry(account) {
   const projectId = await createTestProject(account, { name: 'Canal Wharf' });
@@ -45,6 +39,36 @@ it('opens from the banner a list that says why an entry is waiting', async () =>
   expect(await screen.findByText('Waiting for a signal')).toBeOnTheScreen();
 });
 
+it('counts other changes below the waiting entries', async () => {
+  await renderApp({ seed: seedPhotoEntry, isOffline: true });
+
+  const name = '1 entry waiting to sync. And 1 other change';
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+describe('when only a sign-off waits', () => {
+  async function signDayOffline() {
+    const seed = (account) => createTestProject(account);
+    const app = await renderApp({ seed, isSynced: true, isOffline: true });
+    await signTestDay(app.getAccount(), { projectId: app.data, date: '2027-01-11' });
+  }
+
+  it('shows the banner', async () => {
+    await signDayOffline();
+
+    expect(await screen.findByText('1 change waiting to sync')).toBeOnTheScreen();
+  });
+
+  it('warns before signing out', async () => {
+    await signDayOffline();
+    await pressControl('Settings');
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/^Unsynced work stays on this phone/)).toBeOnTheScreen();
+  });
+});
+
 it('names a waiting day sheet and company profile', async () => {
   async function seed(account) {
     const projectId = await createTestProject(account);
@@ -67,6 +91,20 @@ it('shows another phone’s project after a pull to refresh', async () => {
   fireEvent(emptyTitle, 'refresh');
 
   expect(await screen.findByText('Canal Wharf')).toBeOnTheScreen();
+});
+
+it('shows another phone’s entry after a pull to refresh in the diary', async () => {
+  const seed = (account) => createTestProject(account);
+  const app = await renderApp({ seed, isSynced: true, url: (id) => `/projects/${id}` });
+  const emptyTitle = await screen.findByText('Your diary starts here');
+  await app.getAccount().sync.syncNow();
+  await changeOnOtherPhone(app.email, (account) =>
+    createTestEntry(account, app.data, { title: 'Slab pour' }),
+  );
+
+  fireEvent(emptyTitle, 'refresh');
+
+  expect(await screen.findByText('Slab pour')).toBeOnTheScreen();
 });
 
 it('says that photos wait for Wi-Fi', async () => {
@@ -115,7 +153,7 @@ it('downloads a whole project with Keep on this phone', async () => {
   const { email, data: projectId } = await changeOnOtherPhone(undefined, seedPhotoEntry);
   await renderApp({ email, url: `/projects/${projectId}` });
   await pressControl('More actions');
-  await pressControl('Keep on this phone');
+  await pressControl(/^Keep on this phone, Download its photos/);
 
   await pressControl('Keep on this phone', 'switch');
 

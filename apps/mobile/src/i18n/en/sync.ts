@@ -3,6 +3,10 @@ export const sync = {
   subtitle: 'Everything here is safe on this phone.',
   waiting_one: '{{count, number}} entry waiting to sync',
   waiting_other: '{{count, number}} entries waiting to sync',
+  waitingChanges_one: '{{count, number}} change waiting to sync',
+  waitingChanges_other: '{{count, number}} changes waiting to sync',
+  moreChanges_one: 'And {{count, number}} other change',
+  moreChanges_other: 'And {{count, number}} other changes',
   attention_one: '{{count, number}} item needs your attention',
   attention_other: '{{count, number}} items need your attention',
   syncNow: 'Sync now',
@@ -39,6 +43,7 @@ export const sync = {
   },
   keep: {
     title: 'Keep on this phone',
+    summary: 'Download its photos and recordings to use without a signal',
     message:
       'Downloads every photo and recording of this project, so that you can open them and make reports without a signal.',
     progress: '{{local}} of {{total}} on this phone',
