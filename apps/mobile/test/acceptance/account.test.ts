@@ -2,7 +2,12 @@ import { listProjects } from '@sitelog/core';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../controls';
-import { createProjectThroughScreens, seedTwoProjects, signInThroughScreens } from '../diaryDriver';
+import {
+  createProjectThroughScreens,
+  submitProjectSheet,
+  seedTwoProjects,
+  signInThroughScreens,
+} from '../diaryDriver';
 import { createTestEmail } from '../harness/testAccount';
 import { renderApp, renderSignedOutApp } from '../renderApp';
 
@@ -27,7 +32,7 @@ it('Acceptance 10: buying Pro allows a third project, and restore reinstates Pro
   await pressControl('Subscribe');
   await screen.findByText('You have SiteLog Pro');
   await pressControl('Done');
-  await createProjectThroughScreens('Canal Wharf');
+  await submitProjectSheet('Canal Wharf');
   await app.getAccount().sync.syncNow();
 
   // A second phone gets the third project only if the server accepted it.

@@ -1,22 +1,32 @@
-import { ProjectLimitError } from '@sitelog/core';
-import { router } from 'expo-router';
+import { ProjectLimitError, type ProjectDetails } from '@sitelog/core';
+import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/Button';
 import { ProjectFormSheet } from './ProjectFormSheet';
 import { useCheckProjectLimitMutation, useCreateProjectMutation } from './queries';
 
-const PAYWALL_HREF = '/paywall?reason=projectLimit';
+/** A project to create, with whatever the user has typed for it. */
+interface ProjectRequest {
+  initialDetails?: ProjectDetails;
+}
 
-function NewProjectSheet({ onClose }: { onClose(): void }): ReactNode {
+interface NewProjectSheetProps extends ProjectRequest {
+  onLimitReached(details: ProjectDetails): void;
+  onClose(): void;
+}
+
+function NewProjectSheet(props: NewProjectSheetProps): ReactNode {
+  const { initialDetails, onLimitReached, onClose } = props;
   const { t } = useTranslation();
   const createProject = useCreateProjectMutation();
   return (
     <ProjectFormSheet
       title={t('projects.newProject')}
       submitLabel={t('projects.form.create')}
+      initialDetails={initialDetails}
       isSaving={createProject.isPending}
       error={createProject.error}
       onClose={onClose}
@@ -28,9 +38,7 @@ function NewProjectSheet({ onClose }: { onClose(): void }): ReactNode {
           },
           onError(error) {
             // Another phone's project can arrive while the sheet is open.
-            if (!(error instanceof ProjectLimitError)) return;
-            onClose();
-            router.push(PAYWALL_HREF);
+            if (error instanceof ProjectLimitError) onLimitReached(details);
           },
         })
       }
@@ -40,19 +48,40 @@ function NewProjectSheet({ onClose }: { onClose(): void }): ReactNode {
 
 export function NewProjectButton(): ReactNode {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const checkLimit = useCheckProjectLimitMutation();
+  const [openRequest, setOpenRequest] = useState<ProjectRequest | null>(null);
+  const requestAtPaywall = useRef<ProjectRequest | null>(null);
+  const { mutate: checkLimit } = useCheckProjectLimitMutation();
+
+  function openPaywall(request: ProjectRequest): void {
+    setOpenRequest(null);
+    requestAtPaywall.current = request;
+    router.navigate('/paywall?reason=projectLimit');
+  }
 
   function openSheetOrPaywall(): void {
-    checkLimit.mutate(undefined, {
-      onSuccess: (canCreate) => (canCreate ? setIsSheetOpen(true) : router.navigate(PAYWALL_HREF)),
+    checkLimit(undefined, {
+      onSuccess: (canCreate) => (canCreate ? setOpenRequest({}) : openPaywall({})),
     });
   }
+
+  const resumeAfterPaywall = useCallback(() => {
+    const request = requestAtPaywall.current;
+    if (!request) return;
+    requestAtPaywall.current = null;
+    checkLimit(undefined, { onSuccess: (canCreate) => setOpenRequest(canCreate ? request : null) });
+  }, [checkLimit]);
+  useFocusEffect(resumeAfterPaywall);
 
   return (
     <>
       <Button label={t('projects.newProject')} icon={Plus} onPress={openSheetOrPaywall} />
-      {isSheetOpen && <NewProjectSheet onClose={() => setIsSheetOpen(false)} />}
+      {openRequest && (
+        <NewProjectSheet
+          initialDetails={openRequest.initialDetails}
+          onLimitReached={(initialDetails) => openPaywall({ initialDetails })}
+          onClose={() => setOpenRequest(null)}
+        />
+      )}
     </>
   );
 }

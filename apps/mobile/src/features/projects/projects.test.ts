@@ -3,6 +3,7 @@ import { createTestEntry, createTestProject } from '@sitelog/core/test/factories
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
+import { changeOnOtherPhone, seedTwoProjects } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
 
 async function seedDiary(account) {
@@ -54,6 +55,50 @@ it('creates one project on a double tap', async () => {
 
   await screen.findByRole('button', { name: 'Start log' });
   expect(await listProjects(app.getAccount().store)).toHaveLength(1);
+});
+
+describe('at the project limit', () => {
+  async function buyPro() {
+    await pressControl('Subscribe');
+    await pressControl('Done');
+  }
+
+  it('continues to the sheet after Pro is bought', async () => {
+    await renderApp({ seed: seedTwoProjects, isSynced: true });
+    await pressControl('New project');
+
+    await buyPro();
+
+    expect(await screen.findByLabelText('Project name')).toBeOnTheScreen();
+  });
+
+  it('opens no sheet after a later purchase from Settings', async () => {
+    await renderApp({ seed: seedTwoProjects, isSynced: true });
+    await pressControl('New project');
+    await pressControl('Close');
+    await pressControl('Settings');
+    await pressControl('Upgrade to Pro');
+
+    await buyPro();
+    await pressControl('Back');
+    await pressControl('Actions for Mill Lane');
+
+    await screen.findByText('Edit project');
+    expect(screen.queryByLabelText('Project name', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('keeps the typed name when the limit is reached with the sheet open', async () => {
+    const app = await renderApp();
+    await pressControl('New project');
+    await typeText('Project name', 'Canal Wharf');
+    await changeOnOtherPhone(app.email, seedTwoProjects);
+    await app.getAccount().sync.syncNow();
+    await pressControl('Create project');
+
+    await buyPro();
+
+    expect(await screen.findByLabelText('Project name')).toHaveDisplayValue('Canal Wharf');
+  });
 });
 
 it('asks before closing a form with typed text', async () => {
