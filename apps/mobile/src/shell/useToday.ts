@@ -1,16 +1,39 @@
-import { getToday } from '@sitelog/core';
-import { useSyncExternalStore } from 'react';
+import { getToday, type Clock } from '@sitelog/core';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from './servicesContext';
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+/** Midnight falls on a quarter of an hour of UTC in every time zone, and in daylight saving. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** Calls `listener` whenever the local date may have changed. Timers stop in the background. */
+function subscribeToDate(clock: Clock, listener: () => void): () => void {
+  function scheduleCheck(): () => void {
+    const delayMs = QUARTER_HOUR_MS - (clock.getTimeMs() % QUARTER_HOUR_MS);
+    return clock.schedule(checkDate, delayMs);
+  }
+
+  function checkDate(): void {
+    cancelTimer();
+    cancelTimer = scheduleCheck();
+    listener();
+  }
+
+  let cancelTimer = scheduleCheck();
+  const subscription = AppState.addEventListener('change', checkDate);
+  return () => {
+    cancelTimer();
+    subscription.remove();
+  };
 }
 
-/** Returns the local date, and renders again when the app is resumed on a later one. */
+/** Returns the local date, and renders again when it changes. */
 export function useToday(): string {
   const { clock } = useServices();
-  return useSyncExternalStore(subscribeToAppState, () => getToday(clock));
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToDate(clock, listener),
+    [clock],
+  );
+  return useSyncExternalStore(subscribe, () => getToday(clock));
 }

@@ -1,5 +1,5 @@
 import type { DailyLog } from '@sitelog/core';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,16 +8,15 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { DaySummaryRow } from '../daySheet/DaySummaryRow';
 
-interface DayHeadingProps {
-  dailyLog: DailyLog;
+interface DayHeadingProps extends DailyLog {
   /** Leaves out the count and the summary, which describe the whole day. */
   isFiltered: boolean;
 }
 
-export function DayHeading({ dailyLog, isFiltered }: DayHeadingProps): ReactNode {
+export const DayHeading = memo(function DayHeading(props: DayHeadingProps) {
+  const { projectId, date, entryCount, isFiltered } = props;
   const { t } = useTranslation();
   const { formatDate, getRelativeDay } = useFormatters();
-  const { projectId, date, entryCount } = dailyLog;
   const day = getRelativeDay(date);
   return (
     <View>
@@ -36,7 +35,7 @@ export function DayHeading({ dailyLog, isFiltered }: DayHeadingProps): ReactNode
       {!isFiltered && <DaySummaryRow projectId={projectId} date={date} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titleRow: {

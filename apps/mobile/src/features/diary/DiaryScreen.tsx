@@ -6,7 +6,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingScreen } from '../../shell/LoadingScreen';
-import { loadNextPage } from '../../shell/loadNextPage';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { useToday } from '../../shell/useToday';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,9 +18,9 @@ import { DayHeading } from './DayHeading';
 import { DiaryActions } from './DiaryActions';
 import { DiaryHeader } from './DiaryHeader';
 import { DiaryIntro } from './DiaryIntro';
-import { buildDiaryItems, type DiaryItem } from './diaryItems';
+import { addOpeningDay, type DiaryItem } from './diaryItems';
 import { EntryCard } from './EntryCard';
-import { useDiaryQuery } from './queries';
+import { useDiaryList } from './queries';
 
 function EmptyDiary({ isFiltered }: { isFiltered: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -46,21 +45,23 @@ export function DiaryScreen(): ReactNode {
   const listRef = useRef<FlashListRef<DiaryItem>>(null);
   const [filter, setFilter] = useState<DiaryFilter>({});
   const project = useProjectQuery(projectId).data;
-  const diaryQuery = useDiaryQuery(projectId, filter);
-  const { data: diary, isPlaceholderData } = diaryQuery;
+  const { items, isPlaceholderData, pagingProps } = useDiaryList(projectId, filter);
   const pullToRefresh = usePullToRefresh();
 
   if (project === null) return <NotFoundScreen />;
-  if (!project || !diary) return <LoadingScreen cardHeights={[40, 48, 220, 110]} />;
+  if (!project || !items) return <LoadingScreen cardHeights={[40, 48, 220, 110]} />;
 
   const isFiltered = filter.category !== undefined;
-  const hasDays = diary.pages.some((page) => page.dailyLogs.length > 0);
-  const isNewDiary = !hasDays && !isFiltered && !filter.latestDate && !isPlaceholderData;
+  const isNewDiary = items.length === 0 && !isFiltered && !filter.latestDate && !isPlaceholderData;
   const openingLog = { projectId, date: filter.latestDate ?? today, entryCount: 0 };
 
-  function jumpToDate(localDate: string): void {
-    setFilter({ ...filter, latestDate: localDate === today ? undefined : localDate });
+  function showFromTop(newFilter: DiaryFilter): void {
+    setFilter(newFilter);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function jumpToDate(localDate: string): void {
+    showFromTop({ ...filter, latestDate: localDate === today ? undefined : localDate });
   }
 
   return (
@@ -68,12 +69,12 @@ export function DiaryScreen(): ReactNode {
       <DiaryHeader project={project} latestDate={filter.latestDate} onJumpToDate={jumpToDate} />
       <ScreenList
         ref={listRef}
-        data={buildDiaryItems(diary.pages, isFiltered || isNewDiary ? null : openingLog)}
+        data={isFiltered || isNewDiary ? items : addOpeningDay(items, openingLog)}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={({ item }) =>
           item.type === 'day' ? (
-            <DayHeading dailyLog={item.dailyLog} isFiltered={isFiltered} />
+            <DayHeading {...item.dailyLog} isFiltered={isFiltered} />
           ) : (
             <EntryCard entry={item.entry} />
           )
@@ -86,12 +87,11 @@ export function DiaryScreen(): ReactNode {
           />
         }
         placeholder={<EmptyDiary isFiltered={isFiltered} />}
-        onEndReached={() => void loadNextPage(diaryQuery)}
-        onEndReachedThreshold={2}
+        {...pagingProps}
         {...pullToRefresh}
       />
-      {/* A new log must be in view afterwards, whatever was filtered. */}
-      <DiaryActions projectId={projectId} onStartLog={() => setFilter({})} />
+      {/* A new log must be in view afterwards, however the list was filtered or scrolled. */}
+      <DiaryActions projectId={projectId} onStartLog={() => showFromTop({})} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { formatDuration, type EntryView, type TranscriptView } from '@sitelog/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import Mic from 'lucide-react-native/icons/mic';
@@ -14,7 +15,8 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { getCategoryTag } from '../details/categoryTags';
+import { useIsCompactWidth } from '../../ui/useIsCompactWidth';
+import { getCategoryTag, getRepairTag } from '../details/categoryTags';
 import { getTranscriptText } from '../entry/getTranscriptText';
 import { getSyncTag, getTranscriptTag } from '../entry/statusTags';
 import { PhotoMosaic } from '../media/PhotoMosaic';
@@ -35,14 +37,25 @@ function isSettled({ status, edited }: TranscriptView): boolean {
   return status === 'done' || (status === 'failed' && edited);
 }
 
-export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }) {
+interface EntryCardProps {
+  entry: EntryView;
+}
+
+/** A query keeps unchanged objects by index, so one added entry makes all later ones new objects. */
+function arePropsEqual(previous: EntryCardProps, next: EntryCardProps): boolean {
+  return replaceEqualDeep(previous.entry, next.entry) === previous.entry;
+}
+
+export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasTimeColumn = !useIsCompactWidth();
   const { title, transcript, photos, clips, syncState, siteLocation } = entry;
   const time = useFormatters().formatTime(entry.recordedAt, entry.tzOffsetMin);
   const excerpt = transcript ? getExcerpt(t, transcript) : '';
   const statusTag =
     transcript && !isSettled(transcript) ? getTranscriptTag(t, transcript.status) : null;
+  const repairTag = getRepairTag(t, entry);
   const categoryTag = getCategoryTag(t, entry);
   const syncTag = syncState === 'synced' ? null : getSyncTag(t, syncState);
   const photoCount = photos.length > 0 && t('common.photoCount', { count: photos.length });
@@ -50,6 +63,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
   // In the order of the visible text, which is how voice control users name the card.
   const spokenParts = [
     time,
+    repairTag?.label,
     categoryTag?.label,
     statusTag?.label,
     siteLocation,
@@ -64,14 +78,19 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
     <Touchable
       label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/entries/${entry.id}`)}
-      style={styles.row}
+      style={[styles.entry, hasTimeColumn && styles.row]}
     >
-      <Text variant="secondaryStrong" isTabular maxFontSizeMultiplier={1} style={styles.time}>
+      <Text
+        variant="secondaryStrong"
+        isTabular
+        {...(hasTimeColumn && { maxFontSizeMultiplier: 1, style: styles.time })}
+      >
         {time}
       </Text>
-      <View style={styles.card}>
-        {(categoryTag ?? statusTag ?? siteLocation) !== null && (
+      <View style={[styles.card, hasTimeColumn && styles.cardColumn]}>
+        {(repairTag ?? categoryTag ?? statusTag ?? siteLocation) !== null && (
           <TagRow>
+            {repairTag && <Tag {...repairTag} />}
             {categoryTag && <Tag {...categoryTag} />}
             {statusTag && <Tag {...statusTag} />}
             {siteLocation !== null && (
@@ -109,13 +128,14 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: EntryView }
       </View>
     </Touchable>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  entry: { gap: SPACING.xs },
+  row: { flexDirection: 'row' },
   time: { width: 50, paddingTop: 15 },
+  cardColumn: { flex: 1 },
   card: {
-    flex: 1,
     gap: SPACING.sm,
     padding: 14,
     borderRadius: RADIUS.card,

@@ -78,6 +78,32 @@ describe('Diary', () => {
     expect(screen.getByRole('heading', { name: 'Yesterday, Mon 11 Jan' })).toBeOnTheScreen();
   });
 
+  it('moves on to the new day when midnight passes in the foreground', async () => {
+    const app = await openDiary();
+    app.clock.advanceTime(Date.parse('2027-01-11T23:59:00.000Z') - app.clock.getTimeMs());
+
+    app.clock.advanceTime(60_000);
+
+    expect(await screen.findByRole('heading', { name: 'Yesterday, Mon 11 Jan' })).toBeOnTheScreen();
+  });
+
+  it('names on an “after” entry the defect that it closed', async () => {
+    async function seed(account) {
+      const projectId = await createTestProject(account);
+      await createTestEntry(account, projectId, {
+        category: 'defect',
+        defectClosedAt: '2027-01-11T10:42:00.000Z',
+        defectClosingEntryId: await createTestEntry(account, projectId, { title: 'Made good' }),
+      });
+      return projectId;
+    }
+
+    await renderApp({ seed, isSynced: true, url: (projectId) => `/projects/${projectId}` });
+
+    const name = /Repair of defect 1.*Made good/;
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
   it('shows the number of open defects on the project’s card', async () => {
     await renderApp({ seed: seedProjects, isOffline: true });
 

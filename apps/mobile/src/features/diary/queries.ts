@@ -4,31 +4,19 @@ import {
   listDraftSummaries,
   type DiaryCursor,
   type DiaryFilter,
-  type DiaryPage,
   type DraftSummary,
 } from '@sitelog/core';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useAccount } from '../../shell/servicesContext';
+import { usePagedList, type PagedList } from '../../shell/usePagedList';
+import { buildDiaryItems, type DiaryItem } from './diaryItems';
 
-export function useDiaryQuery(
-  projectId: string,
-  filter: DiaryFilter = {},
-): UseInfiniteQueryResult<InfiniteData<DiaryPage>> {
+export function useDiaryList(projectId: string, filter: DiaryFilter): PagedList<DiaryItem> {
   const { store } = useAccount();
-  return useInfiniteQuery({
-    queryKey: ['diary', projectId, filter],
-    queryFn: ({ pageParam }) => getDiaryPage(store, projectId, pageParam, filter),
-    initialPageParam: null as DiaryCursor | null,
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+  return usePagedList(['diary', projectId, filter], async (cursor: DiaryCursor | null) => {
+    const page = await getDiaryPage(store, projectId, cursor, filter);
+    return { items: buildDiaryItems(page, cursor), nextCursor: page.nextCursor };
   });
 }
 

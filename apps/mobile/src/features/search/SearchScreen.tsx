@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { loadNextPage } from '../../shell/loadNextPage';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -19,7 +18,7 @@ import { ScreenList } from '../../ui/ScreenList';
 import { SearchField } from '../../ui/SearchField';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { useProjectsQuery } from '../projects/queries';
-import { useIsIndexing, useSearchQuery } from './queries';
+import { useIsIndexing, useSearchResultList } from './queries';
 import { SearchResultCard } from './SearchResultCard';
 
 export function SearchScreen(): ReactNode {
@@ -28,8 +27,7 @@ export function SearchScreen(): ReactNode {
   const [projectId, setProjectId] = useState(originProjectId);
   const [query, setQuery] = useState('');
   const isIndexing = useIsIndexing();
-  const searchQuery = useSearchQuery(query, projectId);
-  const { data, isPlaceholderData } = searchQuery;
+  const { items = [], isPlaceholderData, pagingProps } = useSearchResultList(query, projectId);
   const projects = useProjectsQuery().data ?? [];
   const showsProjectNames = projectId === null && projects.length > 1;
 
@@ -81,7 +79,7 @@ export function SearchScreen(): ReactNode {
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenList
-          data={data?.pages.flatMap((page) => page.results) ?? []}
+          data={items}
           keyExtractor={({ entry }) => entry.id}
           renderItem={({ item }) => (
             <SearchResultCard
@@ -96,7 +94,7 @@ export function SearchScreen(): ReactNode {
           header={header}
           placeholder={placeholder}
           maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={() => void loadNextPage(searchQuery)}
+          {...pagingProps}
         />
       </KeyboardAvoidingView>
     </Screen>

@@ -1,13 +1,8 @@
-import { searchEntries, updateSearchIndex, type SearchPage } from '@sitelog/core';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { searchEntries, updateSearchIndex, type SearchResult } from '@sitelog/core';
+import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../../shell/servicesContext';
+import { usePagedList, type PagedList } from '../../shell/usePagedList';
 
 /**
  * Keeps the index current while the caller is mounted. Each batch is a write, which runs this query
@@ -19,16 +14,13 @@ export function useIsIndexing(): boolean {
   return data ?? false;
 }
 
-export function useSearchQuery(
+export function useSearchResultList(
   query: string,
   projectId: string | null,
-): UseInfiniteQueryResult<InfiniteData<SearchPage>> {
+): PagedList<SearchResult> {
   const { store } = useAccount();
-  return useInfiniteQuery({
-    queryKey: ['search', query, projectId],
-    queryFn: ({ pageParam }) => searchEntries(store, { query, projectId, cursor: pageParam }),
-    initialPageParam: null as number | null,
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+  return usePagedList(['search', query, projectId], async (cursor: number | null) => {
+    const { results, nextCursor } = await searchEntries(store, { query, projectId, cursor });
+    return { items: results, nextCursor };
   });
 }
