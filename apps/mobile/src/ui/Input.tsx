@@ -1,8 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { isRightToLeft } from './layoutDirection';
-import { MAX_FONT_SCALE } from './systemText';
+import { MaxFontScaleContext } from './systemText';
 import { createStyles, useColors, useIsDark } from './theme';
 import { TYPOGRAPHY } from './tokens';
 
@@ -16,12 +16,13 @@ interface InputProps extends TextInputProps {
 export function Input({ label, style, ...props }: InputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   const isDark = useIsDark();
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.placeholder}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       cursorColor={colors.text}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       // Unlike `Text`, an input is not mirrored natively.

@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from './systemText';
 import { useColors, useIsDark } from './theme';
 import { MAIN_BUTTON_HEIGHT, SCREEN_MARGIN, SPACING } from './tokens';
 
 /** Room for the bottom bar, which rides above the keyboard, and for the field's error. */
 const KEYBOARD_CLEARANCE = MAIN_BUTTON_HEIGHT + 2 * SPACING.xxl;
+
+/** The bar does not scroll, and larger text would leave little room for the body. */
+const MAX_BAR_FONT_SCALE = 1.6;
 
 interface ChildrenProps {
   children: ReactNode;
@@ -53,7 +57,7 @@ export function BottomBar({ children, isRow }: ChildrenProps & { isRow?: boolean
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - SPACING.md }}>
       <View style={[styles.bar, isRow && styles.row, { backgroundColor, paddingBottom }]}>
-        {children}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
     </KeyboardStickyView>
   );

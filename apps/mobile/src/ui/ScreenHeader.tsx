@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { MaxFontScaleContext } from './systemText';
 import { Text } from './Text';
 import { HEADER_HEIGHT, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
-/** The title shares one line with the buttons. */
-const MAX_BAR_TITLE_SCALE = 1.2;
+/** The title and the buttons share one line. */
+const MAX_HEADER_FONT_SCALE = 1.2;
 
 /** Goes back, or to Projects when a link opened this screen directly. */
 export function goBack(): void {
@@ -37,26 +38,27 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const isRoot = exit === 'none';
   return (
-    <View style={styles.header}>
-      {exit === 'back' && (
-        <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onExit} />
-      )}
-      {exit === 'close' && <IconButton label={t('common.close')} icon={X} onPress={onExit} />}
-      <View style={styles.title}>
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant={isRoot ? 'title' : 'bodyStrong'}
-            isCentered={!isRoot}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
-          >
-            {title}
-          </Text>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <View style={styles.header}>
+        {exit === 'back' && (
+          <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onExit} />
         )}
+        {exit === 'close' && <IconButton label={t('common.close')} icon={X} onPress={onExit} />}
+        <View style={styles.title}>
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant={isRoot ? 'title' : 'bodyStrong'}
+              isCentered={!isRoot}
+              numberOfLines={1}
+            >
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -41,7 +41,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
             style={[styles.action, { backgroundColor: colors[`${tone}Fill`] }]}
           >
             <Icon icon={icon} size={24} color={tone} />
-            <Text variant="tag" color={tone} isCentered>
+            <Text variant="tag" color={tone} isCentered maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
           </Touchable>

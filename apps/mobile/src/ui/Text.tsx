@@ -1,7 +1,7 @@
 import { Children, use, type ReactNode } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { MAX_FONT_SCALE, SystemTextContext } from './systemText';
+import { MaxFontScaleContext, SystemTextContext } from './systemText';
 import { useColors } from './theme';
 import { FONTS, TYPOGRAPHY, type ColorName } from './tokens';
 
@@ -36,7 +36,7 @@ function getArabicStyle(variant: Variant): TextStyle {
   };
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: Variant;
   color?: ColorName;
   isCentered?: boolean;
@@ -53,11 +53,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { Text: NativeText } = use(SystemTextContext);
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_HEADING_SCALES[variant] ?? Infinity);
   const colors = useColors();
   const text = getPlainText(props.children);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TYPOGRAPHY[variant],
         // React Native reads `left` as the start of the layout, whatever the text's own direction.

@@ -4,18 +4,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, type TextProps } from '../../ui/Text';
+import { MaxFontScaleContext } from '../../ui/systemText';
+import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { LIGHT_COLORS, RADIUS, SPACING } from '../../ui/tokens';
 
 /** Paper is white in both themes. */
 const PAPER = LIGHT_COLORS;
-const LOGO_HEIGHT = 48;
-
 /** Print does not follow the phone's text size. */
-function PaperText({ style, ...props }: TextProps): ReactNode {
-  return <Text maxFontSizeMultiplier={1} style={[styles.ink, style]} {...props} />;
-}
+const PAPER_FONT_SCALE = 1;
+const LOGO_HEIGHT = 48;
 
 function Logo({ uri }: { uri: string }): ReactNode {
   const { t } = useTranslation();
@@ -39,31 +37,35 @@ export function CoverPreview({ profile: { name, logo } }: { profile: CompanyProf
   const isBlank = !name && !logo;
   return (
     <View style={[styles.frame, { backgroundColor }]}>
-      <View style={styles.page}>
-        <View style={styles.letterhead}>
-          {logo && <Logo uri={logo} />}
-          {isBlank && (
-            <View aria-hidden style={styles.logoPlaceholder}>
-              <PaperText variant="tag" style={styles.placeholderText}>
-                {t('company.preview.noLogo')}
-              </PaperText>
-            </View>
-          )}
-          <PaperText
-            variant="tag"
-            numberOfLines={3}
-            style={[styles.name, isBlank && styles.placeholderText]}
-          >
-            {isBlank ? t('company.preview.noName') : name}
-          </PaperText>
+      <MaxFontScaleContext value={PAPER_FONT_SCALE}>
+        <View style={styles.page}>
+          <View style={styles.letterhead}>
+            {logo && <Logo uri={logo} />}
+            {isBlank && (
+              <View aria-hidden style={styles.logoPlaceholder}>
+                <Text variant="tag" style={styles.placeholderText}>
+                  {t('company.preview.noLogo')}
+                </Text>
+              </View>
+            )}
+            <Text
+              variant="tag"
+              numberOfLines={3}
+              style={[styles.name, isBlank && styles.placeholderText]}
+            >
+              {isBlank ? t('company.preview.noName') : name}
+            </Text>
+          </View>
+          <View aria-hidden style={styles.content}>
+            <View style={styles.accent} />
+            <Text variant="heading" style={styles.title}>
+              {t('company.preview.reportTitle')}
+            </Text>
+            <View style={styles.line} />
+            <View style={styles.photo} />
+          </View>
         </View>
-        <View aria-hidden style={styles.content}>
-          <View style={styles.accent} />
-          <PaperText variant="heading">{t('company.preview.reportTitle')}</PaperText>
-          <View style={styles.line} />
-          <View style={styles.photo} />
-        </View>
-      </View>
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -99,11 +101,11 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: PAPER.outline,
   },
-  ink: { color: PAPER.text },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, color: PAPER.text },
   placeholderText: { color: PAPER.placeholder },
   content: { gap: SPACING.sm },
   accent: { width: 28, height: 4, backgroundColor: PAPER.accent },
+  title: { color: PAPER.text },
   line: { width: '45%', height: 8, borderRadius: 4, backgroundColor: PAPER.divider },
   photo: {
     height: 36,

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { useColors, useIsDark } from '../theme';
+import { useIsCompactHeight } from '../useIsCompactHeight';
+
+const MAX_COMPACT_WIDTH = 180;
 
 interface IllustrationProps {
   width?: number;
@@ -14,8 +17,9 @@ interface IllustrationProps {
 export function Illustration({ width = 280, children }: IllustrationProps): ReactNode {
   const colors = useColors();
   const isDark = useIsDark();
+  const maxWidth = useIsCompactHeight() ? MAX_COMPACT_WIDTH : '100%';
   return (
-    <View aria-hidden style={{ width, maxWidth: '100%', aspectRatio: 280 / 220 }}>
+    <View aria-hidden style={{ width, maxWidth, aspectRatio: 280 / 220 }}>
       <Svg width="100%" height="100%" viewBox="0 0 280 220">
         <Circle cx={140} cy={112} r={104} fill={isDark ? colors.surface : colors.accent} />
         <G
