@@ -2,18 +2,15 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createTemporaryDatabase } from '../dev/databases';
 import { getSampleText } from '../dev/fakeSpeechEngines';
-import { startNodeProcess } from '../test/serverProcess';
+import { startServerProcess } from '../test/serverProcess';
 import { authorizeRequests, createTestEmail } from '../test/signIn';
 import { getUploadStatus, pullPage, pushRecording, uploadChunk } from '../test/syncClient';
-import { createRequestSender } from '../test/testServer';
 
-const PROCESS_FILE = fileURLToPath(new URL('../test/devServerProcess.ts', import.meta.url));
 const CHUNK_BYTES = 10_000;
 
 describe('two processes, each with an API and a worker', () => {
@@ -38,11 +35,9 @@ describe('two processes, each with an API and a worker', () => {
   beforeAll(async () => {
     database = await createTemporaryDatabase();
     dataDirectory = await mkdtemp(path.join(tmpdir(), 'sitelog-processes-'));
-    const nodeArguments = ['--import', 'tsx', PROCESS_FILE, database.url, dataDirectory];
-    processes = await Promise.all(
-      [1, 2].map(() => startNodeProcess(nodeArguments, {}, /http:\S+/)),
-    );
-    senders = processes.map(({ match: [url] }) => createRequestSender(url));
+    const storage = { databaseUrl: database.url, dataDirectory };
+    processes = await Promise.all([startServerProcess(storage), startServerProcess(storage)]);
+    senders = processes.map(({ sendRequest }) => sendRequest);
   });
 
   afterAll(async () => {

@@ -1,4 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
 import { execa } from 'execa';
+
+import { createRequestSender } from './testServer';
+
+const ENTRY_PATH = fileURLToPath(new URL('serverProcessEntry.ts', import.meta.url));
 
 /** Starts Node, and resolves with the first match of `readyPattern` in its output. */
 export async function startNodeProcess(nodeArguments, environment, readyPattern) {
@@ -18,12 +24,19 @@ export async function startNodeProcess(nodeArguments, environment, readyPattern)
     );
   });
 
-  return {
-    match,
-    /** Sends SIGTERM and resolves with the result of the process. */
-    async stop() {
-      subprocess.kill();
-      return await subprocess;
-    },
-  };
+  /** Resolves with the result of the process. */
+  async function endProcess(signal) {
+    subprocess.kill(signal);
+    return await subprocess;
+  }
+
+  return { match, stop: () => endProcess('SIGTERM'), kill: () => endProcess('SIGKILL') };
+}
+
+/** Starts an API and its workers in their own process, on a given database and media volume. */
+export async function startServerProcess({ databaseUrl, dataDirectory }) {
+  const nodeArguments = ['--import', 'tsx', ENTRY_PATH, databaseUrl, dataDirectory];
+  const { match, stop, kill } = await startNodeProcess(nodeArguments, {}, /http:\S+/);
+  const [url] = match;
+  return { url, sendRequest: createRequestSender(url), stop, kill };
 }

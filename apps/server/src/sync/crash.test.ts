@@ -3,7 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 
 import { buildEntry, buildMutation, buildProject } from '../../test/mutations';
-import { startSecondServer } from '../../test/secondServer';
+import { startServerProcess } from '../../test/serverProcess';
+import { authorizeRequests } from '../../test/signIn';
 import {
   applyMutations,
   getUploadStatus,
@@ -20,9 +21,10 @@ const server = useTestServer();
 let serverProcess, account, remoteAccount;
 
 beforeEach(async () => {
-  serverProcess = await startSecondServer(server);
+  serverProcess = await startServerProcess(server);
   account = await server.createAccount();
-  remoteAccount = serverProcess.connectAccount(account);
+  const sendRequest = authorizeRequests(serverProcess.sendRequest, account.session.sessionToken);
+  remoteAccount = { ...account, sendRequest };
   return serverProcess.kill;
 });
 

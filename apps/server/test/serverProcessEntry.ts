@@ -1,8 +1,10 @@
 import { startDevServer } from '../dev/devServer';
 import { FILE_REMOVAL_QUEUE } from '../src/media/fileRemoval';
+import { createLogger } from '../src/operations/logger';
+import { closeOnSignal } from '../src/operations/shutdown';
 
 const [databaseUrl, dataDirectory] = process.argv.slice(2);
-const { url } = await startDevServer({
+const server = await startDevServer({
   port: 0,
   databaseUrl,
   dataDirectory,
@@ -11,6 +13,5 @@ const { url } = await startDevServer({
   // A job that this process holds when it is killed is retried only after pg-boss's expiry time.
   extendApp: (_app, context) => context.jobQueue.offWork(FILE_REMOVAL_QUEUE),
 });
-
-process.on('disconnect', () => process.exit());
-process.send(url);
+closeOnSignal(createLogger('silent'), server.close);
+console.log(server.url);
