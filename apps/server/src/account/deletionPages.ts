@@ -1,7 +1,7 @@
-import { BACKUP_RETENTION_DAYS, SIGN_IN_CODE_LIFETIME_MIN } from '@sitelog/protocol';
 import escapeHtml from 'escape-html';
 
 import { createPageSender, type HtmlPage } from '../http/htmlPage';
+import type { DeletionTexts } from './deletionTexts';
 
 export const DELETION_PATH = '/delete-account';
 export const CONFIRMATION_PATH = '/delete-account/confirm';
@@ -27,66 +27,59 @@ button:active { filter: brightness(0.9); }
 
 export const sendDeletionPage = createPageSender({ style: STYLE });
 
-const SUBSCRIPTION_WARNING = `<p class="card warning"><strong>A Pro subscription carries on</strong>
-Deleting your account doesn’t stop the payments. Cancel it in the App Store or Google Play.</p>`;
+function renderSubscriptionWarning(texts: DeletionTexts): string {
+  return `<p class="card warning"><strong>${escapeHtml(texts.subscriptionTitle)}</strong>
+${escapeHtml(texts.subscriptionMessage)}</p>`;
+}
 
-const RETENTION_NOTE = `Your recordings, photos and reports leave our servers within minutes, and
-our backups within ${BACKUP_RETENTION_DAYS} days.`;
+function renderAddress(sentence: string, email: string): string {
+  return `<p>${escapeHtml(sentence)}<br><strong dir="ltr">${escapeHtml(email)}</strong></p>`;
+}
 
+/** An address and a code run left to right in every language. */
 function renderField(label: string, attributes: string, error: string | undefined): string {
   const errorAttributes = error ? 'aria-invalid="true" aria-describedby="error" autofocus' : '';
-  return `<label for="field">${label}</label>
-<input id="field" required ${attributes} ${errorAttributes}>
+  return `<label for="field">${escapeHtml(label)}</label>
+<input id="field" dir="ltr" required ${attributes} ${errorAttributes}>
 ${error ? `<p id="error" class="error" role="alert">${escapeHtml(error)}</p>` : ''}`;
 }
 
-export function renderEmailPage(email: string, error?: string): HtmlPage {
-  const attributes = `name="email" type="email" autocomplete="email" value="${escapeHtml(email)}"`;
-  return {
-    title: 'Delete your account',
-    contentHtml: `<h1>Delete your account</h1>
-<p>This deletes your account with all its projects, entries, recordings, photos and
-reports. <strong>It can’t be undone</strong>, so save any reports you need first.</p>
-<form class="card" method="post" action="${DELETION_PATH}">
-${renderField('The email you sign in with', attributes, error)}
-<button>Email me a code</button>
-</form>
-${SUBSCRIPTION_WARNING}
-<p>${RETENTION_NOTE}</p>`,
-  };
+function renderPage({ locale }: DeletionTexts, title: string, bodyHtml: string): HtmlPage {
+  return { title, locale, contentHtml: `<h1>${escapeHtml(title)}</h1>\n${bodyHtml}` };
 }
 
-export function renderCodePage(email: string, error?: string): HtmlPage {
+export function renderEmailPage(texts: DeletionTexts, email: string, error?: string): HtmlPage {
+  const attributes = `name="email" type="email" autocomplete="email" value="${escapeHtml(email)}"`;
+  const bodyHtml = `<p>${escapeHtml(texts.scope)} <strong>${escapeHtml(texts.irreversible)}</strong></p>
+<form class="card" method="post" action="${DELETION_PATH}">
+${renderField(texts.emailLabel, attributes, error)}
+<button>${escapeHtml(texts.sendCode)}</button>
+</form>
+${renderSubscriptionWarning(texts)}
+<p>${escapeHtml(texts.retention)}</p>`;
+  return renderPage(texts, texts.title, bodyHtml);
+}
+
+export function renderCodePage(texts: DeletionTexts, email: string, error?: string): HtmlPage {
   const attributes = 'name="code" inputmode="numeric" autocomplete="one-time-code"';
-  return {
-    title: 'Enter your code',
-    contentHtml: `<h1>Enter your code</h1>
-<p>We sent a code to <strong>${escapeHtml(email)}</strong>. It works for
-${SIGN_IN_CODE_LIFETIME_MIN} minutes.</p>
+  const bodyHtml = `${renderAddress(texts.sentTo, email)}
 <form class="card" method="post" action="${CONFIRMATION_PATH}">
 <input type="hidden" name="email" value="${escapeHtml(email)}">
-${renderField('Code from the email', attributes, error)}
-<button class="destructive">Delete account and data</button>
+${renderField(texts.codeLabel, attributes, error)}
+<button class="destructive">${escapeHtml(texts.confirm)}</button>
 </form>
-<a href="${DELETION_PATH}">Get a new code</a>`,
-  };
+<a href="${DELETION_PATH}">${escapeHtml(texts.newCode)}</a>`;
+  return renderPage(texts, texts.codeTitle, bodyHtml);
 }
 
-export function renderDeletedPage(): HtmlPage {
-  return {
-    title: 'Your account is deleted',
-    contentHtml: `<h1>Your account is deleted</h1>
-<p>Your phones sign out and erase their copies the next time SiteLog connects.
-${RETENTION_NOTE}</p>
-${SUBSCRIPTION_WARNING}`,
-  };
+export function renderDeletedPage(texts: DeletionTexts): HtmlPage {
+  const bodyHtml = `<p>${escapeHtml(texts.phones)} ${escapeHtml(texts.retention)}</p>
+${renderSubscriptionWarning(texts)}`;
+  return renderPage(texts, texts.deletedTitle, bodyHtml);
 }
 
-export function renderNoAccountPage(email: string): HtmlPage {
-  return {
-    title: 'Nothing to delete',
-    contentHtml: `<h1>Nothing to delete</h1>
-<p>There is no SiteLog account for <strong>${escapeHtml(email)}</strong>.</p>
-<a href="${DELETION_PATH}">Try another email address</a>`,
-  };
+export function renderNoAccountPage(texts: DeletionTexts, email: string): HtmlPage {
+  const bodyHtml = `${renderAddress(texts.noAccount, email)}
+<a href="${DELETION_PATH}">${escapeHtml(texts.otherEmail)}</a>`;
+  return renderPage(texts, texts.noAccountTitle, bodyHtml);
 }

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createTestEmail, getWrongCode, requestCode, verifyCode } from '../../test/signIn';
 import { useTestServer } from '../../test/testServer';
@@ -6,9 +6,10 @@ import { findAccount } from './accounts';
 
 const server = useTestServer({ runsWorkers: false });
 
-async function submitForm(path, fields) {
+async function submitForm(path, fields, acceptLanguage = 'en') {
   const response = await fetch(server.url + path, {
     method: 'POST',
+    headers: { 'accept-language': acceptLanguage },
     body: new URLSearchParams(fields),
   });
   return response.text();
@@ -88,4 +89,52 @@ it('shows an invalid address again as text', async () => {
   const html = await submitForm('/delete-account', { email: '"><img src=x>' });
 
   expect(html).toContain('value="&quot;&gt;&lt;img src=x&gt;"');
+});
+
+describe("in the browser's language", () => {
+  it.each([
+    ['ja,de-AT;q=0.9,en;q=0.8', 'Konto löschen'],
+    ['es-MX', 'Elimina tu cuenta'],
+    ['fr', 'Supprimer votre compte'],
+    ['pl', 'Usuń konto'],
+    ['ja', 'Delete your account'],
+  ])('answers %s with the heading %s', async (acceptLanguage, expectedHeading) => {
+    const headers = { 'accept-language': acceptLanguage };
+
+    const response = await server.sendRequest('GET', '/delete-account', undefined, headers);
+
+    expect(response.body.toString()).toContain(`<h1>${expectedHeading}</h1>`);
+  });
+
+  it('runs right to left in Arabic', async () => {
+    const html = await submitForm('/delete-account', { email: createTestEmail() }, 'ar-SA');
+
+    expect(html).toContain('<html lang="ar" dir="rtl">');
+  });
+
+  it('shows an error', async () => {
+    const html = await submitForm('/delete-account', { email: 'foreman' }, 'pl');
+
+    expect(html).toContain('Podaj adres w rodzaju');
+  });
+
+  it('sends the code', async () => {
+    const email = createTestEmail();
+
+    await submitForm('/delete-account', { email }, 'de');
+
+    expect(server.mailbox.getEmails(email)[0].message.subject).toContain('Ihr Code zum Löschen');
+  });
+
+  it('accepts a code typed in Arabic digits', async () => {
+    const { user } = await server.createAccount();
+    const code = await requestDeletionCode(user.email);
+
+    await confirmDeletion(
+      user.email,
+      code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]),
+    );
+
+    expect(await findAccount(server.context.db, user.email)).toBeUndefined();
+  });
 });

@@ -78,8 +78,8 @@ export function renderEntryPage(texts: PageTexts, entry: LinkedEntry, linkPath: 
   const expiry = texts.formatExpiry(formatSiteTime(entry.expiresAt, { dateStyle: 'long' }));
   const title = entry.title || texts.untitledEntry;
 
-  const contentHtml = `<p class="project" dir="auto">${escapeHtml(entry.projectName)}</p>
-<h1 dir="auto">${escapeHtml(title)}</h1>
+  const contentHtml = `<p class="project"><bdi>${escapeHtml(entry.projectName)}</bdi></p>
+<h1><bdi>${escapeHtml(title)}</bdi></h1>
 <p>${escapeHtml(recordedAt)}</p>
 <div class="clips">${renderClips(texts, entry.clips, linkPath)}</div>
 <footer>

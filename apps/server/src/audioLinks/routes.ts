@@ -6,12 +6,13 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { createPageSender } from '../http/htmlPage';
 import { HttpError } from '../http/httpError';
+import { selectPageLanguage } from '../http/pageLanguage';
 import { findMediaFile } from '../media/mediaFiles';
 import { sendFile } from '../media/sendFile';
 import { findLinkedEntry, type LinkProblem } from './findLinkedEntry';
 import { renderEntryPage, renderProblemPage } from './page';
 import { PAGE_SCRIPT, PAGE_STYLE } from './pageAssets';
-import { selectPageTexts } from './texts';
+import { PAGE_TEXTS } from './texts';
 
 const LINK_ROUTE = getAudioLinkPath(':token', ':entryId');
 
@@ -31,7 +32,7 @@ const PRIVACY_HEADERS = { 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noi
 const sendPage = createPageSender({ style: PAGE_STYLE, script: PAGE_SCRIPT });
 
 function sendProblemPage(reply: FastifyReply, problem: LinkProblem): FastifyReply {
-  const texts = selectPageTexts(reply.request.headers['accept-language']);
+  const texts = PAGE_TEXTS[selectPageLanguage(reply.request)];
   const page = renderProblemPage(texts, problem);
   return sendPage(reply.status(PROBLEM_STATUSES[problem]).headers(PRIVACY_HEADERS), page);
 }
@@ -55,7 +56,7 @@ export function registerAudioLinkRoutes(
       const { token, entryId } = request.params;
       const entry = await findLinkedEntry(db, getTime(), token, entryId);
       if (typeof entry === 'string') return sendProblemPage(reply, entry);
-      const texts = selectPageTexts(request.headers['accept-language']);
+      const texts = PAGE_TEXTS[selectPageLanguage(request)];
       const page = renderEntryPage(texts, entry, getAudioLinkPath(token, entryId));
       return sendPage(reply.headers(PRIVACY_HEADERS), page);
     },

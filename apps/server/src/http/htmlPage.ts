@@ -22,6 +22,7 @@ header { display: flex; align-items: center; gap: 8px; margin-block-end: 32px; f
 header svg { width: 36px; height: 36px; padding: 6px; border-radius: 10px; background: var(--text);
   stroke: var(--background); stroke-width: 2; stroke-linecap: round; }
 h1 { margin-block: 4px 8px; font-size: 1.875rem; line-height: 1.15; letter-spacing: -0.02em; }
+[dir='rtl'] h1 { letter-spacing: 0; }
 p { color: var(--secondaryText); }
 button { cursor: pointer; }
 .card { min-width: 0; padding: 16px; border-radius: 20px; background: var(--surface); }
@@ -33,7 +34,7 @@ export interface HtmlPage {
   title: string;
   /** The caller escapes every value in it. */
   contentHtml: string;
-  locale?: string;
+  locale: string;
 }
 
 type SendPage = (reply: FastifyReply, page: HtmlPage) => FastifyReply;
@@ -55,7 +56,7 @@ export function createPageSender({ style, script }: { style: string; script?: st
     "base-uri 'none'",
   ].join('; ');
 
-  return (reply, { title, contentHtml, locale = 'en-GB' }) => {
+  return (reply, { title, contentHtml, locale }) => {
     const html = `<!doctype html>
 <html lang="${locale}" dir="${locale.startsWith('ar') ? 'rtl' : 'ltr'}">
 <head>

@@ -1,4 +1,4 @@
-import { toAsciiDigits } from './toAsciiDigits';
+import { toAsciiDigits } from '@sitelog/protocol';
 
 /** Accents, and the optional vowel marks of Arabic. The vowel signs of Hindi are letters. */
 const DIACRITICS = /[\u0300-\u036f\u064b-\u065f\u0670]/g;

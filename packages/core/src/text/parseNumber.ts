@@ -1,4 +1,4 @@
-import { toAsciiDigits } from './toAsciiDigits';
+import { toAsciiDigits } from '@sitelog/protocol';
 
 /** Spaces at either end, and the direction marks that right-to-left formats put around a sign. */
 const IGNORED_CHARACTERS = /^\s+|\s+$|[\u061c\u200e\u200f]/g;

@@ -6,7 +6,8 @@ export const ar: PageTexts = {
   locale: 'ar-u-nu-latn',
   untitledEntry: 'ملاحظة صوتية',
   formatRecordedAt: (date, time) => `${date}، الساعة ${time} بتوقيت الموقع`,
-  formatSource: (reportTitle) => `من التقرير «${reportTitle}».`,
+  // The isolates keep the numbers and punctuation of a Latin title in their own order.
+  formatSource: (reportTitle) => `من التقرير «\u2068${reportTitle}\u2069».`,
   formatExpiry: (date) => `يعمل هذا الرابط حتى ${date}.`,
   onlyClip: 'التسجيل',
   formatClipName: (number, count) => `التسجيل ${number} من ${count}`,

@@ -1,5 +1,4 @@
-import { findLanguage, type Language } from '@sitelog/protocol';
-
+import type { PageLanguage } from '../../http/pageLanguage';
 import { ar } from './ar';
 import { de } from './de';
 import { en, type PageTexts } from './en';
@@ -9,10 +8,4 @@ import { pl } from './pl';
 
 export type { PageTexts };
 
-const PAGE_TEXTS: Partial<Record<Language, PageTexts>> = { en, de, es, fr, pl, ar };
-
-/** Takes the first language that has texts. Browsers list `acceptLanguage` by preference. */
-export function selectPageTexts(acceptLanguage = ''): PageTexts {
-  const languages = acceptLanguage.split(/[,;]/).map(findLanguage);
-  return languages.map((language) => language && PAGE_TEXTS[language]).find(Boolean) ?? en;
-}
+export const PAGE_TEXTS: Record<PageLanguage, PageTexts> = { en, de, es, fr, pl, ar };
