@@ -62,6 +62,17 @@ export const scenes: Scenes = {
     await phone.waitForText(/^Collecting files/);
   },
 
+  'export-first-download': async (phone, capture) => {
+    await phone.failRequests('/sync/pull', 'service_unavailable');
+    const [{ projectId }] = await phone.signIn({ projects: [PROJECT] });
+    await phone.open(`/projects/${projectId}/reports/new`);
+    await phone.waitForText('Your diary is still downloading');
+    await capture('report-builder-first-download');
+
+    await phone.open(`/projects/${projectId}/export`);
+    await phone.waitForText(/the export may be missing entries/);
+  },
+
   'export-loading': async (phone) => {
     const [{ projectId }] = await phone.signIn({ projects: [{ name: 'Canal Wharf' }] });
     await phone.set('queryFaults', { heldPattern: 'filter \\(where "local_files"' });

@@ -1,7 +1,10 @@
 import { getFileName } from '@sitelog/protocol';
+import { eq } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import { ApiError } from '../api/apiError';
+import { localFiles } from '../database/schema';
+import type { Store } from '../database/store';
 import type { MediaDownloader } from '../media';
 import { isFileIntact } from '../media/uploadFile';
 import type { FileStore } from '../ports';
@@ -14,24 +17,29 @@ const COLLECTION_CONCURRENCY = 3;
 export type MissingReason = 'not_uploaded' | 'not_downloaded' | 'damaged';
 
 export interface CollectionDependencies {
+  store: Store;
   files: FileStore;
   media: Pick<MediaDownloader, 'ensureLocalFile'>;
 }
 
 /**
- * Downloads the files that are not on this phone, and verifies those that are. Returns, by file
- * id, why each of the others is unavailable.
+ * Verifies the files on this phone, and downloads those that are absent or damaged. Returns, by
+ * file id, why each of the others is unavailable.
  */
 export async function collectFiles(
-  { files, media }: CollectionDependencies,
+  { store, files, media }: CollectionDependencies,
   archiveFiles: ArchiveFile[],
   { signal, onProgress }: ExportControls,
 ): Promise<Map<string, MissingReason>> {
   let isServerReachable = true;
 
   async function collectFile(file: SnapshotFile | undefined): Promise<MissingReason | null> {
-    if (file?.isLocal)
-      return (await isFileIntact(files, getFileName(file), file)) ? null : 'damaged';
+    if (file?.isLocal) {
+      if (await isFileIntact(files, getFileName(file), file)) return null;
+      if (!file.uploadedAt) return 'damaged';
+      // Without this row, the download below replaces the damaged copy.
+      await store.write(({ db }) => db.delete(localFiles).where(eq(localFiles.id, file.id)));
+    }
     if (!file?.uploadedAt) return 'not_uploaded';
     // Otherwise each remaining file would wait for its own timeout.
     if (!isServerReachable) return 'not_downloaded';

@@ -45,6 +45,10 @@ it('quotes separators, quotation marks and line breaks', () => {
   );
 });
 
+it('quotes a formula after a comma where the separator is a semicolon', () => {
+  expect(formatCell('a,=1+1', 'decimalComma')).toBe('"a,=1+1"');
+});
+
 it.each([
   ['en-GB', 'decimalPoint'],
   ['es-MX', 'decimalPoint'],

@@ -40,7 +40,7 @@ export function formatCsvRows(rows: Cell[][], format: CsvFormat): string {
     {
       delimiter: format === 'decimalComma' ? ';' : ',',
       // A reader that splits at another separator must not find a formula after it.
-      quotes: (text: string) => /[;\t]/.test(text),
+      quotes: (text: string) => /[;\t]|,\D/.test(text),
     },
   );
   return `${lines}\r\n`;

@@ -1,11 +1,12 @@
 import type { TranscriptEdit } from '@sitelog/protocol';
 
 import type { Database } from '../database/database';
-import { groupRows } from '../database/groupRows';
+import { groupByEntry } from '../database/groupRows';
 import { inList } from '../database/inList';
 import { transcriptEdits, transcripts } from '../database/schema';
 import type { Store } from '../database/store';
 import { getDefectStatus } from '../defects/defectStatus';
+import { selectRepairedDefects, type RepairedDefect } from '../defects/repairedDefects';
 import { buildTranscriptView, type TranscriptView } from '../transcription/transcriptView';
 import { createPagedTable, formatTimestamp, type Columns, type CsvTable } from './csvTable';
 import type { SnapshotEntry } from './projectSnapshot';
@@ -14,6 +15,8 @@ interface EntryRow {
   entry: SnapshotEntry;
   transcript: (TranscriptView & { machineText: string }) | undefined;
   edits: TranscriptEdit[];
+  /** The defect whose repair the entry shows. */
+  repairedDefect: RepairedDefect | undefined;
 }
 
 /** The first columns of every table whose rows belong to an entry. */
@@ -38,11 +41,15 @@ const ENTRY_COLUMNS: Columns<EntryRow> = {
   'Spoken language': ({ entry }) => entry.spokenLang,
   'Transcript language': ({ entry }) => entry.transcriptLang,
   Photos: ({ entry }) => entry.photos.length,
+  'Photo last removed (site time)': ({ entry }) =>
+    formatTimestamp(entry.photoRemovedAt, entry.tzOffsetMin),
   Recordings: ({ entry }) => entry.clips.length,
   // An entry keeps the fields of a former category, and they count only under their own.
   'Delay (min)': ({ entry }) => (entry.category === 'delay' ? entry.delayMin : null),
   'Delay cause': ({ entry }) => (entry.category === 'delay' ? entry.delayCause : null),
   'Defect number': ({ entry }) => (entry.category === 'defect' ? entry.defectNumber : null),
+  'Repair of defect number': ({ repairedDefect }) => repairedDefect?.defectNumber,
+  'Repair of defect title': ({ repairedDefect }) => repairedDefect?.title,
   Latitude: ({ entry }) => entry.lat,
   Longitude: ({ entry }) => entry.lng,
   'Accuracy (m)': ({ entry }) => entry.accuracyM,
@@ -52,6 +59,7 @@ const ENTRY_COLUMNS: Columns<EntryRow> = {
   'Updated (UTC)': ({ entry }) => formatTimestamp(entry.updatedAt),
   'Received by server (UTC)': ({ entry }) => formatTimestamp(entry.receivedAt),
   'Entry ID': ({ entry }) => entry.id,
+  'Repair of entry ID': ({ repairedDefect }) => repairedDefect?.id,
 };
 
 const EDIT_COLUMNS: Columns<EntryRow & { edit: TranscriptEdit }> = {
@@ -82,18 +90,17 @@ function createDefectColumns(entries: SnapshotEntry[], today: string): Columns<E
 
 async function selectEntryRows(db: Database, entries: SnapshotEntry[]): Promise<EntryRow[]> {
   const entryIds = entries.map((entry) => entry.id);
-  const transcriptGroups = groupRows(
+  const transcriptGroups = groupByEntry(
     await db.select().from(transcripts).where(inList(transcripts.entryId, entryIds)),
-    (transcript) => transcript.entryId,
   );
-  const editGroups = groupRows(
+  const editGroups = groupByEntry(
     await db
       .select()
       .from(transcriptEdits)
       .where(inList(transcriptEdits.entryId, entryIds))
       .orderBy(transcriptEdits.revision, transcriptEdits.id),
-    (edit) => edit.entryId,
   );
+  const repairedDefects = await selectRepairedDefects(db, entryIds);
   return entries.map((entry) => {
     const row = transcriptGroups.get(entry.id)?.[0];
     const edits = editGroups.get(entry.id) ?? [];
@@ -101,7 +108,7 @@ async function selectEntryRows(db: Database, entries: SnapshotEntry[]): Promise<
       ...buildTranscriptView(row, edits, undefined),
       machineText: row.text,
     };
-    return { entry, transcript, edits };
+    return { entry, transcript, edits, repairedDefect: repairedDefects.get(entry.id) };
   });
 }
 

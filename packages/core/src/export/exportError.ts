@@ -1,6 +1,8 @@
 export type ExportFailure =
   | { kind: 'cancelled' }
   | { kind: 'storage_full'; requiredBytes: number }
+  /** The archive fits, but not twice. The caller can ask again without `reservesShareCopy`. */
+  | { kind: 'no_space_to_share'; requiredBytes: number }
   /** The caller can ask again with `allowsMissingFiles`. */
   | { kind: 'files_missing'; fileCount: number }
   /** The project, an entry or a file was deleted during the export. */

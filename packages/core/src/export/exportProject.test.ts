@@ -81,6 +81,19 @@ describe('files that are not on this phone', () => {
     expect(archive.getRows('missing-files.csv')[0].Reason).toMatch(/damaged/);
   });
 
+  it("replaces a damaged file with the server's copy", async () => {
+    const { phone, projectId } = await createPhoneWithProject(server);
+    const bytes = randomBytes(2000);
+    const clip = await createTestClip(phone, { bytes });
+    await createTestEntry(phone, projectId, { clips: [clip] });
+    await phone.syncNow();
+    await phone.files.appendBytes(getFileName(clip.file), randomBytes(1));
+
+    const { getRows, getBytes } = await exportAndRead(phone, projectId);
+
+    expect(getBytes(getRows('recordings.csv')[0].File)).toEqual(bytes);
+  });
+
   it('cancels without waiting for a download', async () => {
     const { account, projectId } = await openProjectWithClip();
     await account.store.write(async ({ db, timestamp }) => {
@@ -104,6 +117,17 @@ describe('the archive on this phone', () => {
 
     await expect(exportAndRead(account, projectId)).rejects.toMatchObject({
       failure: { kind: 'storage_full' },
+    });
+  });
+
+  it('is refused when it would fit but its copy for sharing would not', async () => {
+    const { account, projectId } = await openProjectWithClip(1_000_000);
+    vi.spyOn(account.files, 'getAvailableBytes').mockResolvedValue(101_500_000);
+
+    const result = exportAndRead(account, projectId, { reservesShareCopy: true });
+
+    await expect(result).rejects.toMatchObject({
+      failure: { kind: 'no_space_to_share', requiredBytes: 102_018_000 },
     });
   });
 

@@ -7,7 +7,7 @@ import type { CsvFormat } from './csvFormat';
 import { throwIfCancelled, type ExportControls } from './exportControls';
 import { ExportError } from './exportError';
 import { estimateTextBytes } from './exportSummary';
-import { selectProjectSnapshot, type SnapshotFile } from './projectSnapshot';
+import { selectProjectSnapshot, type ProjectSnapshot, type SnapshotFile } from './projectSnapshot';
 import { ARCHIVE_STORE_NAME, writeArchive, type ArchiveDependencies } from './writeArchive';
 
 /** Stays free, so that the database and a recording still have room. */
@@ -19,6 +19,8 @@ export interface ExportRequest {
   csvFormat: CsvFormat;
   /** Lists unavailable files in `missing-files.csv`, instead of failing. */
   allowsMissingFiles?: boolean;
+  /** Also requires the space for a second copy of the archive, which sharing makes on Android. */
+  reservesShareCopy?: boolean;
 }
 
 export interface ProjectArchive {
@@ -34,18 +36,25 @@ export function deleteProjectArchive(files: FileStore): Promise<void> {
   return files.deleteFile(ARCHIVE_STORE_NAME);
 }
 
-/** A downloaded file takes space twice: in the file store and in the archive. */
-function getRequiredBytes(mediaFiles: SnapshotFile[], entryCount: number): number {
-  return mediaFiles.reduce(
-    (total, { sizeBytes, isLocal }) => total + (isLocal ? sizeBytes : 2 * sizeBytes),
-    RESERVED_BYTES + estimateTextBytes(entryCount),
-  );
+function sumSizeBytes(mediaFiles: SnapshotFile[]): number {
+  return mediaFiles.reduce((total, file) => total + file.sizeBytes, 0);
 }
 
-async function checkStorage(files: FileStore, requiredBytes: number): Promise<void> {
-  if ((await files.getAvailableBytes()) < requiredBytes) {
-    throw new ExportError({ kind: 'storage_full', requiredBytes });
-  }
+async function checkStorage(
+  files: FileStore,
+  { filesById, entries }: ProjectSnapshot,
+  { reservesShareCopy }: ExportRequest,
+): Promise<void> {
+  const mediaFiles = [...filesById.values()];
+  const downloadBytes = sumSizeBytes(mediaFiles.filter((file) => !file.isLocal));
+  const archiveBytes = sumSizeBytes(mediaFiles) + estimateTextBytes(entries.length);
+  const exportBytes = RESERVED_BYTES + downloadBytes + archiveBytes;
+  const requiredBytes = exportBytes + (reservesShareCopy ? archiveBytes : 0);
+
+  const availableBytes = await files.getAvailableBytes();
+  if (availableBytes >= requiredBytes) return;
+  const kind = availableBytes < exportBytes ? 'storage_full' : 'no_space_to_share';
+  throw new ExportError({ kind, requiredBytes });
 }
 
 /**
@@ -54,16 +63,16 @@ async function checkStorage(files: FileStore, requiredBytes: number): Promise<vo
  */
 export async function exportProject(
   dependencies: ArchiveDependencies & CollectionDependencies,
-  { projectId, csvFormat, allowsMissingFiles }: ExportRequest,
+  request: ExportRequest,
   controls: ExportControls = {},
 ): Promise<ProjectArchive> {
   const { store, files, clock } = dependencies;
+  const { projectId, csvFormat, allowsMissingFiles } = request;
   await deleteProjectArchive(files);
   const snapshot = await store.read((db) => selectProjectSnapshot(db, projectId));
-  const archiveFiles = listArchiveFiles(snapshot);
-  const mediaFiles = archiveFiles.flatMap(({ file }) => file ?? []);
-  await checkStorage(files, getRequiredBytes(mediaFiles, snapshot.entries.length));
+  await checkStorage(files, snapshot, request);
 
+  const archiveFiles = listArchiveFiles(snapshot);
   const missingReasons = await collectFiles(dependencies, archiveFiles, controls);
   if (missingReasons.size > 0 && !allowsMissingFiles) {
     throw new ExportError({ kind: 'files_missing', fileCount: missingReasons.size });

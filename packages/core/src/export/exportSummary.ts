@@ -1,9 +1,9 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 
 import { audioClips, entries, localFiles, mediaFiles, photos, reports } from '../database/schema';
 import type { Store } from '../database/store';
 import { selectDaySheetDates } from '../daySheet/daySheetViews';
-import { EXPORTED_FILE_KINDS } from './projectSnapshot';
+import { matchExportedFiles } from './projectSnapshot';
 
 /** An entry's rows in all tables, with a typical transcript. */
 const ENTRY_TEXT_BYTES = 4000;
@@ -36,9 +36,7 @@ export function getExportSummary(store: Store, projectId: string): Promise<Expor
       })
       .from(mediaFiles)
       .leftJoin(localFiles, eq(localFiles.id, mediaFiles.id))
-      .where(
-        and(eq(mediaFiles.projectId, projectId), inArray(mediaFiles.kind, EXPORTED_FILE_KINDS)),
-      );
+      .where(matchExportedFiles(db, projectId));
     const { totalBytes, ...remoteTotals } = fileTotals;
     const entryCount = await db.$count(entries, eq(entries.projectId, projectId));
     return {

@@ -49,6 +49,8 @@ export function createFileTables(
       ...ENTRY_KEY_COLUMNS,
       Caption: ({ photo }) => photo.caption,
       'Taken (site time)': ({ entry, photo }) => formatTimestamp(photo.takenAt, entry.tzOffsetMin),
+      'Added later (site time)': ({ entry, photo }) =>
+        formatTimestamp(photo.addedAt, entry.tzOffsetMin),
       'From photo library': ({ photo }) => photo.isImported,
       'Width (px)': ({ photo }) => photo.width,
       'Height (px)': ({ photo }) => photo.height,

@@ -7,10 +7,10 @@ import type {
   Report,
   SignOff,
 } from '@sitelog/protocol';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
-import { groupRows } from '../database/groupRows';
+import { groupByEntry } from '../database/groupRows';
 import {
   audioClips,
   entries,
@@ -23,9 +23,6 @@ import {
 } from '../database/schema';
 import { selectDaySheetDates, selectDaySheets, type DaySheetView } from '../daySheet/daySheetViews';
 import { ExportError } from './exportError';
-
-/** Thumbnails and print copies are left out, because they are made from these. */
-export const EXPORTED_FILE_KINDS = ['audio', 'original', 'annotated', 'report'] as const;
 
 export interface SnapshotEntry extends Entry {
   /** The entry's position in this export, from 1. It makes file names unique. */
@@ -67,8 +64,8 @@ async function selectEntries(db: Database, projectId: string): Promise<SnapshotE
     .where(eq(entries.projectId, projectId))
     .orderBy(entries.localDate, entries.recordedAt, entries.id);
 
-  const photoGroups = groupRows(photoRows, (photo) => photo.entryId);
-  const clipGroups = groupRows(clipRows, (clip) => clip.entryId);
+  const photoGroups = groupByEntry(photoRows);
+  const clipGroups = groupByEntry(clipRows);
   return entryRows.map((entry, index) => ({
     ...entry,
     entryNumber: index + 1,
@@ -77,12 +74,27 @@ async function selectEntries(db: Database, projectId: string): Promise<SnapshotE
   }));
 }
 
+/** Leaves out thumbnails and print copies, and a marked-up photo that a later one has replaced. */
+export function matchExportedFiles(db: Database, projectId: string): SQL | undefined {
+  const annotatedFileIds = db
+    .select({ id: photos.annotatedFileId })
+    .from(photos)
+    .where(eq(photos.projectId, projectId));
+  return and(
+    eq(mediaFiles.projectId, projectId),
+    or(
+      inArray(mediaFiles.kind, ['audio', 'original', 'report']),
+      inArray(mediaFiles.id, annotatedFileIds),
+    ),
+  );
+}
+
 async function selectFiles(db: Database, projectId: string): Promise<Map<string, SnapshotFile>> {
   const rows = await db
     .select({ file: mediaFiles, localId: localFiles.id })
     .from(mediaFiles)
     .leftJoin(localFiles, eq(localFiles.id, mediaFiles.id))
-    .where(and(eq(mediaFiles.projectId, projectId), inArray(mediaFiles.kind, EXPORTED_FILE_KINDS)));
+    .where(matchExportedFiles(db, projectId));
   return new Map(
     rows.map(({ file, localId }) => [file.id, { ...file, isLocal: localId !== null }]),
   );

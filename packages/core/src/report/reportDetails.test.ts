@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { addEntry, createPhotos, openReportPhone, readReport } from '../../test/reportFixtures';
-import { entries } from '../database/schema';
+import { entries, photos as photoTable } from '../database/schema';
 import { updatePhotoCaption } from '../entries/entryDetails';
 
 const DEFECT = { category: 'defect', defectCompany: 'Apex Scaffolding' };
@@ -57,6 +57,24 @@ describe("an entry's details", () => {
     await updatePhotoCaption(phone.store, photos[0].id, 'Missing toe board');
 
     expect((await readReport(phone)).text).toContain('Missing toe board Photo 1.1');
+  });
+
+  it('say when a photo was added after the entry was saved', async () => {
+    const phone = await openReportPhone();
+    await addEntry(phone, { photos: await createPhotos(phone, 1) });
+    const addedAt = '2027-01-12T08:30:00.000Z';
+    await phone.store.write(({ db }) => db.update(photoTable).set({ addedAt }));
+
+    expect((await readReport(phone)).text).toContain('10:42 · added later, 12 Jan 2027, 08:30');
+  });
+
+  it('say when a photo was removed', async () => {
+    const phone = await openReportPhone();
+    await addEntry(phone);
+    const photoRemovedAt = '2027-01-11T16:20:00.000Z';
+    await phone.store.write(({ db }) => db.update(entries).set({ photoRemovedAt }));
+
+    expect((await readReport(phone)).text).toContain('Photo removed 16:20');
   });
 
   it("refer to a defect's repair entry only when the report has it", async () => {

@@ -14,7 +14,7 @@ import { useIsConnected } from '../../shell/useIsConnected';
 import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
-import { useFirstDownloadQuery } from '../sync/queries';
+import { FirstDownloadNotice } from './FirstDownloadNotice';
 
 const CONTENT_ROWS = [
   { name: 'entries', icon: Table2, countKey: 'entryCount' },
@@ -29,18 +29,10 @@ export function ExportContents({ summary }: { summary: ExportSummary }): ReactNo
   const { t } = useTranslation();
   const { formatNumber, formatSize } = useFormatters();
   const isConnected = useIsConnected();
-  const isFirstDownload = typeof useFirstDownloadQuery().data === 'number';
 
   return (
     <>
-      {isFirstDownload && (
-        <Notice
-          tone="warning"
-          icon={CloudDownload}
-          title={t('projectExport.incomplete.title')}
-          message={t('projectExport.incomplete.message')}
-        />
-      )}
+      <FirstDownloadNotice message={t('projectExport.incomplete.message')} />
       {summary.remoteFileCount > 0 && (
         <Notice
           tone={isConnected ? 'info' : 'warning'}

@@ -1,3 +1,4 @@
+import type { ExportRequest } from '@sitelog/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,12 @@ import type { ProjectExportFailure } from './useProjectExport';
 
 interface ExportFailureNoticeProps {
   failure: ProjectExportFailure | null;
-  onAllowMissingFiles(): void;
+  onRetry(changes: Partial<ExportRequest>): void;
   onDismiss(): void;
 }
 
 export function ExportFailureNotice(props: ExportFailureNoticeProps): ReactNode {
-  const { failure, onAllowMissingFiles, onDismiss } = props;
+  const { failure, onRetry, onDismiss } = props;
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   if (!failure || failure.kind === 'cancelled') return null;
@@ -25,7 +26,19 @@ export function ExportFailureNotice(props: ExportFailureNoticeProps): ReactNode 
         title={t('projectExport.missing.title', { count: failure.fileCount })}
         message={t('projectExport.missing.message')}
         confirmLabel={t('projectExport.missing.confirm')}
-        onConfirm={onAllowMissingFiles}
+        onConfirm={() => onRetry({ allowsMissingFiles: true })}
+        onCancel={onDismiss}
+      />
+    );
+  }
+  if (failure.kind === 'no_space_to_share') {
+    const size = formatSize(failure.requiredBytes);
+    return (
+      <ConfirmDialog
+        title={t('projectExport.noSpaceToShare.title')}
+        message={t('projectExport.noSpaceToShare.message', { size })}
+        confirmLabel={t('projectExport.missing.confirm')}
+        onConfirm={() => onRetry({ reservesShareCopy: false })}
         onCancel={onDismiss}
       />
     );

@@ -4,9 +4,9 @@ import Download from 'lucide-react-native/icons/download';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { Button } from '../../ui/Button';
@@ -17,6 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { BottomBar, Screen, ScreenBody } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useShowToast } from '../../ui/Toast';
+import { useAlertAnnouncement } from '../../ui/useAnnouncement';
 import { ExportIllustration } from './ExportIllustration';
 import { useSendArchiveMutation } from './queries';
 
@@ -27,9 +28,7 @@ export function ExportReadyScreen({ archive }: { archive: ProjectArchive }): Rea
   const sending = useSendArchiveMutation(archive);
   const destination = sending.isPending ? sending.variables : null;
   const title = t('projectExport.ready.title');
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAlertAnnouncement(title);
   // Leaving deletes the archive, which would cut a copy short.
   usePreventRemove(sending.isPending, () =>
     showToast({ kind: 'error', message: t('projectExport.ready.stillCopying') }),

@@ -1,6 +1,7 @@
 import { getDefaultCsvFormat } from '@sitelog/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { useServices } from '../../shell/servicesContext';
@@ -16,8 +17,13 @@ export function ExportScreen(): ReactNode {
   const { deviceLocales } = useServices();
   const project = useProjectQuery(projectId).data;
   const [csvFormat, setCsvFormat] = useState(() => getDefaultCsvFormat(deviceLocales[0]));
-  const { archive, isRunning, progress, failure, start, cancel, dismissFailure } =
+  const { archive, isRunning, progress, failure, start, retry, cancel, dismissFailure } =
     useProjectExport();
+
+  function startExport(): void {
+    // A copy on iOS is a clone, which takes no space.
+    start({ projectId, csvFormat, reservesShareCopy: Platform.OS === 'android' });
+  }
 
   // A finished archive stays available even if another phone deletes the project.
   if (archive) return <ExportReadyScreen archive={archive} />;
@@ -29,13 +35,9 @@ export function ExportScreen(): ReactNode {
       projectName={project?.name}
       csvFormat={csvFormat}
       onChangeCsvFormat={setCsvFormat}
-      onStart={() => start({ projectId, csvFormat })}
+      onStart={startExport}
       failureNotice={
-        <ExportFailureNotice
-          failure={failure}
-          onAllowMissingFiles={() => start({ projectId, csvFormat, allowsMissingFiles: true })}
-          onDismiss={dismissFailure}
-        />
+        <ExportFailureNotice failure={failure} onRetry={retry} onDismiss={dismissFailure} />
       }
     />
   );

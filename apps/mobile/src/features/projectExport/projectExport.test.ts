@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { readArchive } from '@sitelog/core/test/readArchive';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { pressControl } from '../../../test/controls';
 import { renderApp } from '../../../test/renderApp';
@@ -93,6 +94,19 @@ it('says how much space the export needs', async () => {
   await pressControl('Export');
 
   expect(await screen.findByText(/It needs 100 MB free/)).toBeOnTheScreen();
+});
+
+it('asks before making an export that Android has no space to share', async () => {
+  const app = await renderExport();
+  jest.spyOn(app.getAccount().files, 'getAvailableBytes').mockResolvedValue(100_015_000);
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await pressControl('Export');
+  await screen.findByText('Not enough space to share it');
+  platform.restore();
+  await pressControl('Export anyway');
+
+  expect(await screen.findByText('Your export is ready')).toBeOnTheScreen();
 });
 
 it('keeps the archive for another try when sharing fails', async () => {

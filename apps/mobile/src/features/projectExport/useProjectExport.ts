@@ -20,6 +20,8 @@ interface ProjectExport {
   archive: ProjectArchive | undefined;
   failure: ProjectExportFailure | null;
   start(request: ExportRequest): void;
+  /** Starts the failed request again, with `changes`. */
+  retry(changes: Partial<ExportRequest>): void;
   /** `isRunning` stays true until the partial archive has been deleted. */
   cancel(): void;
   dismissFailure(): void;
@@ -41,7 +43,7 @@ export function useProjectExport(): ProjectExport {
     [files, reportError],
   );
 
-  const { mutate, reset, isPending, data, error } = useMutation({
+  const { mutate, reset, isPending, data, error, variables } = useMutation({
     mutationFn({ request, signal }: { request: ExportRequest; signal: AbortSignal }) {
       const allowScreenSleep = keepScreenAwake();
       const controls = { signal, onProgress: setProgress };
@@ -57,18 +59,21 @@ export function useProjectExport(): ProjectExport {
     meta: { showsOwnError: true },
   });
 
+  function start(request: ExportRequest): void {
+    // A double tap must not start a second writer on the same file.
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    setProgress(null);
+    mutate({ request, signal: controllerRef.current.signal });
+  }
+
   return {
     isRunning: isPending,
     progress,
     archive: data,
     failure: error && (error instanceof ExportError ? error.failure : { kind: 'unknown' }),
-    start(request) {
-      // A double tap must not start a second writer on the same file.
-      if (controllerRef.current) return;
-      controllerRef.current = new AbortController();
-      setProgress(null);
-      mutate({ request, signal: controllerRef.current.signal });
-    },
+    start,
+    retry: (changes) => variables && start({ ...variables.request, ...changes }),
     cancel: () => controllerRef.current?.abort(),
     dismissFailure: reset,
   };

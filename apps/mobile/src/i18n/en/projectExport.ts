@@ -37,6 +37,11 @@ export const projectExport = {
       'You may be offline, or another phone may still be uploading. Try again later, or export now with a list of what’s missing.',
     confirm: 'Export anyway',
   },
+  noSpaceToShare: {
+    title: 'Not enough space to share it',
+    message:
+      'To share the export, this phone needs {{size}} free. Make some room, or export now and save it to a memory card or USB drive.',
+  },
   progress: {
     title: 'Exporting your project',
     message: 'Keep SiteLog open until it’s done.',

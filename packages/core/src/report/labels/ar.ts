@@ -82,6 +82,8 @@ export const ar: ReportLabels = {
   photoNumber: (photoNumber) => `الصورة ${photoNumber}`,
   imported: 'مستوردة',
   markedUp: 'مؤشَّرة',
+  addedLater: (time) => `أُضيفت لاحقًا: ${time}`,
+  photoRemoved: (time) => `أُزيلت صورة: ${time}`,
   photoUnavailable: 'لم تكن هذه الصورة متاحة عند إصدار التقرير.',
   openDefects: {
     one: 'عيب مفتوح',

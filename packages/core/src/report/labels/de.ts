@@ -74,6 +74,8 @@ export const de: ReportLabels = {
   photoNumber: (photoNumber) => `Foto ${photoNumber}`,
   imported: 'importiert',
   markedUp: 'markiert',
+  addedLater: (time) => `nachträglich hinzugefügt: ${time}`,
+  photoRemoved: (time) => `Foto entfernt: ${time}`,
   photoUnavailable: 'Dieses Foto war bei Ausstellung des Berichts nicht verfügbar.',
   openDefects: { one: 'offener Mangel', other: 'offene Mängel' },
   ofDelay: 'Behinderung',

@@ -39,6 +39,8 @@ export const en: ReportLabels = {
   photoNumber: (photoNumber) => `Photo ${photoNumber}`,
   imported: 'imported',
   markedUp: 'marked up',
+  addedLater: (time) => `added later, ${time}`,
+  photoRemoved: (time) => `Photo removed ${time}`,
   photoUnavailable: 'This photo was not available when the report was issued.',
   openDefects: { one: 'open defect', other: 'open defects' },
   ofDelay: 'of delay',

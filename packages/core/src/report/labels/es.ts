@@ -74,6 +74,8 @@ export const es: ReportLabels = {
   photoNumber: (photoNumber) => `Foto ${photoNumber}`,
   imported: 'importada',
   markedUp: 'con anotaciones',
+  addedLater: (time) => `añadida después: ${time}`,
+  photoRemoved: (time) => `Foto quitada: ${time}`,
   photoUnavailable: 'Esta foto no estaba disponible al emitir el informe.',
   openDefects: { one: 'defecto abierto', other: 'defectos abiertos' },
   ofDelay: 'de retraso',

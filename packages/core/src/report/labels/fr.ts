@@ -75,6 +75,8 @@ export const fr: ReportLabels = {
   photoNumber: (photoNumber) => `Photo ${photoNumber}`,
   imported: 'importée',
   markedUp: 'annotée',
+  addedLater: (time) => `ajoutée plus tard (${time})`,
+  photoRemoved: (time) => `Photo retirée (${time})`,
   photoUnavailable: 'Cette photo était indisponible à l’émission du rapport.',
   openDefects: { one: 'réserve ouverte', other: 'réserves ouvertes' },
   ofDelay: 'de retard',

@@ -81,6 +81,8 @@ export const pl: ReportLabels = {
   photoNumber: (photoNumber) => `Zdjęcie ${photoNumber}`,
   imported: 'z galerii',
   markedUp: 'oznaczone',
+  addedLater: (time) => `dodane później: ${time}`,
+  photoRemoved: (time) => `Usunięto zdjęcie: ${time}`,
   photoUnavailable: 'To zdjęcie było niedostępne w chwili wydania raportu.',
   openDefects: {
     one: 'otwarta usterka',

@@ -43,6 +43,8 @@ export interface ReportLabels {
   photoNumber(photoNumber: string): string;
   imported: string;
   markedUp: string;
+  addedLater(time: string): string;
+  photoRemoved(time: string): string;
   photoUnavailable: string;
   /** Under a count on the cover. */
   openDefects: PluralForms;

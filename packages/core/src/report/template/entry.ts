@@ -28,11 +28,17 @@ function describeEditing({ labels, tag }: ReportLocale, entry: EntryView): strin
   return transcript?.text ? labels.transcriptNotEdited : null;
 }
 
+function describePhotoRemoval({ labels, tag }: ReportLocale, entry: EntryView): string | null {
+  const { photoRemovedAt } = entry;
+  return photoRemovedAt && labels.photoRemoved(formatEntryTime(entry, photoRemovedAt, tag));
+}
+
 function renderFacts({ report, locale }: ReportContent, entry: EntryView): Html | null {
   const facts = renderParts([
     entry.siteLocation,
     report.includeGps && describeLocation(locale, entry),
     describeEditing(locale, entry),
+    report.includePhotos && describePhotoRemoval(locale, entry),
   ]);
   return facts && html`<p class="entry-facts note">${facts}</p>`;
 }

@@ -39,6 +39,7 @@ function formatPhotoFacts(
     formatEntryTime(entry, photo.takenAt, tag),
     photo.isImported && labels.imported,
     photo.annotatedFileId !== null && labels.markedUp,
+    photo.addedAt && labels.addedLater(formatEntryTime(entry, photo.addedAt, tag)),
   ]);
 }
 
