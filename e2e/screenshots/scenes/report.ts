@@ -144,6 +144,13 @@ export const scenes: Scenes = {
     await phone.waitForText('2 volumes');
   },
 
+  'report-preview-drawing': async (phone) => {
+    await openBuilder(phone, { name: 'Dock Street', entries: [{ text: 'Slab poured.' }] });
+    await phone.page.route(/pdf\.min\.mjs/, () => {});
+    await phone.press('Generate');
+    await phone.page.locator('.pdf-view').waitFor();
+  },
+
   'report-preview-error': async (phone) => {
     await openBuilder(phone, { name: 'Dock Street', entries: [{ text: 'Slab poured.' }] });
     await phone.page.route(/pdf\.min\.mjs/, (route) => route.abort());

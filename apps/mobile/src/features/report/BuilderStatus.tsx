@@ -13,6 +13,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useIsConnected } from '../../shell/useIsConnected';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { FirstDownloadNotice } from '../projectExport/FirstDownloadNotice';
 
 interface BuilderStatusProps {
   summary: ReportSummary | undefined;
@@ -27,6 +28,7 @@ export function BuilderNotices({ summary, choices }: BuilderStatusProps): ReactN
   const { remotePhotoCount, pendingTranscriptCount } = summary;
   return (
     <>
+      <FirstDownloadNotice message={t('report.incompleteMessage')} />
       {choices.includePhotos && remotePhotoCount > 0 && !isConnected && (
         <Notice
           tone="warning"

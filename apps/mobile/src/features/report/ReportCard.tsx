@@ -13,7 +13,7 @@ import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { AudioLinkTag } from './AudioLinkTag';
-import { useExportReportMutation } from './queries';
+import { useSendReportMutation } from './queries';
 import { CoverThumbnail } from './ReportIllustration';
 import { ReportMenu } from './ReportMenu';
 
@@ -21,7 +21,7 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { locale, formatSize, formatDateTime } = useFormatters();
-  const exporting = useExportReportMutation(report);
+  const sending = useSendReportMutation(report);
   const volumeCount = report.fileIds.length;
   const period = formatDateRange(report, locale);
   const facts = t('report.list.facts', {
@@ -39,7 +39,7 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
         ? t('report.preview.shareVolume', { volumeNumber: volumeIndex + 1 })
         : t('report.preview.share'),
     icon: Share,
-    onPress: () => exporting.mutate({ destination: 'share', volumeIndex }),
+    onPress: () => sending.mutate({ destination: 'share', volumeIndex }),
   }));
 
   return (

@@ -2,14 +2,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../shell/servicesContext';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScreenBody } from '../../ui/Screen';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { createStyles } from '../../ui/theme';
+import { createStyles, useColors } from '../../ui/theme';
 import { FIXED_COLORS, RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 
 interface ReportPagesProps {
@@ -21,6 +21,7 @@ interface ReportPagesProps {
 export function ReportPages({ uri, hasDownloadFailed }: ReportPagesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const colors = useColors();
   const { PdfView, reportError } = useServices();
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number } | null>(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -41,6 +42,17 @@ export function ReportPages({ uri, hasDownloadFailed }: ReportPagesProps): React
   }
   return (
     <View style={styles.pages}>
+      {/* The pages cover it, should a viewer draw them without reporting a position. */}
+      {!position && (
+        <ActivityIndicator
+          accessible
+          role="progressbar"
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.secondaryText}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <PdfView
         uri={uri}
         onPageChange={(pageIndex, pageCount) =>

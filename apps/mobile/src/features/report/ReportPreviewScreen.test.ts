@@ -19,6 +19,16 @@ it('saves the PDF to files', async () => {
   expect(app.fileSharing.savedFiles[0].bytes.equals(app.pdfView.readBytes())).toBe(true);
 });
 
+it('shows a spinner until the first page is drawn', async () => {
+  const app = await renderPreview();
+  await waitForPreview(app);
+  const spinner = screen.getByRole('progressbar', { name: /^Loading/ });
+
+  app.pdfView.showPage(0, 2);
+
+  expect(spinner).not.toBeOnTheScreen();
+});
+
 it('can still share a PDF whose pages cannot be shown', async () => {
   const app = await renderPreview();
   await waitForPreview(app);

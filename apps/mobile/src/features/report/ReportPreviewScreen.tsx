@@ -15,7 +15,7 @@ import { TagRow } from '../../ui/Tag';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { useFileUriQuery } from '../media/queries';
 import { AudioLinkTag } from './AudioLinkTag';
-import { useExportReportMutation, useReportQuery } from './queries';
+import { useSendReportMutation, useReportQuery } from './queries';
 import { ReportMenu } from './ReportMenu';
 import { PageSkeleton, ReportPages } from './ReportPages';
 
@@ -38,9 +38,9 @@ function ReportPreview({ report }: { report: ReportView }): ReactNode {
   const [volumeIndex, setVolumeIndex] = useState(0);
   const fileId = report.fileIds[volumeIndex];
   const { data: uri, errorUpdateCount } = useFileUriQuery(fileId ? { fileId } : null);
-  const exporting = useExportReportMutation(report);
+  const sending = useSendReportMutation(report);
   const hasSeveralVolumes = report.fileIds.length > 1;
-  const isDisabled = !uri || exporting.isPending;
+  const isDisabled = !uri || sending.isPending;
 
   return (
     <Screen>
@@ -76,7 +76,7 @@ function ReportPreview({ report }: { report: ReportView }): ReactNode {
           variant="outline"
           isDisabled={isDisabled}
           style={styles.button}
-          onPress={() => exporting.mutate({ destination: 'save', volumeIndex })}
+          onPress={() => sending.mutate({ destination: 'save', volumeIndex })}
         />
         <Button
           label={
@@ -87,7 +87,7 @@ function ReportPreview({ report }: { report: ReportView }): ReactNode {
           icon={Share}
           isDisabled={isDisabled}
           style={styles.button}
-          onPress={() => exporting.mutate({ destination: 'share', volumeIndex })}
+          onPress={() => sending.mutate({ destination: 'share', volumeIndex })}
         />
       </BottomBar>
     </Screen>

@@ -110,15 +110,15 @@ export function useDeleteReportMutation(
   });
 }
 
-interface ExportRequest {
+interface SendRequest {
   destination: 'share' | 'save';
   volumeIndex: number;
 }
 
 /** Hands one volume to the share sheet or the file picker, after downloading it if necessary. */
-export function useExportReportMutation(
+export function useSendReportMutation(
   report: ReportView,
-): UseMutationResult<void, Error, ExportRequest> {
+): UseMutationResult<void, Error, SendRequest> {
   const { t } = useTranslation();
   const { files, media } = useAccount();
   const { fileSharing, reportError } = useServices();

@@ -70,6 +70,7 @@ export const report = {
     noEntries: 'Choose dates that have entries.',
     noneSelected: 'Choose at least one entry or day sheet.',
   },
+  incompleteMessage: 'Wait until it has finished, or the report may be missing entries.',
   pending: {
     title_one: '1 transcript isn’t ready yet',
     title_other: '{{count, number}} transcripts aren’t ready yet',
