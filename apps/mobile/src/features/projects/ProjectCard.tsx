@@ -1,7 +1,9 @@
 import type { ProjectSummary } from '@sitelog/core';
 import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,12 +13,13 @@ import { IconButton } from '../../ui/IconButton';
 import { DrawnCover } from '../../ui/illustrations/DrawnCover';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { SwipeRow } from '../../ui/SwipeRow';
-import { Tag } from '../../ui/Tag';
+import { Tag, TagRow, type TagProps } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { StoredImage } from '../media/StoredImage';
+import { useIsDeletedElsewhere, useOverdueDefectCountQuery } from './queries';
 import { useProjectActions } from './useProjectActions';
 
 const COVER_HEIGHT = 112;
@@ -34,13 +37,36 @@ function useActivityText({ entryCount, lastEntry }: ProjectSummary): string {
   return `${t('common.entryCount', { count: entryCount })} · ${lastActivity}`;
 }
 
+interface ProjectTag extends Pick<TagProps, 'label' | 'icon'> {
+  /** For a screen reader, which gets no help from the icon. */
+  spokenLabel?: string;
+}
+
+function useProjectTags({ id, openDefectCount: count }: ProjectSummary): ProjectTag[] {
+  const { t } = useTranslation();
+  const overdueCount = useOverdueDefectCountQuery(id).data ?? 0;
+  const isDeleted = useIsDeletedElsewhere(id);
+
+  const tags: ProjectTag[] = [];
+  if (isDeleted) tags.push({ icon: Trash2, label: t('projects.deletedElsewhere') });
+  if (count > 0) {
+    const spokenLabel = t('projects.openDefectsLabel', { count });
+    tags.push({ icon: Flag, label: t('projects.openDefects', { count }), spokenLabel });
+  }
+  if (overdueCount > 0) {
+    tags.push({ icon: AlarmClock, label: t('projects.overdueDefects', { total: overdueCount }) });
+  }
+  return tags;
+}
+
 export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openMenu, swipeActions, overlay } = useProjectActions(project);
   const activityText = useActivityText(project);
-  const { id, name, siteLabel, client, coverFileIds, openDefectCount: count } = project;
-  const defectsLabel = count > 0 && t('projects.openDefectsLabel', { count });
+  const { id, name, siteLabel, client, coverFileIds } = project;
+  const tags = useProjectTags(project);
+  const tagLabels = tags.map((tag) => tag.spokenLabel ?? tag.label);
   const subtitle = siteLabel ?? client;
 
   return (
@@ -49,7 +75,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         {(isOpen) => (
           <View style={styles.card}>
             <Touchable
-              label={[name, subtitle, activityText, defectsLabel].filter(Boolean).join(', ')}
+              label={[name, subtitle, activityText, ...tagLabels].filter(Boolean).join(', ')}
               onPress={isOpen ? undefined : () => router.navigate(`/projects/${id}`)}
               onLongPress={isOpen ? undefined : openMenu}
             >
@@ -76,8 +102,12 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
                 </View>
                 <View style={styles.activity}>
                   <Text variant="secondary">{activityText}</Text>
-                  {count > 0 && (
-                    <Tag tone="danger" icon={Flag} label={t('projects.openDefects', { count })} />
+                  {tags.length > 0 && (
+                    <TagRow>
+                      {tags.map(({ label, icon }) => (
+                        <Tag key={label} tone="danger" icon={icon} label={label} />
+                      ))}
+                    </TagRow>
                   )}
                 </View>
               </View>
