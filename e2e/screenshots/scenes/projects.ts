@@ -35,7 +35,15 @@ export const scenes: Scenes = {
         {
           name: 'Dock Street Block B',
           siteLabel: '14 Dock Street, Leeds',
-          entries: [{ time: '07:50', clips: [], photos: ['crane', 'scaffold', 'rebar'] }],
+          entries: [
+            {
+              time: '07:50',
+              clips: [],
+              photos: ['crane', 'scaffold', 'rebar'],
+              details: { category: 'defect' },
+              dueInDays: -1,
+            },
+          ],
         },
         { name: 'Canal Wharf', isArchived: true },
       ],
@@ -47,17 +55,13 @@ export const scenes: Scenes = {
       ],
     });
     await phone.waitForText('2 entries waiting to sync');
-    // On a small phone the list scrolls when the projects change order.
-    await phone.page.mouse.move(160, 300);
-    await phone.page.mouse.wheel(0, -1000);
     await capture('projects-offline');
 
     const card = await phone.page.getByText('Dock Street Block B').boundingBox();
     const swipeY = card?.y ?? 0;
-    const isRightToLeft = (await phone.page.locator('html').getAttribute('dir')) === 'rtl';
-    await phone.page.mouse.move(isRightToLeft ? 40 : 250, swipeY);
+    await phone.page.mouse.move(250, swipeY);
     await phone.page.mouse.down();
-    await phone.page.mouse.move(isRightToLeft ? 250 : 40, swipeY, { steps: 8 });
+    await phone.page.mouse.move(40, swipeY, { steps: 8 });
     await phone.page.getByRole('button', { name: 'Archive', exact: true }).waitFor();
     await phone.page.mouse.up();
     await capture('projects-swiped');

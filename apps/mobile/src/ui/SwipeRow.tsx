@@ -6,7 +6,7 @@ import ReanimatedSwipeable, {
 
 import type { SheetAction } from './ActionSheet';
 import { Icon } from './Icon';
-import { isRightToLeft } from './layoutDirection';
+import { getLeftToRightRowStyle } from './layoutDirection';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SPACING } from './tokens';
@@ -19,14 +19,19 @@ interface SwipeRowProps {
   children(isOpen: boolean): ReactNode;
 }
 
-/** Reveals buttons when its card is swiped towards the start of the line. */
+/**
+ * Reveals buttons when its card is swiped to the left, in every language. Left actions cannot be
+ * tapped on Android, where ReanimatedSwipeable's transparent right panel covers them.
+ */
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
   const renderActions = (): ReactNode => (
-    <View aria-hidden={!isOpen} style={styles.actions}>
+    <View aria-hidden={!isOpen} style={[styles.actions, getLeftToRightRowStyle()]}>
+      {/* An empty first item leaves a gap beside the card. */}
+      <View />
       {actions.map(({ title, icon, isDanger, onPress }) => {
         const tone = isDanger ? 'danger' : 'info';
         return (
@@ -53,10 +58,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
-      overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={isRightToLeft() ? renderActions : undefined}
-      renderRightActions={isRightToLeft() ? undefined : renderActions}
+      renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
@@ -69,7 +72,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingStart: SPACING.sm },
+  actions: { gap: SPACING.sm },
   action: {
     minWidth: 84,
     alignItems: 'center',

@@ -87,6 +87,8 @@ export function ProjectsScreen(): ReactNode {
         data={activeProjects}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectCard key={item.id} project={item} />}
+        // Following a card that moves down the order would scroll the sync banner out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
         header={header}
         placeholder={isLoading ? <ProjectCardSkeleton /> : emptyState}
         footer={archivedCount > 0 && archiveLink}

@@ -28,8 +28,13 @@ export function InterfaceLanguageRow(): ReactNode {
       const isRecording = capture.state.getState().recordingProjectId !== null;
       if (!isRecording) await services.applyLayoutDirection(i18n.dir());
     },
-    onSettled: () => setIsSheetOpen(false),
   });
+
+  function selectLanguage(language: InterfaceLanguage): void {
+    // The sheet's native window could outlive a reload, so it closes first.
+    setIsSheetOpen(false);
+    changeLanguage.mutate(language);
+  }
 
   return (
     <>
@@ -49,7 +54,7 @@ export function InterfaceLanguageRow(): ReactNode {
                 title={LANGUAGES[language].nativeName}
                 value={language === currentLanguage ? undefined : t(`languageNames.${language}`)}
                 isChecked={language === currentLanguage}
-                onPress={() => changeLanguage.mutate(language)}
+                onPress={() => selectLanguage(language)}
               />
             ))}
           </ListGroup>

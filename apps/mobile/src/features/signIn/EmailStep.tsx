@@ -15,9 +15,10 @@ import { Text } from '../../ui/Text';
 import { FormField } from '../../ui/TextField';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { LegalLinks } from '../settings/LegalLinks';
 import { useRequestCodeMutation } from './queries';
-import { RequestNotice, SessionEndNotice } from './SignInNotices';
+import { RequestNotice, SessionEndNotice, useHasNotice } from './SignInNotices';
 
 const formSchema = requestCodeRequestSchema.pick({ email: true });
 
@@ -31,6 +32,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   const styles = useStyles();
   const illustrationWidth = Math.min(280, useWindowDimensions().height * 0.26);
   const requestCode = useRequestCodeMutation();
+  const hasNotice = useHasNotice(requestCode.error);
+  // With both, the field would be out of view.
+  const isIllustrationHidden = useIsCompactHeight() && hasNotice;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
@@ -49,7 +53,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           <Text variant="heading">{t('signIn.appName')}</Text>
         </View>
         <View style={styles.hero}>
-          <VoiceIllustration width={illustrationWidth} />
+          {!isIllustrationHidden && <VoiceIllustration width={illustrationWidth} />}
         </View>
         <View style={styles.pitch}>
           <Text role="heading" variant="title">

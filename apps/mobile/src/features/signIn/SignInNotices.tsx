@@ -46,6 +46,13 @@ export function RequestNotice({ error }: { error: Error | null }): ReactNode {
   );
 }
 
+/** True while `RequestNotice` or `SessionEndNotice` has something to say. */
+export function useHasNotice(error: Error | null): boolean {
+  const state = useAccountState();
+  const hasSessionEnded = state.status === 'signedOut' && state.reason !== null;
+  return !useIsConnected() || error !== null || hasSessionEnded;
+}
+
 /** Explains why the user is back at Sign-in. */
 export function SessionEndNotice(): ReactNode {
   const state = useAccountState();
