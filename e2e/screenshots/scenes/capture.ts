@@ -1,7 +1,7 @@
-import sharp from 'sharp';
+import { addDays } from 'date-fns';
 
-import { drawPicture, PICTURE_NAMES } from '../../../apps/mobile/dev/demo/pictures';
 import type { Phone } from '../../support/phone';
+import { chooseFiles, createPictures, waitForCopies } from '../../support/pictures';
 import type { Scenes } from '../scene';
 
 /** Keeps the recorder's worklet within reach, so that a scene need not wait ten real minutes. */
@@ -31,29 +31,6 @@ async function openCapture(phone: Phone, name = 'Dock Street Block B') {
   return projectId;
 }
 
-async function chooseFiles({ page, press }: Phone, buffers: Buffer[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await press('Choose from library');
-  const files = buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
-  await (await chooser).setFiles(files);
-}
-
-function waitForCopies({ page }: Phone) {
-  return page.locator('[aria-busy=true]').waitFor({ state: 'detached', timeout: 180_000 });
-}
-
-async function createPictures(count: number) {
-  const pictures = await Promise.all(
-    PICTURE_NAMES.slice(0, count).map((name) =>
-      sharp(Buffer.from(drawPicture(name)))
-        .resize(320)
-        .jpeg()
-        .toBuffer(),
-    ),
-  );
-  return Array.from({ length: count }, (_, index) => pictures[index % pictures.length]);
-}
-
 export const scenes: Scenes = {
   'capture-recovered': async (phone, capture) => {
     const projectId = await openCapture(phone);
@@ -63,7 +40,7 @@ export const scenes: Scenes = {
     await phone.page.getByRole('radio', { name: /Polski/ }).click();
     await phone.press('Record');
     await feedAudio(phone, 24);
-    await chooseFiles(phone, await createPictures(2));
+    await chooseFiles(phone, 'Choose from library', await createPictures(2));
     await phone.waitForText('2 of 20 photos');
     await waitForCopies(phone);
     await capture('capture-recording');
@@ -89,6 +66,29 @@ export const scenes: Scenes = {
     await phone.waitForText('Your unsaved log is back');
   },
 
+  'capture-earlier-day': async (phone) => {
+    await phone.set('device', { microphone: 'granted', gps: 'searching' });
+    const projectId = await openCapture(phone);
+    await feedAudio(phone, 24);
+    await chooseFiles(phone, 'Choose from library', await createPictures(2));
+    await phone.waitForText('2 of 20 photos');
+    await waitForCopies(phone);
+    await phone.page.clock.setSystemTime(addDays(new Date(), 2));
+    await phone.restart();
+    await phone.open(`/projects/${projectId}/capture`);
+    await phone.waitForText('so it belongs to that day');
+  },
+
+  'entry-locating': async (phone) => {
+    await phone.set('device', { microphone: 'granted', gps: 'searching' });
+    const projectId = await openCapture(phone);
+    await feedAudio(phone, 3);
+    await phone.press('Save');
+    await phone.open(`/projects/${projectId}`);
+    await phone.press(/^\d+:\d+/);
+    await phone.waitForText('It will be added to this entry');
+  },
+
   'capture-photo-limit': async (phone, capture) => {
     await phone.set('device', { microphone: 'denied', camera: 'denied', location: 'denied' });
     await openCapture(phone, 'Northgate Estates Riverside Regeneration, Phase 2 Enabling Works');
@@ -96,10 +96,10 @@ export const scenes: Scenes = {
     await phone.press(/^Photo$/);
     await capture('capture-camera-denied');
     await phone.press('Not now');
-    await chooseFiles(phone, [Buffer.from('not a photo')]);
+    await chooseFiles(phone, 'Choose from library', [Buffer.from('not a photo')]);
     await phone.waitForText('That photo can’t be opened');
     await capture('capture-photo-unreadable');
-    await chooseFiles(phone, await createPictures(20));
+    await chooseFiles(phone, 'Choose from library', await createPictures(20));
     await phone.waitForText('Location is off');
     await waitForCopies(phone);
     await phone.press(/^Photo$/);

@@ -166,6 +166,7 @@ const MUTATION_CASES = {
   createPhoto: ['photo', { width: 1 }],
   updatePhotoCaption: ['photo', { caption: 'Changed' }],
   updatePhotoAnnotation: ['photo', { thumbnailFileId: crypto.randomUUID() }],
+  deletePhoto: ['photo', {}],
   createTranscript: ['transcript', { text: 'Changed' }],
   updateTranscript: ['transcript', { text: 'Changed' }],
   createTranscriptEdit: ['transcriptEdit', { text: 'Changed' }],

@@ -26,7 +26,7 @@ async function startUpload() {
 describe('file removal', () => {
   function removeFilesOf(deletedRow) {
     const { db, mediaDirectory } = server.context;
-    const job = { userId: account.user.id, deletedRows: [deletedRow] };
+    const job = { userId: account.user.id, deletedRows: [deletedRow], photoFilePaths: [] };
     return removeDeletedFiles(db, mediaDirectory, job);
   }
 

@@ -1,4 +1,5 @@
 import { getFileName, type Entry } from '@sitelog/protocol';
+import { millisecondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 
 import { selectUser } from '../account/user';
@@ -7,6 +8,7 @@ import { drafts } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import type { NewClip, NewPhoto } from '../entries/createEntry';
 import type { PhotoCopies } from '../media/photoCopies';
+import { toLocalDate } from '../time/localTime';
 import { getRecordingFileNames } from './clipFiles';
 
 export type EntryLocation = Pick<Entry, 'lat' | 'lng' | 'accuracyM' | 'locationStatus'>;
@@ -49,6 +51,16 @@ export const UNAVAILABLE_LOCATION: EntryLocation = {
 
 export function hasDraftMedia({ clips, photos, recordingId }: DraftContent): boolean {
   return clips.length > 0 || photos.length > 0 || recordingId !== null;
+}
+
+/** A log that merely runs past midnight is younger than this. */
+const MIN_STALE_AGE_MS = 2 * millisecondsInHour;
+
+/** Returns whether the draft belongs to an earlier day, under which new work must not be saved. */
+export function isDraftStale(content: DraftContent, today: string, timeMs: number): boolean {
+  const { recordedAt, tzOffsetMin } = content;
+  const isOld = timeMs - Date.parse(recordedAt) > MIN_STALE_AGE_MS;
+  return hasDraftMedia(content) && isOld && toLocalDate(recordedAt, tzOffsetMin) < today;
 }
 
 export function selectDraft(db: Database, projectId: string): Promise<Draft | undefined> {

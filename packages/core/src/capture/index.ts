@@ -4,6 +4,7 @@ export type { AutomaticStopReason, CaptureState, LocationSearch } from './captur
 export {
   getDraftContent,
   hasDraftMedia,
+  isDraftStale,
   listDraftSummaries,
   type DraftContent,
   type DraftDetails,

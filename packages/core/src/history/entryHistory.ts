@@ -1,11 +1,12 @@
 import type { MediaFile, Photo, Transcript, TranscriptEdit } from '@sitelog/protocol';
-import { asc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { mediaFiles, transcriptEdits, transcripts } from '../database/schema';
 import type { Store } from '../database/store';
 import { selectEntryView, type EntryView } from '../entries/entryViews';
 import { formatUtcOffset } from '../report/reportLocale';
+import { compareEdits } from '../transcription/transcriptView';
 import { getClockLead, type ClockLead } from './clockLead';
 
 export interface HistoryEdit extends TranscriptEdit {
@@ -37,10 +38,9 @@ async function selectEdits(db: Database, entry: EntryView): Promise<HistoryEdit[
   const edits = await db
     .select()
     .from(transcriptEdits)
-    .where(eq(transcriptEdits.entryId, entry.id))
-    .orderBy(asc(transcriptEdits.revision), asc(transcriptEdits.id));
+    .where(eq(transcriptEdits.entryId, entry.id));
 
-  return edits.map((edit) => {
+  return edits.sort(compareEdits).map((edit) => {
     if (!idsInForce.includes(edit.id)) return { ...edit, state: 'superseded' };
     return { ...edit, state: edit.id === idsInForce.at(-1) ? 'current' : 'earlier' };
   });

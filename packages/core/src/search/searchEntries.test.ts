@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { createTestEntry, createTestPhoto, createTestProject } from '../../test/factories';
 import { openTestStore } from '../../test/testStore';
 import { buildSuccess, setUpTranscription } from '../../test/transcriptionSetup';
-import { deleteEntry } from '../entries';
+import { deleteEntry, removeEntryPhoto } from '../entries';
 import { editTranscript } from '../transcription';
 import { searchEntries } from './searchEntries';
 import { updateSearchIndex } from './searchIndex';
@@ -79,6 +79,17 @@ it('finds a photo caption', async () => {
   await createTestEntry(diary, diary.projectId, { photos });
 
   expect(await findHighlights(diary.store, 'toe')).toBe('Toe');
+});
+
+it('forgets the caption of a removed photo', async () => {
+  const diary = await openDiary();
+  const photo = await createTestPhoto(diary, { caption: 'Toe board' });
+  const entryId = await createTestEntry(diary, diary.projectId, { photos: [photo] });
+  await runSearch(diary.store, 'toe');
+
+  await removeEntryPhoto(diary.store, entryId, photo.id);
+
+  expect((await runSearch(diary.store, 'toe')).results).toEqual([]);
 });
 
 it('finds the spoken text of a transcript that arrived after the last search', async () => {

@@ -13,7 +13,8 @@ import { openTestStore } from '../../test/testStore';
 import { transcriptionJobs } from '../database/schema';
 import { getDaySummary, updateCrew, updateDaySheet, updateEquipment } from '../daySheet';
 import { closeDefect } from '../defects';
-import { deleteEntry, updateEntryTitle } from '../entries';
+import { deleteEntry, removeEntryPhoto, updateEntryTitle } from '../entries';
+import { appendPhoto } from '../entries/entryPhotos';
 import { registerFile } from '../media/storedFiles';
 import { applyChange } from '../sync/applyChange';
 import { editTranscript, retryTranscription } from '../transcription';
@@ -89,6 +90,23 @@ describe('changes since signing', () => {
     const { entryId, writeChange, getView } = await createSignedDay({ category });
 
     await writeChange('updateEntry', entryId, values);
+
+    expect(await getView()).toMatchObject(EDITED_ENTRY);
+  });
+
+  it('include a photo that was added later', async () => {
+    const { account, store, projectId, entryId, getView } = await createSignedDay();
+    const photo = await createTestPhoto(account);
+
+    await store.write((transaction) => appendPhoto(transaction, { id: entryId, projectId }, photo));
+
+    expect(await getView()).toMatchObject(EDITED_ENTRY);
+  });
+
+  it('include a photo that was removed', async () => {
+    const { store, entryId, photo, getView } = await createSignedDay();
+
+    await removeEntryPhoto(store, entryId, photo.id);
 
     expect(await getView()).toMatchObject(EDITED_ENTRY);
   });

@@ -86,6 +86,29 @@ it('edits the label of a reopened annotation', async () => {
   expect((await app.closeWith('Done')).shapes).toEqual([{ ...label, text: 'Crack > 3 mm' }]);
 });
 
+async function typeInLabel(text: string) {
+  await openSavedPhoto([label]);
+  await pressControl('Text', 'radio');
+  tapCanvas(start);
+  const input = await screen.findByDisplayValue('Crack');
+  fireEvent.changeText(input, text);
+  return input;
+}
+
+it('explains a pasted label that is too long', async () => {
+  await typeInLabel('x'.repeat(201));
+
+  expect(await screen.findByText('Keep this to 200 characters.')).toBeOnTheScreen();
+});
+
+it('does not remove a label when its emptied text is submitted', async () => {
+  const input = await typeInLabel(' ');
+
+  fireEvent(input, 'submitEditing');
+
+  expect(screen.getByRole('heading', { name: 'Edit label' })).toBeOnTheScreen();
+});
+
 it('asks before discarding marks', async () => {
   const app = await openSavedPhoto();
   dragOnCanvas(start, end);

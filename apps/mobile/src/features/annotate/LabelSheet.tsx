@@ -18,6 +18,14 @@ export function LabelSheet({ initialText, onClose }: LabelSheetProps): ReactNode
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const isNew = initialText === '';
+  const { length } = normalizeText(text);
+  // The input's own maxLength would cut pasted text without a word.
+  const isTooLong = length > MAX_LINE_LENGTH;
+  const isValid = length > 0 && !isTooLong;
+
+  function submitText(): void {
+    if (isValid) onClose(text);
+  }
 
   return (
     <Sheet
@@ -28,8 +36,8 @@ export function LabelSheet({ initialText, onClose }: LabelSheetProps): ReactNode
         <>
           <Button
             label={t(isNew ? 'annotate.label.add' : 'annotate.label.update')}
-            isDisabled={normalizeText(text) === ''}
-            onPress={() => onClose(text)}
+            isDisabled={!isValid}
+            onPress={submitText}
           />
           {!isNew && (
             <Button
@@ -47,11 +55,11 @@ export function LabelSheet({ initialText, onClose }: LabelSheetProps): ReactNode
           label={t('annotate.label.field')}
           placeholder={t('annotate.label.placeholder')}
           value={text}
-          maxLength={MAX_LINE_LENGTH}
+          error={isTooLong ? t('common.errors.tooLong', { max: MAX_LINE_LENGTH }) : undefined}
           autoFocus
           returnKeyType="done"
           onChangeText={setText}
-          onSubmitEditing={() => onClose(text)}
+          onSubmitEditing={submitText}
         />
       </ListGroup>
     </Sheet>

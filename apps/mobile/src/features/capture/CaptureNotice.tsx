@@ -41,6 +41,26 @@ const APPEARANCES: Record<NoticeName, { tone: Tone; icon: IconComponent }> = {
 
 const STORAGE_NOTICE_NAMES = { sufficient: null, low: 'storageLow', full: 'storage_full' } as const;
 
+export function NamedNotice({ name }: { name: NoticeName }): ReactNode {
+  const { t } = useTranslation();
+  const { formatSize } = useFormatters();
+  const openSettings = useOpenSettings();
+  const limits = {
+    maxClipCount: MAX_CLIPS_PER_ENTRY,
+    maxPhotoCount: MAX_PHOTOS_PER_ENTRY,
+    maxPhotoSize: formatSize(MAX_PHOTO_FILE_BYTES),
+  };
+  const settingsAction = { label: t('capture.openSettings'), onPress: openSettings };
+  return (
+    <Notice
+      {...APPEARANCES[name]}
+      title={t(`capture.notices.${name}.title`)}
+      message={t(`capture.notices.${name}.message`, limits)}
+      action={name === 'microphoneDenied' ? settingsAction : undefined}
+    />
+  );
+}
+
 interface CaptureNoticeProps {
   problem: CaptureProblem | null;
   recording: Recording;
@@ -54,8 +74,7 @@ export function CaptureNotice({
   recoveredDraft,
 }: CaptureNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatSize } = useFormatters();
-  const openSettings = useOpenSettings();
+  const { formatDateTime } = useFormatters();
   const storageLevel = useStorageLevelQuery().data ?? 'sufficient';
   const eventName = problem ?? recording.automaticStopReason;
   const conditionName = recording.isMicrophoneDenied
@@ -63,22 +82,7 @@ export function CaptureNotice({
     : STORAGE_NOTICE_NAMES[storageLevel];
   const name = eventName ?? conditionName;
 
-  if (name !== null) {
-    const limits = {
-      maxClipCount: MAX_CLIPS_PER_ENTRY,
-      maxPhotoCount: MAX_PHOTOS_PER_ENTRY,
-      maxPhotoSize: formatSize(MAX_PHOTO_FILE_BYTES),
-    };
-    const settingsAction = { label: t('capture.openSettings'), onPress: openSettings };
-    return (
-      <Notice
-        {...APPEARANCES[name]}
-        title={t(`capture.notices.${name}.title`)}
-        message={t(`capture.notices.${name}.message`, limits)}
-        action={name === 'microphoneDenied' ? settingsAction : undefined}
-      />
-    );
-  }
+  if (name !== null) return <NamedNotice name={name} />;
   if (!recoveredDraft || recording.isRecording) return null;
   const time = formatDateTime(recoveredDraft.recordedAt, recoveredDraft.tzOffsetMin);
   return (

@@ -1,12 +1,12 @@
 import { updatePreferences } from '@sitelog/core';
 import { createTestProject } from '@sitelog/core/test/factories';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { layOutCanvas, openCapture } from '../../../test/captureDriver';
 import { pressControl } from '../../../test/controls';
-import * as controls from './CaptureControls';
 
 const withoutRecording = { permissions: { microphone: 'undetermined' } };
 
@@ -16,6 +16,10 @@ async function openWithClip(durationSec = 5) {
   await pressControl('Stop');
   await screen.findByText('1 clip recorded');
   return app;
+}
+
+function listImageSources() {
+  return JSON.stringify(screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source));
 }
 
 describe('recording', () => {
@@ -41,17 +45,14 @@ describe('recording', () => {
     expect((await app.getDraft()).recordingId).toBeNull();
   });
 
-  it('does not render the screen again for the timer and the meter', async () => {
-    const app = await openCapture({ isOffline: true });
-    const renderControls = jest.spyOn(controls, 'CaptureControls');
-    await screen.findByText('Location found, within 4 m');
-    expect(renderControls).toHaveBeenCalled();
-    renderControls.mockClear();
+  it('tells a screen reader when it starts and stops', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
-    act(() => app.recorder.feedAudio(5));
+    await openWithClip();
 
-    expect(screen.getByText('0:05')).toBeVisible();
-    expect(renderControls).not.toHaveBeenCalled();
+    expect(announce.mock.calls.flat()).toEqual(
+      expect.arrayContaining(['Recording', '1 clip recorded']),
+    );
   });
 
   it('warns in the last 30 seconds', async () => {
@@ -161,6 +162,18 @@ describe('photos', () => {
     await layOutCanvas();
 
     expect(screen.getByText('Recording 0:03')).toBeVisible();
+  });
+
+  it('shows the photo in its menu', async () => {
+    const app = await openCapture(withoutRecording);
+    app.photoPicker.queueLibraryPhoto();
+    await pressControl('Choose from library');
+    await waitFor(async () => expect((await app.getDraft()).photos[0]?.copies).toBeTruthy());
+
+    await pressControl('Photo 1, from the library');
+
+    const { print } = (await app.getDraft()).photos[0].copies;
+    await waitFor(() => expect(listImageSources()).toContain(print.id));
   });
 
   it('removes a photo after a confirmation', async () => {

@@ -1,6 +1,9 @@
+import { isDraftStale } from '@sitelog/core';
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
+import { useServices } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ForcedDarkTheme } from '../../ui/theme';
@@ -8,6 +11,8 @@ import { useProjectQuery } from '../projects/queries';
 import { usePreferencesQuery } from '../settings/queries';
 import { DraftEditor, type OpeningAction } from './DraftEditor';
 import { useDraftQuery, useMicrophoneStatusQuery } from './queries';
+import { StaleDraft } from './StaleDraft';
+import { useCaptureState } from './useCaptureState';
 
 interface CaptureScreenProps {
   projectId: string;
@@ -24,6 +29,10 @@ export function CaptureScreen({
   const draft = useDraftQuery(projectId).data;
   const preferences = usePreferencesQuery().data;
   const microphoneStatus = useMicrophoneStatusQuery().data;
+  const { clock } = useServices();
+  const today = useToday();
+  const isRecording = useCaptureState((state) => state.recordingProjectId === projectId);
+  const isStale = draft && !isRecording && isDraftStale(draft, today, clock.getTimeMs());
   const isLoaded = project && draft && preferences && microphoneStatus;
 
   if (project === null) return <NotFoundScreen />;
@@ -37,7 +46,8 @@ export function CaptureScreen({
     <ForcedDarkTheme>
       <Screen>
         <ScreenHeader exit="close" title={project?.name} />
-        {isLoaded && (
+        {isStale && <StaleDraft projectId={projectId} draft={draft} />}
+        {isLoaded && !isStale && (
           <DraftEditor
             projectId={projectId}
             draft={draft}

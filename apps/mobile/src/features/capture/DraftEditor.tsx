@@ -2,6 +2,7 @@ import { hasDraftMedia, type DraftContent } from '@sitelog/core';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAccount } from '../../shell/servicesContext';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { CaptureControls } from './CaptureControls';
@@ -37,9 +38,14 @@ export function DraftEditor({
   openingAction,
   defectId,
 }: DraftEditorProps): ReactNode {
+  const { capture } = useAccount();
   const problems = useCaptureProblem();
   const recording = useRecording(projectId, problems);
-  const picking = usePhotoPicking(projectId, draft.photos.length, problems);
+  const picking = usePhotoPicking(
+    (pick) => capture.pickPhotos(projectId, pick),
+    draft.photos.length,
+    problems,
+  );
   const hasMedia = recording.isRecording || hasDraftMedia(draft);
   const hasOnlyPhotos = draft.clips.length === 0 && draft.photos.length > 0;
   // An idle meter would push the clips and photos out of view on a small phone.

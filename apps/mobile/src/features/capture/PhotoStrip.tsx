@@ -2,23 +2,18 @@ import type { DraftPhoto } from '@sitelog/core';
 import { getFileName, MAX_PHOTOS_PER_ENTRY } from '@sitelog/protocol';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { ActionSheet } from '../../ui/ActionSheet';
 import { ChipRow } from '../../ui/Chip';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, useColors } from '../../ui/theme';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { StoredImage } from '../media/StoredImage';
-import { useRemovePhotoMutation } from './queries';
-import { openAnnotate } from './usePhotoPicking';
+import { PhotoMenu, RemoveDraftPhotoDialog } from './PhotoMenu';
 
 const TILE_SIZE = 76;
 
@@ -26,7 +21,8 @@ interface PhotoStripProps {
   projectId: string;
   photos: DraftPhoto[];
   isAdding: boolean;
-  onOpenLibrary(): void;
+  /** Without it, no photo can be added. */
+  onOpenLibrary?(): void;
 }
 
 export function PhotoStrip({
@@ -38,18 +34,18 @@ export function PhotoStrip({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const removePhoto = useRemovePhotoMutation(projectId);
-  const [menu, setMenu] = useState<{ photoId: string; title: string } | null>(null);
-  const [photoIdToRemove, setPhotoIdToRemove] = useState<string | null>(null);
+  const [menu, setMenu] = useState<{ photo: DraftPhoto; title: string } | null>(null);
+  const [photoToRemove, setPhotoToRemove] = useState<DraftPhoto | null>(null);
 
-  function renderPhoto({ id, copies, isImported }: DraftPhoto, index: number): ReactNode {
+  function renderPhoto(photo: DraftPhoto, index: number): ReactNode {
+    const { id, copies, isImported } = photo;
     const titleKey = isImported ? 'capture.photos.importedTitle' : 'capture.photos.title';
     const title = t(titleKey, { number: index + 1 });
     return (
       <Touchable
         key={id}
         label={title}
-        onPress={() => setMenu({ photoId: id, title })}
+        onPress={() => setMenu({ photo, title })}
         style={styles.tile}
       >
         {copies && (
@@ -69,17 +65,19 @@ export function PhotoStrip({
   return (
     <View style={styles.strip}>
       <ChipRow>
-        <Touchable
-          label={t('capture.photos.chooseFromLibrary')}
-          aria-busy={isAdding}
-          onPress={onOpenLibrary}
-          style={styles.tile}
-        >
-          <Icon icon={Images} />
-          <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {t('capture.photos.library')}
-          </Text>
-        </Touchable>
+        {onOpenLibrary && (
+          <Touchable
+            label={t('capture.photos.chooseFromLibrary')}
+            aria-busy={isAdding}
+            onPress={onOpenLibrary}
+            style={styles.tile}
+          >
+            <Icon icon={Images} />
+            <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {t('capture.photos.library')}
+            </Text>
+          </Touchable>
+        )}
         {/* Newest first, so that a new photo is in view without scrolling. */}
         {photos.map(renderPhoto).reverse()}
         {photos.length === 0 && (
@@ -94,35 +92,17 @@ export function PhotoStrip({
         </Text>
       )}
       {menu && (
-        <ActionSheet
-          title={menu.title}
+        <PhotoMenu
+          {...menu}
+          onRemove={() => setPhotoToRemove(menu.photo)}
           onClose={() => setMenu(null)}
-          actions={[
-            {
-              title: t('capture.photos.annotate'),
-              icon: Pencil,
-              onPress: () => openAnnotate(menu.photoId),
-            },
-            {
-              title: t('capture.photos.remove'),
-              icon: Trash,
-              isDanger: true,
-              onPress: () => setPhotoIdToRemove(menu.photoId),
-            },
-          ]}
         />
       )}
-      {photoIdToRemove !== null && (
-        <ConfirmDialog
-          title={t('capture.photos.removeTitle')}
-          message={t('capture.photos.removeMessage')}
-          confirmLabel={t('capture.photos.remove')}
-          isDestructive
-          onConfirm={() => {
-            removePhoto.mutate(photoIdToRemove);
-            setPhotoIdToRemove(null);
-          }}
-          onCancel={() => setPhotoIdToRemove(null)}
+      {photoToRemove && (
+        <RemoveDraftPhotoDialog
+          projectId={projectId}
+          photo={photoToRemove}
+          onClose={() => setPhotoToRemove(null)}
         />
       )}
     </View>

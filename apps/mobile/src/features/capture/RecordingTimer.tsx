@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { FIXED_COLORS, FONTS, RADIUS, SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { sumDurations } from '../player/clipCursor';
 import { useCaptureState } from './useCaptureState';
@@ -35,6 +36,9 @@ export function RecordingTimer({ recording, clips }: RecordingTimerProps): React
     if (clips.length > 0) return t('capture.status.recorded', { count: clips.length });
     return t(isMicrophoneDenied ? 'capture.status.photosOnly' : 'capture.status.ready');
   }
+
+  // The countdown is left out, because a screen reader's voice would be recorded.
+  useAnnouncement(isRecording ? t('capture.status.recording') : getStatusText());
 
   return (
     <View accessible role="timer" style={styles.timer}>

@@ -17,6 +17,8 @@ import { AppState } from 'react-native';
 
 import type { PermissionStatus } from '../../services';
 import { useAccount, useServices } from '../../shell/servicesContext';
+import { useShowToast } from '../../ui/Toast';
+import type { ProblemTracker } from './useCaptureProblem';
 
 /** Permissions and free space change while the user is away in the system's settings. */
 function useRefetchOnForeground<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
@@ -87,4 +89,29 @@ export function useRemoveClipMutation(projectId: string): UseMutationResult<void
 export function useRemovePhotoMutation(projectId: string): UseMutationResult<void, Error, string> {
   const { capture } = useAccount();
   return useMutation({ mutationFn: (photoId) => capture.removePhoto(projectId, photoId) });
+}
+
+/** The data is the new entry's id, or null when there was nothing to save. */
+export function useSaveDraftMutation(
+  projectId: string,
+  { trackMutation }: ProblemTracker,
+  successMessage: string,
+): UseMutationResult<string | null, Error, void> {
+  const { capture } = useAccount();
+  const { playHaptic } = useServices();
+  const showToast = useShowToast();
+  return useMutation({
+    ...trackMutation('saveFailed'),
+    mutationFn: () => capture.saveDraft(projectId),
+    onSuccess(entryId) {
+      if (entryId === null) return;
+      playHaptic('success');
+      showToast({ kind: 'success', message: successMessage });
+    },
+  });
+}
+
+export function useDiscardDraftMutation(projectId: string): UseMutationResult<void, Error, void> {
+  const { capture } = useAccount();
+  return useMutation({ mutationFn: () => capture.discardDraft(projectId) });
 }

@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount, useServices } from '../../shell/servicesContext';
-import { useShowToast } from '../../ui/Toast';
+import { useDiscardDraftMutation, useSaveDraftMutation } from './queries';
 import type { ProblemTracker } from './useCaptureProblem';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -20,13 +19,12 @@ interface DraftClosing {
 export function useDraftClosing(
   projectId: string,
   hasMedia: boolean,
-  { trackMutation }: ProblemTracker,
+  problems: ProblemTracker,
 ): DraftClosing {
   const { t } = useTranslation();
   const { capture } = useAccount();
-  const { playHaptic, reportError } = useServices();
+  const { reportError } = useServices();
   const navigation = useNavigation();
-  const showToast = useShowToast();
   const { isConfirming, stay, leave } = useLeaveGuard(hasMedia);
 
   useEffect(() => {
@@ -36,20 +34,8 @@ export function useDraftClosing(
     });
   }, [hasMedia, navigation, capture, projectId, reportError]);
 
-  const saveMutation = useMutation({
-    ...trackMutation('saveFailed'),
-    mutationFn: () => capture.saveDraft(projectId),
-    onSuccess(entryId) {
-      if (entryId === null) return;
-      playHaptic('success');
-      showToast({ kind: 'success', message: t('capture.savedToast') });
-      leave();
-    },
-  });
-  const discardMutation = useMutation({
-    mutationFn: () => capture.discardDraft(projectId),
-    onSuccess: leave,
-  });
+  const saveMutation = useSaveDraftMutation(projectId, problems, t('capture.savedToast'));
+  const discardMutation = useDiscardDraftMutation(projectId);
 
   return {
     isSaving: saveMutation.isPending,
@@ -57,11 +43,11 @@ export function useDraftClosing(
     stay,
     save() {
       if (isConfirming) stay();
-      saveMutation.mutate();
+      saveMutation.mutate(undefined, { onSuccess: leave });
     },
     discard() {
       stay();
-      discardMutation.mutate();
+      discardMutation.mutate(undefined, { onSuccess: leave });
     },
   };
 }

@@ -1,16 +1,18 @@
-import type { PickedPhoto } from '@sitelog/core';
+import type { AddedPhotos, PickedPhoto } from '@sitelog/core';
 import { MAX_PHOTOS_PER_ENTRY } from '@sitelog/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useAccount, useServices } from '../../shell/servicesContext';
+import { useServices } from '../../shell/servicesContext';
 import type { ProblemTracker } from './useCaptureProblem';
 
 type PhotoSource = 'camera' | 'library';
 
 export interface PhotoPicking {
   isAdding: boolean;
+  /** Where the photos that are being added come from. */
+  activeSource: PhotoSource | null;
   isCameraDenied: boolean;
   dismissCameraDenial(): void;
   addPhotos(source: PhotoSource): void;
@@ -20,12 +22,12 @@ export function openAnnotate(photoId: string): void {
   router.push({ pathname: '/annotate', params: { photoId } });
 }
 
+/** `addPickedPhotos` stores what `pick` returns, in a draft or in a saved entry. */
 export function usePhotoPicking(
-  projectId: string,
+  addPickedPhotos: (pick: () => Promise<PickedPhoto[]>) => Promise<AddedPhotos>,
   photoCount: number,
   { trackMutation, setProblem }: ProblemTracker,
 ): PhotoPicking {
-  const { capture } = useAccount();
   const { permissions, photoPicker } = useServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const remainingCount = MAX_PHOTOS_PER_ENTRY - photoCount;
@@ -39,7 +41,7 @@ export function usePhotoPicking(
 
   const mutation = useMutation({
     ...trackMutation('photoFailed'),
-    mutationFn: (source: PhotoSource) => capture.pickPhotos(projectId, () => pickPhotos(source)),
+    mutationFn: (source: PhotoSource) => addPickedPhotos(() => pickPhotos(source)),
   });
 
   function addPhotos(source: PhotoSource): void {
@@ -56,6 +58,7 @@ export function usePhotoPicking(
 
   return {
     isAdding: mutation.isPending,
+    activeSource: mutation.isPending ? mutation.variables : null,
     isCameraDenied,
     dismissCameraDenial: () => setIsCameraDenied(false),
     addPhotos,

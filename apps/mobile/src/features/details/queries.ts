@@ -1,9 +1,4 @@
-import {
-  listProjectCompanies,
-  listSiteLocations,
-  updateEntryDetails,
-  updatePhotoCaption,
-} from '@sitelog/core';
+import { listProjectCompanies, listSiteLocations, updateEntryDetails } from '@sitelog/core';
 import type { EntryDetails } from '@sitelog/protocol';
 import {
   useMutation,
@@ -38,13 +33,5 @@ export function useUpdateDetailsMutation(
   return useMutation({
     mutationFn: (details) => updateEntryDetails(store, entryId, details),
     meta,
-  });
-}
-
-export function useUpdateCaptionMutation(photoId: string): UseMutationResult<void, Error, string> {
-  const { store } = useAccount();
-  return useMutation({
-    mutationFn: (caption) => updatePhotoCaption(store, photoId, caption),
-    meta: { showsOwnError: true },
   });
 }

@@ -10,22 +10,32 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../shell/servicesContext';
 import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { useLocationStatus } from '../capture/useLocationStatus';
 import { SuggestedFieldRow } from '../details/SuggestedFieldRow';
 import { getSyncTag } from './statusTags';
 
 function LocationRow({ entry }: { entry: EntryView }): ReactNode {
   const { t } = useTranslation();
   const { openMap, reportError } = useServices();
-  const { lat, lng, accuracyM, locationStatus } = entry;
+  const { lat, lng, accuracyM } = entry;
+  const status = useLocationStatus(entry.locationStatus, ({ draftId }) => draftId === entry.id);
 
+  if (status === 'searching') {
+    return (
+      <ListRow
+        icon={MapPin}
+        title={t('capture.location.searching')}
+        subtitle={t('entry.location.searchingDetail')}
+        isStrong
+      />
+    );
+  }
   if (lat === null || lng === null) {
     return (
       <ListRow
         icon={MapPinOff}
         title={t('entry.location.missing')}
-        subtitle={t(
-          locationStatus === 'denied' ? 'entry.location.denied' : 'entry.location.unavailable',
-        )}
+        subtitle={t(status === 'denied' ? 'entry.location.denied' : 'entry.location.unavailable')}
         isStrong
       />
     );

@@ -1,9 +1,13 @@
 import type { EntryView } from '@sitelog/core';
+import type { Photo } from '@sitelog/protocol';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -14,6 +18,15 @@ function getWidthFraction(index: number, photoCount: number): number {
   if (photoCount === 1) return 1;
   if (photoCount === 2) return index === 0 ? 0.62 : 0.38;
   return index === 0 ? 0.54 : 0.4;
+}
+
+export function getPhotoLabel(t: TFunction, photo: Photo, index: number, total: number): string {
+  const parts = [
+    t('entry.photos.open', { number: index + 1, total }),
+    photo.addedAt !== null && t('entry.photos.addedLater'),
+    photo.caption,
+  ];
+  return parts.filter(Boolean).join(', ');
 }
 
 export function EntryPhotos({ entry }: { entry: EntryView }): ReactNode {
@@ -31,9 +44,7 @@ export function EntryPhotos({ entry }: { entry: EntryView }): ReactNode {
       {entry.photos.map((photo, index) => (
         <Touchable
           key={photo.id}
-          label={[t('entry.photos.open', { number: index + 1, total }), photo.caption]
-            .filter(Boolean)
-            .join(', ')}
+          label={getPhotoLabel(t, photo, index, total)}
           style={{ width: rowWidth * getWidthFraction(index, total) }}
           onPress={() => router.navigate(`/entries/${entry.id}/photos?photoId=${photo.id}`)}
         >
@@ -47,6 +58,11 @@ export function EntryPhotos({ entry }: { entry: EntryView }): ReactNode {
               { height: total === 1 ? 232 : 180 },
             ]}
           />
+          {photo.addedAt !== null && (
+            <View style={styles.tag}>
+              <Tag tone="neutral" icon={ImagePlus} label={t('entry.photos.addedLater')} />
+            </View>
+          )}
           {photo.caption !== null && (
             <Text variant="caption" numberOfLines={2} style={styles.caption}>
               {photo.caption}
@@ -62,6 +78,13 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   row: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
   photo: { borderRadius: 6 },
+  tag: {
+    position: 'absolute',
+    top: SPACING.sm,
+    start: SPACING.sm,
+    end: SPACING.sm,
+    flexDirection: 'row',
+  },
   caption: { paddingTop: 6, paddingHorizontal: SPACING.xs },
   first: { borderTopStartRadius: RADIUS.card, borderBottomStartRadius: RADIUS.card },
   last: { borderTopEndRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },

@@ -1,6 +1,7 @@
-import type { EntryView } from '@sitelog/core';
+import { canRemovePhoto, type EntryView } from '@sitelog/core';
 import { useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageMinus from 'lucide-react-native/icons/image-minus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Type from 'lucide-react-native/icons/type';
@@ -21,22 +22,25 @@ import { RepairedDefectLink } from '../defects/RepairLinks';
 import { getCategoryTag } from '../details/categoryTags';
 import { DetailsSection } from '../details/DetailsSection';
 import { EntryPlayer } from '../player/EntryPlayer';
+import { AddPhotoButtons } from './AddPhotoButtons';
 import { EntryFacts } from './EntryFacts';
 import { EntryPhotos } from './EntryPhotos';
 import { DeleteEntryDialog, TitleSheet, TranscriptSheet } from './EntrySheets';
 import { useEntryQuery } from './queries';
+import { RemovePhotoSheet } from './RemovePhotoSheet';
 import { RetrySheet } from './RetrySheet';
 import { TranscriptSection } from './TranscriptSection';
+import { useEntryTitle } from './useEntryTitle';
 
-type Overlay = 'menu' | 'title' | 'transcript' | 'retry' | 'delete';
+type Overlay = 'menu' | 'title' | 'transcript' | 'retry' | 'removePhoto' | 'delete';
 
 function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const overlayProps = { entry, onClose: () => setOverlay(null) };
   const { recordedAt, tzOffsetMin, transcript } = entry;
-  const title = entry.title ?? t('entry.untitled', { time: formatTime(recordedAt, tzOffsetMin) });
+  const title = useEntryTitle(entry);
   const subtitle = [formatDateTime(recordedAt, tzOffsetMin), entry.siteLocation]
     .filter(Boolean)
     .join(' · ');
@@ -51,6 +55,11 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
     subtitle: t('entry.retry.againDetail'),
     icon: RotateCw,
     onPress: () => setOverlay('retry'),
+  };
+  const removePhotoAction = {
+    title: t('entry.photos.removeOne'),
+    icon: ImageMinus,
+    onPress: () => setOverlay('removePhoto'),
   };
   const deleteAction = {
     title: t('entry.deleteEntry'),
@@ -78,6 +87,7 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
         </Touchable>
         <RepairedDefectLink entry={entry} />
         {entry.photos.length > 0 && <EntryPhotos entry={entry} />}
+        <AddPhotoButtons entry={entry} />
         {transcript && (
           <Card>
             <EntryPlayer clips={entry.clips} />
@@ -99,15 +109,19 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
       {overlay === 'menu' && (
         <ActionSheet
           title={title}
-          actions={
-            transcript ? [titleAction, retryAction, deleteAction] : [titleAction, deleteAction]
-          }
+          actions={[
+            titleAction,
+            ...(transcript ? [retryAction] : []),
+            ...(canRemovePhoto(entry) ? [removePhotoAction] : []),
+            deleteAction,
+          ]}
           onClose={overlayProps.onClose}
         />
       )}
       {overlay === 'title' && <TitleSheet {...overlayProps} />}
       {overlay === 'transcript' && <TranscriptSheet {...overlayProps} />}
       {overlay === 'retry' && <RetrySheet {...overlayProps} />}
+      {overlay === 'removePhoto' && <RemovePhotoSheet {...overlayProps} />}
       {overlay === 'delete' && <DeleteEntryDialog {...overlayProps} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { EntryView, TranscriptView } from '@sitelog/core';
 import { LANGUAGES } from '@sitelog/protocol';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { useIsConnected } from '../../shell/useIsConnected';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
+import { IconLabel } from '../../ui/IconLabel';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { Tag, TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -92,6 +94,13 @@ export function TranscriptSection(props: TranscriptSectionProps): ReactNode {
       ) : null}
       {shownText ? <Text selectable>{shownText}</Text> : null}
       <StatusExplanation transcript={transcript} />
+      {transcript.hasConcurrentEdit && (
+        <IconLabel
+          icon={Smartphone}
+          color="warning"
+          label={t('entry.transcript.editedElsewhere')}
+        />
+      )}
       <View style={styles.statusRow}>
         <TagRow>
           <Tag {...getTranscriptTag(t, status)} />

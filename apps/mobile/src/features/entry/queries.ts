@@ -2,6 +2,8 @@ import {
   deleteEntry,
   editTranscript,
   getEntry,
+  listUnfinishedPhotos,
+  removeEntryPhoto,
   retryTranscription,
   updateEntryTitle,
   type EntryView,
@@ -18,6 +20,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../shell/servicesContext';
 import { goBack } from '../../ui/ScreenHeader';
 import { useShowToast } from '../../ui/Toast';
+import type { ProblemTracker } from '../capture/useCaptureProblem';
 
 /** The data is null once the entry has been deleted. */
 export function useEntryQuery(entryId: string): UseQueryResult<EntryView | null> {
@@ -60,4 +63,45 @@ export function useDeleteEntryMutation(): UseMutationResult<void, Error, string>
       goBack();
     },
   });
+}
+
+export function useRemoveEntryPhotoMutation(
+  entryId: string,
+): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: (photoId) => removeEntryPhoto(store, entryId, photoId),
+    onSuccess: () => showToast({ kind: 'success', message: t('entry.photos.removedToast') }),
+  });
+}
+
+export function useUnfinishedPhotoCountQuery(entryId: string): UseQueryResult<number> {
+  const { store, capture } = useAccount();
+  return useQuery({
+    queryKey: ['unfinishedPhotoCount', entryId],
+    async queryFn() {
+      await capture.waitForRecovery();
+      return (await listUnfinishedPhotos(store, entryId)).length;
+    },
+  });
+}
+
+export function useFinishPhotosMutation(
+  entryId: string,
+  { trackMutation }: ProblemTracker,
+): UseMutationResult<void, Error, void> {
+  const { entryPhotos } = useAccount().capture;
+  return useMutation({
+    ...trackMutation('photoFailed'),
+    mutationFn: () => entryPhotos.finishPhotos(entryId),
+  });
+}
+
+export function useDiscardUnfinishedPhotosMutation(
+  entryId: string,
+): UseMutationResult<void, Error, void> {
+  const { entryPhotos } = useAccount().capture;
+  return useMutation({ mutationFn: () => entryPhotos.discardUnfinishedPhotos(entryId) });
 }

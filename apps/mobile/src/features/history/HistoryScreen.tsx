@@ -1,37 +1,29 @@
+import type { EntryHistory } from '@sitelog/core';
 import { useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../i18n/useFormatters';
 import { LoadingScreen } from '../../shell/LoadingScreen';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { ListGroup } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Screen, ScreenBody } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
+import { useEntryTitle } from '../entry/useEntryTitle';
 import { HistoryTimeline } from './HistoryTimeline';
 import { OriginalFileRow } from './OriginalFileRow';
 import { useEntryHistoryQuery } from './queries';
 
-export function HistoryScreen(): ReactNode {
+function EntryHistoryView({ history }: { history: EntryHistory }): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const history = useEntryHistoryQuery(entryId).data;
-  if (history === undefined) return <LoadingScreen cardHeights={[300, 200]} />;
-  if (history === null) return <NotFoundScreen />;
-
   const { entry, clockLead, originalFiles } = history;
-  const time = formatTime(entry.recordedAt, entry.tzOffsetMin);
+  const entryTitle = useEntryTitle(entry);
   return (
     <Screen>
       <ScreenHeader />
       <ScreenBody>
-        <ScreenTitle
-          title={t('history.title')}
-          subtitle={entry.title ?? t('entry.untitled', { time })}
-        />
+        <ScreenTitle title={t('history.title')} subtitle={entryTitle} />
         {clockLead && (
           <Notice
             tone="warning"
@@ -51,4 +43,12 @@ export function HistoryScreen(): ReactNode {
       </ScreenBody>
     </Screen>
   );
+}
+
+export function HistoryScreen(): ReactNode {
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const history = useEntryHistoryQuery(entryId).data;
+  if (history === undefined) return <LoadingScreen cardHeights={[300, 200]} />;
+  if (history === null) return <NotFoundScreen />;
+  return <EntryHistoryView history={history} />;
 }

@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageMinus from 'lucide-react-native/icons/image-minus';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -68,10 +70,35 @@ function getMachineEvents(
     }));
 }
 
+type ChangeEvent = TimelineEventProps & { timestamp: string };
+
+/** Returns what users changed after Save, oldest first. */
+function getChangeEvents(t: TFunction, { entry, edits }: EntryHistory): ChangeEvent[] {
+  const events: ChangeEvent[] = edits.map((edit, index) => ({
+    timestamp: edit.editedAt,
+    icon: Pencil,
+    title: t('history.transcript.edit', { number: index + 1 }),
+    children: <EditText edit={edit} />,
+  }));
+  for (const [index, { addedAt }] of entry.photos.entries()) {
+    const title = t('history.photos.added', { number: index + 1 });
+    if (addedAt !== null) events.push({ timestamp: addedAt, icon: ImagePlus, title });
+  }
+  if (entry.photoRemovedAt !== null) {
+    events.push({
+      timestamp: entry.photoRemovedAt,
+      icon: ImageMinus,
+      title: t('history.photos.removed'),
+      children: <Text variant="caption">{t('history.photos.removedNote')}</Text>,
+    });
+  }
+  return events.sort((left, right) => Date.parse(left.timestamp) - Date.parse(right.timestamp));
+}
+
 export function HistoryTimeline({ history }: { history: EntryHistory }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { entry, utcOffset, edits } = history;
+  const { entry, utcOffset } = history;
 
   function formatEventTime(timestamp: string): string {
     const dateTime = formatDateTime(timestamp, entry.tzOffsetMin);
@@ -93,11 +120,9 @@ export function HistoryTimeline({ history }: { history: EntryHistory }): ReactNo
           children: <Text variant="caption">{t('history.receivedNote')}</Text>,
         },
     ...getMachineEvents(t, history),
-    ...edits.map((edit, index) => ({
-      icon: Pencil,
-      title: t('history.transcript.edit', { number: index + 1 }),
-      subtitle: formatEventTime(edit.editedAt),
-      children: <EditText edit={edit} />,
+    ...getChangeEvents(t, history).map(({ timestamp, ...event }) => ({
+      ...event,
+      subtitle: formatEventTime(timestamp),
     })),
   ];
 

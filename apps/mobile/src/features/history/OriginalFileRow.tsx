@@ -13,6 +13,7 @@ import { IconLabel } from '../../ui/IconLabel';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { PhotoTimes } from '../media/PhotoTimes';
 import { StoredImage } from '../media/StoredImage';
 
 interface OriginalFileRowProps {
@@ -40,13 +41,7 @@ export function OriginalFileRow({ file, tzOffsetMin }: OriginalFileRowProps): Re
           <Text variant="bodyStrong">
             {t(photo ? 'history.files.photo' : 'history.files.clip', { number })}
           </Text>
-          {photo && (
-            <Text variant="caption">
-              {t(photo.isImported ? 'entry.photos.imported' : 'entry.photos.taken', {
-                dateTime: formatDateTime(photo.takenAt, tzOffsetMin),
-              })}
-            </Text>
-          )}
+          {photo && <PhotoTimes photo={photo} tzOffsetMin={tzOffsetMin} variant="caption" />}
         </View>
         <Text variant="caption">{formatSize(file.sizeBytes)}</Text>
       </View>

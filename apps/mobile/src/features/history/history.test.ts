@@ -30,10 +30,17 @@ it('says that an offline entry has not been received', async () => {
   expect(await screen.findByText('Not received by the server yet')).toBeOnTheScreen();
 });
 
-it('keeps both times and points out a device clock that is two days ahead', async () => {
+it('points out a device clock that is two days ahead', async () => {
   await openHistory(recordInDays(2), { isSynced: true });
 
   expect(await screen.findByText(/about 2 days after the server received/)).toBeOnTheScreen();
+});
+
+it('keeps both times of a device clock that is ahead', async () => {
+  await openHistory(recordInDays(2), { isSynced: true });
+
+  await screen.findByText('Received by the server');
+
   const times = screen.getAllByText(/\(UTC\)$/).map((text) => text.props.children);
   expect(new Set(times).size).toBe(2);
 });

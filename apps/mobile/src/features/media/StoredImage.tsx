@@ -12,11 +12,17 @@ interface StoredImageProps {
   source: FileSource;
   /** A smaller copy to show until `source` is on this phone. */
   placeholderSource?: FileSource;
-  /** Gives the size and corners. The image covers it. */
+  /** Gives the size and corners. */
   style?: StyleProp<ViewStyle>;
+  contentFit?: 'cover' | 'contain';
 }
 
-export function StoredImage({ source, placeholderSource, style }: StoredImageProps): ReactNode {
+export function StoredImage({
+  source,
+  placeholderSource,
+  style,
+  contentFit = 'cover',
+}: StoredImageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: sourceUri, errorUpdateCount } = useFileUriQuery(source);
@@ -30,7 +36,7 @@ export function StoredImage({ source, placeholderSource, style }: StoredImagePro
           recyclingKey={JSON.stringify(source)}
           accessibilityLabel=""
           cachePolicy="memory"
-          contentFit="cover"
+          contentFit={contentFit}
           style={StyleSheet.absoluteFill}
         />
       )}

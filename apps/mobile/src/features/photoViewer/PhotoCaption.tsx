@@ -9,11 +9,32 @@ import { Text } from '../../ui/Text';
 import { TextEditSheet } from '../../ui/TextEditSheet';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useUpdateCaptionMutation } from '../details/queries';
+import { useUpdateCaptionMutation } from './queries';
 
-export function PhotoCaption({ photo: { id, caption } }: { photo: Photo }): ReactNode {
+interface CaptionSheetProps {
+  photo: Photo;
+  title: string;
+  onClose(): void;
+}
+
+function CaptionSheet({ photo, title, onClose }: CaptionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const updateCaption = useUpdateCaptionMutation(id);
+  return (
+    <TextEditSheet
+      title={title}
+      label={t('details.caption.title')}
+      placeholder={t('details.caption.placeholder')}
+      initialText={photo.caption ?? ''}
+      maxLength={MAX_LINE_LENGTH}
+      mutation={useUpdateCaptionMutation(photo.id)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function PhotoCaption({ photo }: { photo: Photo }): ReactNode {
+  const { t } = useTranslation();
+  const { caption } = photo;
   const [isEditing, setIsEditing] = useState(false);
   const action = t(caption === null ? 'details.caption.add' : 'details.caption.edit');
 
@@ -31,15 +52,7 @@ export function PhotoCaption({ photo: { id, caption } }: { photo: Photo }): Reac
         <Icon icon={Pencil} size={17} color="secondaryText" />
       </Touchable>
       {isEditing && (
-        <TextEditSheet
-          title={action}
-          label={t('details.caption.title')}
-          placeholder={t('details.caption.placeholder')}
-          initialText={caption ?? ''}
-          maxLength={MAX_LINE_LENGTH}
-          mutation={updateCaption}
-          onClose={() => setIsEditing(false)}
-        />
+        <CaptionSheet photo={photo} title={action} onClose={() => setIsEditing(false)} />
       )}
     </>
   );

@@ -1,27 +1,23 @@
 import type { Photo } from '@sitelog/protocol';
 import { Image } from 'expo-image';
-import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../i18n/useFormatters';
-import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { isRightToLeft } from '../../ui/layoutDirection';
 import { Notice } from '../../ui/Notice';
 import { BottomBar } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { PhotoTimes } from '../media/PhotoTimes';
 import { useFileUriQuery } from '../media/queries';
+import { PhotoActions } from './PhotoActions';
 import { PhotoCaption } from './PhotoCaption';
 import { ZoomableView, type ZoomHandle } from './ZoomableView';
 
@@ -31,14 +27,17 @@ interface PhotoPageProps {
   total: number;
   tzOffsetMin: number;
   onStep(step: number): void;
+  onRemove(): void;
 }
 
-export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPageProps): ReactNode {
+export function PhotoPage(props: PhotoPageProps): ReactNode {
+  const { photo, index, total, tzOffsetMin, onStep, onRemove } = props;
   const { t } = useTranslation();
-  const dateTime = useFormatters().formatDateTime(photo.takenAt, tzOffsetMin);
   const zoomRef = useRef<ZoomHandle>(null);
   const [isZoomed, setIsZoomed] = useState(false);
-  const [showsOriginal, setShowsOriginal] = useState(false);
+  // The choice is kept with the version that it hides, so that a new mark-up is always shown.
+  const [hiddenFileId, setHiddenFileId] = useState<string | null>(null);
+  const showsOriginal = hiddenFileId !== null && hiddenFileId === photo.annotatedFileId;
 
   const fileId = showsOriginal
     ? photo.originalFileId
@@ -57,6 +56,7 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
           icon={isZoomed ? ZoomOut : ZoomIn}
           onPress={() => zoomRef.current?.toggleZoom()}
         />
+        <IconButton label={t('capture.photos.remove')} icon={Trash2} onPress={onRemove} />
       </ScreenHeader>
       <ZoomableView
         ref={zoomRef}
@@ -85,43 +85,20 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
             <Chip
               label={t('entry.photos.markedUp')}
               isSelected={!showsOriginal}
-              onPress={() => setShowsOriginal(false)}
+              onPress={() => setHiddenFileId(null)}
             />
             <Chip
               label={t('entry.photos.original')}
               isSelected={showsOriginal}
-              onPress={() => setShowsOriginal(true)}
+              onPress={() => setHiddenFileId(photo.annotatedFileId)}
             />
           </View>
         )}
         <PhotoCaption photo={photo} />
-        <Text variant="secondary" isCentered style={styles.dateTime}>
-          {t(photo.isImported ? 'entry.photos.imported' : 'entry.photos.taken', { dateTime })}
-        </Text>
-        <View style={styles.row}>
-          {total > 1 && (
-            <IconButton
-              label={t('entry.photos.previous')}
-              icon={ChevronLeft}
-              isDisabled={index === 0}
-              onPress={() => onStep(-1)}
-            />
-          )}
-          <Button
-            label={t('entry.photos.annotate')}
-            icon={PenLine}
-            onPress={() => router.navigate(`/annotate?photoId=${photo.id}`)}
-            style={styles.main}
-          />
-          {total > 1 && (
-            <IconButton
-              label={t('entry.photos.next')}
-              icon={ChevronRight}
-              isDisabled={index === total - 1}
-              onPress={() => onStep(1)}
-            />
-          )}
+        <View accessible>
+          <PhotoTimes photo={photo} tzOffsetMin={tzOffsetMin} variant="secondary" isCentered />
         </View>
+        <PhotoActions photoId={photo.id} index={index} total={total} onStep={onStep} />
       </BottomBar>
     </>
   );
@@ -129,6 +106,4 @@ export function PhotoPage({ photo, index, total, tzOffsetMin, onStep }: PhotoPag
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
-  dateTime: { marginBottom: SPACING.sm },
-  main: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 6;
 const STEP_SCALE = 2.5;
-const SWIPE_DISTANCE = 60;
+const MIN_SWIPE_DISTANCE = 60;
 
 export interface ZoomHandle {
   toggleZoom(): void;
@@ -39,9 +39,9 @@ export function ZoomableView({
 
   function moveTo(newX: number, newY: number): void {
     'worklet';
-    const slack = (scale.get() - 1) / 2;
-    x.set(clamp(newX, -width * slack, width * slack));
-    y.set(clamp(newY, -height * slack, height * slack));
+    const overflowFraction = (scale.get() - 1) / 2;
+    x.set(clamp(newX, -width * overflowFraction, width * overflowFraction));
+    y.set(clamp(newY, -height * overflowFraction, height * overflowFraction));
   }
 
   function toggleZoom(): void {
@@ -63,10 +63,13 @@ export function ZoomableView({
     })
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
   const pan = Gesture.Pan()
+    .withTestId('photo-pan')
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => moveTo(x.get() + changeX, y.get() + changeY))
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE) {
+    .onEnd(({ translationX, translationY }, isCompleted) => {
+      const isSideways =
+        Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
+      if (isCompleted && scale.get() === 1 && isSideways) {
         scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
       }
     });

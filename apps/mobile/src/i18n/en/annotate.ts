@@ -6,6 +6,8 @@ export const annotate = {
   zoomOut: 'Zoom out',
   zoomLevel: '{{zoom}}× · crops to view',
   recording: 'Recording {{duration}}',
+  toolPicker: 'Tool',
+  colorPicker: 'Colour',
   tools: { zoom: 'Zoom', arrow: 'Arrow', freehand: 'Draw', circle: 'Circle', text: 'Text' },
   hints: {
     zoom: 'Pinch and drag to crop',

@@ -56,6 +56,12 @@ export const capture = {
     title: 'Your unsaved log is back',
     message: 'You started it on {{time}}. Save it, or add to it first.',
   },
+  stale: {
+    message:
+      'You started it on {{time}}, so it belongs to that day. Today’s log starts once you save or discard it.',
+    save: 'Save and start a new log',
+    savedToast: 'Saved to {{date}}',
+  },
   notices: {
     microphoneDenied: {
       title: 'The microphone is off',

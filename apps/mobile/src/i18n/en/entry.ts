@@ -12,6 +12,7 @@ export const entry = {
   location: {
     accuracy: 'Within {{metres, number}} m',
     openMap: 'Open in maps',
+    searchingDetail: 'It will be added to this entry',
     missing: 'Location not recorded',
     denied: 'Location access was turned off',
     unavailable: 'No position was found in time',
@@ -40,6 +41,7 @@ export const entry = {
     asSpoken: '{{language}}, as spoken',
     edit: 'Edit transcript',
     editHint: 'Reports say that the transcript was edited. The recording itself never changes.',
+    editedElsewhere: 'Also edited on another phone. History has both texts.',
     noSpeech: 'No speech detected',
     noSpeechMessage: 'Play the recording to check it, or type what was said.',
     pendingOffline: 'Your recording is safe. It will be transcribed when you have a signal.',
@@ -86,6 +88,22 @@ export const entry = {
     zoomOut: 'Zoom out',
     taken: 'Taken {{dateTime}}',
     imported: 'From the photo library · {{dateTime}}',
+    added: 'Added later · {{dateTime}}',
+    addedLater: 'Added later',
+    add: { camera: 'Add photo', library: 'From library' },
+    full: 'An entry holds {{max}} photos. Remove one to add another.',
+    removeOne: 'Remove a photo',
+    chooseToRemove: 'Remove which photo?',
+    removeMessage:
+      'It will be deleted from every phone and from your backup. The entry’s history will say that a photo was removed.',
+    removedToast: 'Photo removed',
+    onlyContent: 'This photo is all that the entry has. Add another first, or delete the entry.',
+    unfinished: {
+      title: 'Not every photo has been added',
+      message: 'What you took is safe on this phone.',
+      discard: 'Discard photos',
+      discardMessage: 'The photos that weren’t added exist only on this phone.',
+    },
     previewOnly:
       'The full-size photo isn’t on this phone yet. It will appear once it has downloaded.',
   },

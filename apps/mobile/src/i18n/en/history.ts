@@ -33,6 +33,11 @@ export const history = {
       superseded: 'Replaced by a new transcript',
     },
   },
+  photos: {
+    added: 'Photo {{number, number}} added',
+    removed: 'Photo removed',
+    removedNote: 'This is the latest removal. Removed photos aren’t kept.',
+  },
   files: {
     title: 'Original files',
     footer:

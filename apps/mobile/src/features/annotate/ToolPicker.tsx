@@ -1,4 +1,4 @@
-import { SHAPE_COLORS, type AnnotationEditor, type AnnotationTool } from '@sitelog/core';
+import type { AnnotationEditor, AnnotationTool } from '@sitelog/core';
 import Circle from 'lucide-react-native/icons/circle';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -31,7 +31,7 @@ export function ToolPicker({ editor }: { editor: AnnotationEditor }): ReactNode 
   const selectedTool = useStore(editor.state, (state) => state.tool);
 
   return (
-    <View role="radiogroup" style={styles.row}>
+    <View role="radiogroup" aria-label={t('annotate.toolPicker')} style={styles.row}>
       {TOOLS.map(({ tool, icon }) => {
         const isSelected = tool === selectedTool;
         const color = isSelected ? 'onStrong' : 'text';
@@ -58,29 +58,6 @@ export function ToolPicker({ editor }: { editor: AnnotationEditor }): ReactNode 
   );
 }
 
-export function ColorPicker({ editor }: { editor: AnnotationEditor }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const selectedColor = useStore(editor.state, (state) => state.color);
-
-  return (
-    <View role="radiogroup" style={styles.row}>
-      {(['red', 'yellow', 'white'] as const).map((color) => (
-        <Touchable
-          key={color}
-          role="radio"
-          label={t(`annotate.colors.${color}`)}
-          aria-checked={color === selectedColor}
-          onPress={() => editor.state.setState({ color })}
-          style={[styles.ring, color === selectedColor && styles.selectedRing]}
-        >
-          <View style={[styles.swatch, { backgroundColor: SHAPE_COLORS[color] }]} />
-        </Touchable>
-      ))}
-    </View>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', gap: 2 },
   tool: {
@@ -92,7 +69,4 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.notice,
   },
   selectedTool: { backgroundColor: colors.strong },
-  ring: { padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: RADIUS.full },
-  selectedRing: { borderColor: colors.text },
-  swatch: { width: 42, height: 42, borderRadius: RADIUS.full },
 }));
