@@ -9,12 +9,19 @@ export interface TranscriptView extends Pick<
 > {
   edited: boolean;
   editedAt: string | null;
+  /** True when the current edit was made without seeing another phone's, which it now hides. */
+  hasConcurrentEdit: boolean;
   /** The edits in force. Pass them to `retryTranscription` once the user has confirmed. */
   editIds: string[];
 }
 
-function compareEdits(left: TranscriptEdit, right: TranscriptEdit): number {
-  return left.revision - right.revision || (left.id < right.id ? -1 : 1);
+/** Oldest first. Two phones that edit one text give the same revision, and then the time decides. */
+export function compareEdits(left: TranscriptEdit, right: TranscriptEdit): number {
+  return (
+    left.revision - right.revision ||
+    Date.parse(left.editedAt) - Date.parse(right.editedAt) ||
+    (left.id < right.id ? -1 : 1)
+  );
 }
 
 export function buildTranscriptView(
@@ -35,6 +42,8 @@ export function buildTranscriptView(
     attempts: job?.failedAttemptCount ?? transcript.attempts,
     edited: currentEdit !== undefined,
     editedAt: currentEdit?.editedAt ?? null,
+    hasConcurrentEdit:
+      editsInForce.filter((edit) => edit.revision === currentEdit?.revision).length > 1,
     editIds: editsInForce.map((edit) => edit.id),
   };
 }
