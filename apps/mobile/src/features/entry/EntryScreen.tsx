@@ -87,7 +87,6 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
         </Touchable>
         <RepairedDefectLink entry={entry} />
         {entry.photos.length > 0 && <EntryPhotos entry={entry} />}
-        <AddPhotoButtons entry={entry} />
         {transcript && (
           <Card>
             <EntryPlayer clips={entry.clips} />
@@ -99,6 +98,7 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
             />
           </Card>
         )}
+        <AddPhotoButtons entry={entry} />
         <DetailsSection entry={entry} />
         <EntryFacts entry={entry} />
       </ScreenBody>

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { IconButton } from '../../ui/IconButton';
+import { getLeftToRightRowStyle } from '../../ui/layoutDirection';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
@@ -42,7 +43,7 @@ export function EntryPlayer({ clips }: { clips: AudioClip[] }): ReactNode {
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, getLeftToRightRowStyle()]}>
         <IconButton
           label={t(isStopped ? 'entry.player.play' : 'entry.player.pause')}
           icon={BUTTON_ICONS[status]}
@@ -77,7 +78,7 @@ export function EntryPlayer({ clips }: { clips: AudioClip[] }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { alignItems: 'center', gap: 10 },
   rateButton: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
