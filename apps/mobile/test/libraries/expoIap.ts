@@ -2,7 +2,8 @@ import { EventEmitter } from 'node:events';
 
 import { Platform } from 'react-native';
 
-// expo-iap with one store account. Outcomes arrive as events, as the library documents.
+// expo-iap with one store account. Every outcome is an event. On iOS it also settles the request,
+// while on Android the request can resolve empty before the event.
 
 export const { ErrorCode } = jest.requireActual('expo-iap');
 
@@ -13,6 +14,9 @@ function createStore() {
     isConnected: false,
     /** A purchase state, or the error code with which a purchase ends. */
     outcome: 'purchased',
+    /** Runs while the store's payment sheet is open. */
+    onPaymentSheet: () => undefined,
+    isRestoreCancelled: false,
     purchases: [],
     finishedTokens: [] as string[],
     lastRequest: null,
@@ -39,6 +43,10 @@ export function addPurchase(values = {}) {
 
 function assertConnected() {
   if (!store.isConnected) throw new Error('the store connection is not initialized');
+}
+
+function createError(code: string) {
+  return Object.assign(new Error(code), { code });
 }
 
 function addListener(name: string, listener) {
@@ -87,26 +95,41 @@ export async function getAvailablePurchases() {
 
 export async function restorePurchases() {
   assertConnected();
+  if (store.isRestoreCancelled) throw createError(ErrorCode.SyncError);
 }
 
 export async function finishTransaction({ purchase }) {
+  assertConnected();
   store.finishedTokens.push(purchase.purchaseToken);
+}
+
+function emitOutcome(productId: string) {
+  store.onPaymentSheet();
+  const isOwned = store.purchases.some((purchase) => purchase.productId === productId);
+  const outcome = isOwned ? ErrorCode.AlreadyOwned : store.outcome;
+  if (outcome !== 'purchased' && outcome !== 'pending') {
+    const error = createError(outcome);
+    store.events.emit('failure', error);
+    return { error };
+  }
+  const purchase = addPurchase({ productId, purchaseState: outcome });
+  store.events.emit('purchase', purchase);
+  return { purchase };
+}
+
+/** StoreKit returns an owned subscription's transaction, for which no event is sent again. */
+function requestApplePurchase({ sku }) {
+  const ownedPurchase = store.purchases.find((purchase) => purchase.productId === sku);
+  if (ownedPurchase) return ownedPurchase;
+  const { purchase, error } = emitOutcome(sku);
+  if (error) throw error;
+  return purchase;
 }
 
 export async function requestPurchase({ request }) {
   assertConnected();
   store.lastRequest = Platform.OS === 'ios' ? request.apple : request.google;
-  const productId = store.lastRequest.sku ?? store.lastRequest.skus[0];
-  const ownedPurchase = store.purchases.find((purchase) => purchase.productId === productId);
-  if (ownedPurchase && Platform.OS === 'ios') return ownedPurchase;
-
-  const outcome = ownedPurchase ? ErrorCode.AlreadyOwned : store.outcome;
-  setImmediate(() => {
-    if (outcome === 'purchased' || outcome === 'pending') {
-      store.events.emit('purchase', addPurchase({ productId, purchaseState: outcome }));
-    } else {
-      store.events.emit('failure', { code: outcome, message: outcome });
-    }
-  });
+  if (Platform.OS === 'ios') return requestApplePurchase(request.apple);
+  setImmediate(() => emitOutcome(request.google.skus[0]));
   return [];
 }

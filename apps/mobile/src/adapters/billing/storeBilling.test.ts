@@ -49,6 +49,14 @@ describe.each([
     expect(await billing.purchase(MONTHLY)).toBe('purchased');
     expect(verifyReceipt).toHaveBeenCalledTimes(1);
   });
+
+  it('rejects when the payment fails', async () => {
+    store.outcome = ErrorCode.ServiceError;
+
+    await expect(setUp().billing.purchase(MONTHLY)).rejects.toMatchObject({
+      code: 'service-error',
+    });
+  });
 });
 
 it('binds an App Store purchase to the account', async () => {
@@ -69,10 +77,12 @@ it('binds a Play purchase of the base plan to the account', async () => {
 });
 
 it.each([
-  [ErrorCode.UserCancelled, 'cancelled'],
-  [ErrorCode.DeferredPayment, 'pending'],
-  ['pending', 'pending'],
-])('grants nothing when the store answers %s', async (storeOutcome, expectedOutcome) => {
+  ['ios', ErrorCode.UserCancelled, 'cancelled'],
+  ['ios', ErrorCode.DeferredPayment, 'pending'],
+  ['android', ErrorCode.UserCancelled, 'cancelled'],
+  ['android', 'pending', 'pending'],
+])('grants nothing when the store on %s answers %s', async (os, storeOutcome, expectedOutcome) => {
+  setPlatform(os);
   const { billing, verifyReceipt } = setUp();
   store.outcome = storeOutcome;
 
@@ -80,10 +90,26 @@ it.each([
   expect(verifyReceipt).not.toHaveBeenCalled();
 });
 
-it('rejects when the payment fails', async () => {
-  store.outcome = ErrorCode.ServiceError;
+it('completes an App Store purchase while a price request fails', async () => {
+  store.onPaymentSheet = () => store.events.emit('failure', { code: ErrorCode.QueryProduct });
 
-  await expect(setUp().billing.purchase(MONTHLY)).rejects.toMatchObject({ code: 'service-error' });
+  expect(await setUp().billing.purchase(MONTHLY)).toBe('purchased');
+});
+
+it('waits for the payment while the App Store replays an old transaction', async () => {
+  const oldPurchase = addPurchase();
+  store.purchases = [];
+  store.onPaymentSheet = () => store.events.emit('purchase', oldPurchase);
+  store.outcome = ErrorCode.UserCancelled;
+
+  expect(await setUp().billing.purchase(MONTHLY)).toBe('cancelled');
+});
+
+it('reports a paid purchase as pending until the server grants Pro', async () => {
+  const { billing, verifyReceipt } = setUp();
+  verifyReceipt.mockResolvedValue(CACHED);
+
+  expect(await billing.purchase(MONTHLY)).toBe('pending');
 });
 
 it('leaves a purchase unfinished while the server is unreachable', async () => {
@@ -96,7 +122,7 @@ it('leaves a purchase unfinished while the server is unreachable', async () => {
 });
 
 it('verifies a payment that completes later', async () => {
-  setUp();
+  await setUp().billing.getEntitlement();
 
   store.events.emit('purchase', addPurchase());
 
@@ -127,6 +153,19 @@ it("rejects a restore of another account's purchase", async () => {
   verifyReceipt.mockRejectedValue(IN_USE);
 
   await expect(billing.restore()).rejects.toBe(IN_USE);
+});
+
+it("restores the phone's purchase after the password prompt is cancelled", async () => {
+  addPurchase();
+  store.isRestoreCancelled = true;
+
+  expect(await setUp().billing.restore()).toEqual(PRO);
+});
+
+it('rejects a cancelled restore that finds no purchase', async () => {
+  store.isRestoreCancelled = true;
+
+  await expect(setUp().billing.restore()).rejects.toMatchObject({ code: 'sync-error' });
 });
 
 it('restores nothing from a pending purchase', async () => {

@@ -11,13 +11,8 @@ import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 
 import { hasErrorCode } from '../errorCode';
+import { requestPurchase } from './requestPurchase';
 import { fetchStoreProducts } from './storeProducts';
-
-interface PurchaseRequest {
-  productId: string;
-  resolve(purchase: Iap.Purchase): void;
-  reject(error: unknown): void;
-}
 
 function isPaidProPurchase({ productId, purchaseState }: Iap.Purchase): boolean {
   return (
@@ -26,7 +21,7 @@ function isPaidProPurchase({ productId, purchaseState }: Iap.Purchase): boolean 
 }
 
 export function createStoreBilling(account: BillingAccount, reportError: ReportError): Billing {
-  let activeRequest: PurchaseRequest | null = null;
+  let isPurchasing = false;
 
   /** Finishing comes last, so that the store delivers a purchase again until it is verified. */
   async function verifyPurchase(purchase: Iap.Purchase): Promise<Entitlement> {
@@ -59,43 +54,20 @@ export function createStoreBilling(account: BillingAccount, reportError: ReportE
   }
 
   // Renewals and late payments arrive here too, from the moment that the connection opens.
-  const subscriptions = [
-    Iap.purchaseUpdatedListener((purchase) => {
-      if (purchase.productId === activeRequest?.productId) activeRequest.resolve(purchase);
-      else if (isPaidProPurchase(purchase)) verifyPurchase(purchase).catch(reportStoreError);
-    }),
-    Iap.purchaseErrorListener((error) => activeRequest?.reject(error)),
-  ];
-
-  async function requestPurchase(period: BillingPackage['period']): Promise<Iap.Purchase> {
-    const sku = PRO_PRODUCT_IDS[period];
-    const products = await fetchStoreProducts();
-    const offerToken = products.find((item) => item.billingPackage.period === period)?.offerToken;
-    const request = {
-      apple: { sku, appAccountToken: account.userId },
-      google: {
-        skus: [sku],
-        obfuscatedAccountId: account.userId,
-        subscriptionOffers: offerToken ? [{ sku, offerToken }] : [],
-      },
-    };
-    return new Promise<Iap.Purchase>((resolve, reject) => {
-      activeRequest = { productId: sku, resolve, reject };
-      // iOS sends no event for a transaction that it has delivered before, but returns it.
-      Iap.requestPurchase({ type: 'subs', request }).then((result) => {
-        const [purchase] = [result].flat();
-        if (purchase) resolve(purchase);
-      }, reject);
-    }).finally(() => (activeRequest = null));
-  }
+  const subscription = Iap.purchaseUpdatedListener((purchase) => {
+    // A purchase that the user is making now is verified by its own call.
+    if (isPurchasing || !isPaidProPurchase(purchase)) return;
+    verifyPurchase(purchase).catch(reportStoreError);
+  });
 
   async function purchase({ period }: BillingPackage): Promise<PurchaseOutcome> {
     await Iap.initConnection();
+    isPurchasing = true;
     try {
-      const storePurchase = await requestPurchase(period);
+      const storePurchase = await requestPurchase(period, account.userId);
       if (storePurchase.purchaseState !== 'purchased') return 'pending';
-      await verifyPurchase(storePurchase);
-      return 'purchased';
+      // The store's server can lag behind the phone. Its notification then grants the plan.
+      return (await verifyPurchase(storePurchase)).plan === 'pro' ? 'purchased' : 'pending';
     } catch (error) {
       if (hasErrorCode(error, Iap.ErrorCode.UserCancelled)) return 'cancelled';
       if (hasErrorCode(error, Iap.ErrorCode.DeferredPayment)) return 'pending';
@@ -103,6 +75,8 @@ export function createStoreBilling(account: BillingAccount, reportError: ReportE
       if (!hasErrorCode(error, Iap.ErrorCode.AlreadyOwned)) throw error;
       if ((await verifyCurrentPurchases()).plan !== 'pro') throw error;
       return 'purchased';
+    } finally {
+      isPurchasing = false;
     }
   }
 
@@ -127,13 +101,14 @@ export function createStoreBilling(account: BillingAccount, reportError: ReportE
 
     async restore() {
       await Iap.initConnection();
-      await Iap.restorePurchases();
-      return verifyCurrentPurchases();
+      // iOS asks for the Apple Account's password here, and rejects when that is cancelled.
+      const [storeSync] = await Promise.allSettled([Iap.restorePurchases()]);
+      const entitlement = await verifyCurrentPurchases();
+      if (storeSync.status === 'rejected' && entitlement.plan !== 'pro') throw storeSync.reason;
+      return entitlement;
     },
 
     // The connection stays open for the next account.
-    async close() {
-      for (const subscription of subscriptions) subscription.remove();
-    },
+    close: async () => subscription.remove(),
   };
 }
