@@ -47,7 +47,7 @@ async function createServices({ t }: i18n, settings: DeviceSettings): Promise<Se
     secureStorage,
     accountStorage,
     recorder: createRecorder({ audioSession, t, reportError }),
-    locationProvider: createLocationProvider(permissions),
+    locationProvider: createLocationProvider(permissions, systemClock),
     imageProcessor,
     printer: createPrinter(),
     createTranscriber: createHttpTranscriber,

@@ -1,5 +1,7 @@
+import { createTestClock } from '@sitelog/core/test/testClock';
 import { Accuracy, getCurrentPositionAsync, hasServicesEnabledAsync } from 'expo-location';
 
+import { setPlatform } from '../../test/libraries/platform';
 import { createFakePermissions } from '../../test/standIns/permissions';
 import { createLocationProvider } from './locationProvider';
 
@@ -9,17 +11,25 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
 }));
 
+const clock = createTestClock();
+
 function setUp({ accuracy = 4, areServicesOn = true, location = 'granted' } = {}) {
   hasServicesEnabledAsync.mockResolvedValue(areServicesOn);
   getCurrentPositionAsync.mockResolvedValue({
     coords: { latitude: 0, longitude: -1.5, accuracy },
     timestamp: 1000,
   });
-  return createLocationProvider(createFakePermissions({ location }));
+  return createLocationProvider(createFakePermissions({ location }), clock);
 }
 
-it("returns the fix with the provider's own time", async () => {
+it("returns the fix with the provider's own time on iOS", async () => {
   expect(await setUp().getFix()).toEqual({ lat: 0, lng: -1.5, accuracyM: 4, timeMs: 1000 });
+});
+
+it("gives a fix with satellite time the phone's time on Android", async () => {
+  setPlatform('android');
+
+  expect(await setUp().getFix()).toMatchObject({ timeMs: clock.getTimeMs() });
 });
 
 it('asks for high accuracy without a dialog', async () => {
