@@ -1,9 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createTestClock } from '@sitelog/core/test/testClock';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
 import { setPlatform } from '../../test/libraries/platform';
 import { createI18n } from '../i18n/i18n';
+import { ServicesContext } from '../shell/servicesContext';
 import { DatePicker } from './DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -14,8 +16,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const LATE_EVENING = new Date(2027, 0, 5, 23, 30);
 
-function renderPicker() {
-  const i18n = createI18n();
+function renderPicker(language = 'en') {
+  const i18n = createI18n(language);
+  const services = { clock: createTestClock(), deviceLocales: ['en-GB'] };
   const props = {
     title: 'From',
     value: '2027-01-11',
@@ -24,7 +27,11 @@ function renderPicker() {
     onCancel: jest.fn(),
   };
   render(<DatePicker {...props} />, {
-    wrapper: ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>,
+    wrapper: ({ children }) => (
+      <I18nextProvider i18n={i18n}>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </I18nextProvider>
+    ),
   });
   return props;
 }
@@ -37,6 +44,12 @@ describe('on iOS', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Use this date' }));
 
     expect(onSelect.mock.calls).toEqual([['2027-01-05']]);
+  });
+
+  it("shows the calendar in the interface language, not the phone's", () => {
+    renderPicker('pl');
+
+    expect(screen.UNSAFE_getByType(DateTimePicker).props.locale).toBe('pl');
   });
 
   it('cancels when the sheet is closed', () => {

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useFormatters } from '../i18n/useFormatters';
 import type { DatePickerProps } from '../services';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -51,6 +52,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
 function IosDatePicker(props: DatePickerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { locale } = useFormatters();
   const [date, setDate] = useState(() => parseISO(props.value));
   const selectDate = (): void => props.onSelect(formatDate(date));
 
@@ -65,6 +67,7 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
         value={date}
         mode="date"
         display="inline"
+        locale={locale}
         accentColor={colors.info}
         style={styles.calendar}
         onValueChange={(_event, newDate) => setDate(newDate)}

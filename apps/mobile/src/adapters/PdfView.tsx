@@ -4,10 +4,14 @@ import PdfRendererView from 'react-native-pdf-renderer';
 
 import type { PdfViewProps } from '../services';
 
+/** Android draws a page at most 2,048 pixels high, and a double tap goes straight to this zoom. */
+const MAX_ZOOM = 3;
+
 export function PdfView({ uri, onPageChange, onError }: PdfViewProps): ReactNode {
   return (
     <PdfRendererView
       source={uri}
+      maxZoom={MAX_ZOOM}
       style={styles.view}
       onPageChange={(pageIndex, pageCount) => {
         // Android reports -1 until a page is laid out.
