@@ -41,13 +41,37 @@ it('shares a file whose name has brackets', async () => {
   expect(shareAsync.mock.lastCall[0]).toMatch(/\/Block%20%5BA%5D\.pdf$/);
 });
 
-it('shares the same report again', async () => {
+it('shares the same report again without a second copy', async () => {
   const fileSharing = createFileSharing();
-  await fileSharing.shareFile(createReport());
+  const report = createReport();
+  await fileSharing.shareFile(report);
 
-  await fileSharing.shareFile(createReport());
+  await fileSharing.shareFile(report);
 
-  expect(shareAsync).toHaveBeenCalledTimes(2);
+  const [[firstUri], [secondUri]] = shareAsync.mock.calls;
+  expect(secondUri).toBe(firstUri);
+});
+
+it('shares the new content of a file that has been rewritten', async () => {
+  const fileSharing = createFileSharing();
+  const report = createReport();
+  await fileSharing.shareFile(report);
+  new File(report.uri).write('%PDF-2');
+
+  await fileSharing.shareFile(report);
+
+  expect(readText(shareAsync.mock.lastCall[0])).toBe('%PDF-2');
+});
+
+it('leaves no partial copy when the storage fills', async () => {
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (destination) => {
+    destination.write('%P');
+    throw new Error('ENOSPC');
+  });
+
+  await expect(createFileSharing().shareFile(createReport())).rejects.toThrow('ENOSPC');
+
+  expect(new Directory(Paths.cache, 'shared').list()).toEqual([]);
 });
 
 it('opens one sheet for a double tap', async () => {

@@ -46,23 +46,48 @@ async function saveToPickedDirectory(file: OutgoingFile): Promise<'saved' | 'can
   }
 }
 
+/** The recipient sees the name that the file has on disk. */
+async function createNamedCopy(source: File, directory: Directory, name: string): Promise<File> {
+  directory.create({ intermediates: true });
+  // The library leaves brackets in a name unescaped, and Android rejects such a URI.
+  const copy = new File(directory.uri + encodeURIComponent(name));
+  try {
+    await source.copy(copy);
+    return copy;
+  } catch (error) {
+    deleteIfExists(directory);
+    throw error;
+  }
+}
+
 export function createFileSharing(): FileSharing {
   // The receiving app can read a copy after the sheet closes, so copies stay until the next launch.
   const copiesDirectory = new Directory(Paths.cache, 'shared');
   deleteIfExists(copiesDirectory);
   // Android rejects a share while another is open.
   const mutex = new Mutex();
+  const copies = new Map<string, File>();
 
-  async function shareFile({ uri, fileName, contentType }: OutgoingFile): Promise<void> {
+  /** An export can be gigabytes large, so sharing it again reuses its copy. */
+  async function getCopy({ uri, fileName }: OutgoingFile): Promise<File> {
+    const source = new File(uri);
+    const key = JSON.stringify([uri, fileName, source.size, source.lastModified]);
+    const earlierCopy = copies.get(key);
+    if (earlierCopy?.exists) return earlierCopy;
+    const copy = await createNamedCopy(
+      source,
+      new Directory(copiesDirectory, randomUUID()),
+      fileName,
+    );
+    copies.set(key, copy);
+    return copy;
+  }
+
+  async function shareFile(file: OutgoingFile): Promise<void> {
     if (mutex.isLocked()) return;
     await mutex.runExclusive(async () => {
-      // The recipient sees the name that the file has on disk.
-      const directory = new Directory(copiesDirectory, randomUUID());
-      directory.create({ intermediates: true });
-      // The library leaves brackets in a name unescaped, and Android rejects such a URI.
-      const copy = new File(directory.uri + encodeURIComponent(fileName));
-      await new File(uri).copy(copy);
-      await shareAsync(copy.uri, { mimeType: contentType, dialogTitle: fileName });
+      const copy = await getCopy(file);
+      await shareAsync(copy.uri, { mimeType: file.contentType, dialogTitle: file.fileName });
     });
   }
 

@@ -46,6 +46,10 @@ export class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
+  get lastModified() {
+    return this.exists ? Math.floor(fs.statSync(this.path).mtimeMs) : null;
+  }
+
   create({ intermediates = false } = {}) {
     if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: 'wx' });
