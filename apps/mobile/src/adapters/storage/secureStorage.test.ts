@@ -1,32 +1,40 @@
 import { createContainer } from '../../../test/libraries/expoFileSystem';
+import { keychain, resetKeychain } from '../../../test/libraries/expoSecureStore';
 import { secureStorage } from './secureStorage';
 
-const mockKeychain = { items: new Map(), isLocked: false };
-
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/libraries/expoFileSystem'));
-jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
-  setItemAsync: async (key, value, options) => mockKeychain.items.set(key, { value, ...options }),
-  deleteItemAsync: async (key) => mockKeychain.items.delete(key),
-  async getItemAsync(key) {
-    const item = mockKeychain.items.get(key);
-    if (item && mockKeychain.isLocked && item.keychainAccessible !== 'afterFirstUnlock') {
-      throw new Error('User interaction is not allowed');
-    }
-    return item?.value ?? null;
-  },
-}));
+jest.mock('expo-secure-store', () => jest.requireActual('../../../test/libraries/expoSecureStore'));
 
 beforeEach(async () => {
-  Object.assign(mockKeychain, { items: new Map(), isLocked: false });
+  resetKeychain();
   createContainer();
   await secureStorage.setItem('session', 'token');
 });
 
 it('reads a value while the phone is locked', async () => {
-  mockKeychain.isLocked = true;
+  keychain.lockState = 'locked';
 
   expect(await secureStorage.getItem('session')).toBe('token');
+});
+
+it('rejects before the first unlock, so that the session does not look absent', async () => {
+  keychain.lockState = 'restarted';
+
+  await expect(secureStorage.getItem('session')).rejects.toThrow('User interaction');
+});
+
+it('writes a refreshed value while the phone is locked', async () => {
+  keychain.lockState = 'locked';
+
+  await secureStorage.setItem('session', 'refreshed');
+
+  expect(await secureStorage.getItem('session')).toBe('refreshed');
+});
+
+it('has no value on another phone that was restored from a backup', async () => {
+  keychain.items.clear();
+
+  expect(await secureStorage.getItem('session')).toBeNull();
 });
 
 it('replaces a value', async () => {
@@ -45,5 +53,5 @@ it('erases a value from an earlier install', async () => {
   createContainer();
 
   expect(await secureStorage.getItem('session')).toBeNull();
-  expect(mockKeychain.items.size).toBe(0);
+  expect(keychain.items.size).toBe(0);
 });
