@@ -79,6 +79,11 @@ export const scenes: Scenes = {
     await choose(phone, 'radio', 'Last month');
   },
 
+  'report-builder-earlier-defects': async (phone) => {
+    await openBuilder(phone);
+    await choose(phone, 'switch', /^Earlier open defects/);
+  },
+
   'report-builder-loading': async (phone) => {
     await phone.set('queryFaults', { heldPattern: 'select "local_date" from "entries"' });
     await openBuilder(phone, { name: 'Dock Street Block B' });

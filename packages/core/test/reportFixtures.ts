@@ -15,6 +15,7 @@ const DEFAULT_CHOICES = {
   title: 'Weekly site inspection',
   inspectorName: 'A. Inspector',
   includeDaySheets: true,
+  includeEarlierDefects: false,
   includePhotos: true,
   includeGps: true,
   includeAudioLinks: false,

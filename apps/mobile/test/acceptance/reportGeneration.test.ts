@@ -19,9 +19,9 @@ it('Acceptance 7: a report of two days has a cover and two sections in time orde
 
   expect(pages.map((page) => page.text)).toEqual([
     expect.stringContaining('Site report Dock Street Block B Period 5 – 11 January 2027'),
-    expect.stringMatching(/^Friday,? 8 January 2027.*09:15 No. 1 Rebar check/),
+    expect.stringMatching(/^Friday,? 8 January 2027.*09:15 No. 1 8 Jan Rebar check/),
     expect.stringMatching(
-      /^Monday,? 11 January 2027.*07:50 No. 2 Slab pour.*10:42 No. 3 East scaffold/,
+      /^Monday,? 11 January 2027.*07:50 No. 2 11 Jan Slab pour.*10:42 No. 3 11 Jan East scaffold/,
     ),
   ]);
   await waitFor(() => expect(app.fileSharing.sharedFiles).toHaveLength(1));

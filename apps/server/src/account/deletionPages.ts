@@ -19,7 +19,8 @@ input { width: 100%; min-height: 56px; padding-inline: 16px; border-radius: 14px
 input[name='code'] { font-size: 1.5rem; font-weight: 700; letter-spacing: 0.2em; }
 input[aria-invalid] { border: 2px solid var(--danger); }
 .error { margin-block-start: 8px; color: var(--danger); font-size: 0.9375rem; font-weight: 600; }
-button { width: 100%; min-height: 60px; margin-block-start: 16px; border: 0; border-radius: 18px;
+button { width: 100%; min-height: 60px; margin-block-start: 16px; padding: 8px 16px; border: 0;
+  border-radius: 18px;
   background: var(--accent); color: var(--onAccent); font: inherit; font-weight: 700; }
 button.destructive { background: var(--danger); color: var(--surface); }
 button:active { filter: brightness(0.9); }

@@ -98,7 +98,7 @@ async function selectEntryRows(db: Database, entries: SnapshotEntry[]): Promise<
       .select()
       .from(transcriptEdits)
       .where(inList(transcriptEdits.entryId, entryIds))
-      .orderBy(transcriptEdits.revision, transcriptEdits.id),
+      .orderBy(transcriptEdits.revision, transcriptEdits.editedAt, transcriptEdits.id),
   );
   const repairedDefects = await selectRepairedDefects(db, entryIds);
   return entries.map((entry) => {

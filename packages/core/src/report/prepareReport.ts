@@ -1,8 +1,11 @@
 import { MAX_REPORT_ENTRY_COUNT, normalizeText, reportSchema } from '@sitelog/protocol';
+import { asc } from 'drizzle-orm';
 
 import { selectCompanyProfile } from '../company/companyProfile';
+import { entries } from '../database/schema';
 import type { Store } from '../database/store';
-import { selectDaySheets } from '../daySheet/daySheetViews';
+import { selectDaySheets, type DaySheetView } from '../daySheet/daySheetViews';
+import { selectEntryViews } from '../entries/entryViews';
 import type { Clock, CreateId } from '../ports';
 import { getProject } from '../projects';
 import { toLocalDate } from '../time/localTime';
@@ -11,7 +14,7 @@ import { ReportGenerationError } from './reportError';
 import { createReportLocale } from './reportLocale';
 import { getDefaultReportTitle } from './reportNames';
 import { listOutlineEntries, selectOutline } from './reportOutline';
-import type { ReportSelection } from './reportSelection';
+import { matchEarlierDefects, type ReportSelection } from './reportSelection';
 import { selectReportSummary } from './reportSummary';
 import type { ReportContent } from './template/reportContent';
 
@@ -38,24 +41,38 @@ function createAudioLinkToken(createId: CreateId): string {
   return [createId(), createId()].map((id) => id.slice(0, 8) + id.slice(-8)).join('');
 }
 
+/** Crews on a day without work were on site, but their hours were not worked. */
+function sumLabourHours(
+  sheets: DaySheetView[],
+): Pick<ReportContent, 'labourHours' | 'hasUnrecordedHours'> {
+  const workDays = sheets.filter((sheet) => !sheet.isNoWorkDay);
+  return {
+    labourHours: workDays.reduce((sum, sheet) => sum + sheet.totals.labourHours, 0),
+    hasUnrecordedHours: workDays.some(({ crews }) => crews.some((crew) => crew.hours === null)),
+  };
+}
+
 /** Validates the request, and fixes the report's identity and entries before any slow work. */
 export async function prepareReport(
   { store, clock, createId, apiUrl, deviceLocales }: PreparationDependencies,
   { selection, choices }: ReportRequest,
 ): Promise<ReportContent> {
   const project = await getProject(store, selection.projectId);
-  const { summary, outline, labourHours, company } = await store.read(async (db) => {
+  const { summary, outline, sheets, earlierDefects, company } = await store.read(async (db) => {
     const summary = await selectReportSummary(db, selection);
     if (summary.entryCount > MAX_REPORT_ENTRY_COUNT)
       throw new ReportGenerationError({ kind: 'too_many_entries' });
     const outline = await selectOutline(db, selection, choices);
     const sheetDates = choices.includeDaySheets ? outline.map((day) => day.date) : [];
     const sheets = await selectDaySheets(db, selection.projectId, sheetDates);
-    const labourHours = [...sheets.values()].reduce(
-      (sum, sheet) => sum + sheet.totals.labourHours,
-      0,
-    );
-    return { summary, outline, labourHours, company: await selectCompanyProfile(db) };
+    const earlierDefects = choices.includeEarlierDefects
+      ? await selectEntryViews(db, {
+          where: matchEarlierDefects(selection),
+          orderBy: [asc(entries.recordedAt)],
+          limit: summary.earlierDefectCount,
+        })
+      : [];
+    return { summary, outline, sheets, earlierDefects, company: await selectCompanyProfile(db) };
   });
   if (!project || outline.length === 0) throw new ReportGenerationError({ kind: 'no_entries' });
 
@@ -81,7 +98,8 @@ export async function prepareReport(
     entryNumbers: new Map(
       listOutlineEntries(outline).map((entry) => [entry.id, entry.entryNumber]),
     ),
-    labourHours,
+    earlierDefects,
+    ...sumLabourHours([...sheets.values()]),
     omittedEntryCount: summary.omittedEntryCount,
   };
 }

@@ -62,9 +62,18 @@ async function renderBackPages(
   job: VolumeJob,
 ): Promise<Html[]> {
   const outline = listOutlineEntries(job.chunks.flat()).filter(isOpenDefect);
-  if (outline.length === 0) return [];
-  const defects = await store.read((db) => selectNumberedEntries(db, outline));
-  return [renderDefectTable(content, defects, job.volumeCount)];
+  const labels = content.locale.labels.defectTable;
+  const pages: Html[] = [];
+  if (outline.length > 0) {
+    const defects = await store.read((db) => selectNumberedEntries(db, outline));
+    const scope = job.volumeCount > 1 ? labels.volumeScope : labels.reportScope;
+    pages.push(renderDefectTable(content, defects, { title: labels.title, scope }));
+  }
+  if (content.earlierDefects.length > 0 && job.volumeNumber === job.volumeCount) {
+    const heading = { title: labels.earlierTitle, scope: labels.earlierScope };
+    pages.push(renderDefectTable(content, content.earlierDefects, heading));
+  }
+  return pages;
 }
 
 async function printPages(

@@ -16,6 +16,8 @@ const projectChoicesSchema = z.object({
   title: z.string().default(''),
   /** Covers sign-offs too. */
   includeDaySheets: z.boolean().default(true),
+  /** Lists the open defects from before the date range. */
+  includeEarlierDefects: z.boolean().default(false),
   includePhotos: z.boolean().default(true),
   includeGps: z.boolean().default(true),
   /** Null means the language of the transcripts. */

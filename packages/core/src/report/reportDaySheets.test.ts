@@ -61,6 +61,22 @@ describe('a day sheet', () => {
     );
   });
 
+  it('adds no hours worked to the cover on a day without work', async () => {
+    const phone = await openPhoneWithSheet();
+    const sunday = { ...phone.day, date: '2027-01-10' };
+    await createTestCrew(phone, sunday);
+    await updateDaySheet(phone.store, sunday, { isNoWorkDay: true });
+
+    expect((await readReport(phone)).pages[0].text).toContain('2 days 72 h worked');
+  });
+
+  it('makes the cover say when a crew has no hours', async () => {
+    const phone = await openPhoneWithSheet();
+    await createTestCrew(phone, phone.day, { company: 'Apex', hours: null });
+
+    expect((await readReport(phone)).pages[0].text).toContain('leave out crews whose hours');
+  });
+
   it('says so when the entries of its day are left out', async () => {
     const phone = await openPhoneWithSheet();
     await addEntry(phone);
@@ -93,6 +109,24 @@ describe('a sign-off', () => {
     expect((await readReport(phone)).text).toContain(
       '11 January 2027 Signed off by A. Inspector 11 Jan 2027, 10:42 · no changes since',
     );
+  });
+
+  it("is never on a page without its day's last entry", async () => {
+    const phone = await openReportPhone();
+    // Each day pushes its sign-off two lines further down, across the foot of the page.
+    for (let lineCount = 26; lineCount < 36; lineCount += 2) {
+      const date = `2027-03-${lineCount - 16}`;
+      await addEntry(phone, {
+        text: 'Filler\n'.repeat(lineCount),
+        recordedAt: `${date}T08:00:00.000Z`,
+      });
+      await addEntry(phone, { text: 'Gates locked.', recordedAt: `${date}T17:00:00.000Z` });
+      await signTestDay(phone, { projectId: phone.projectId, date });
+    }
+
+    const { text } = await readReport(phone, { selection: { toDate: '2027-03-31' } });
+
+    expect(text.match(/Gates locked.*Signed off/g)).toHaveLength(5);
   });
 
   it('says when it was made with a typed name', async () => {
@@ -134,7 +168,7 @@ describe('a sign-off', () => {
     await updateEntryDetails(phone.store, entryId, { defectClosedAt: '2027-01-11T15:00:00.000Z' });
 
     expect((await readReport(phone)).text).toMatch(
-      /no changes since Later updates.*Defect closed · No. 1/,
+      /no changes since Defect closed after signing: No. 1/,
     );
   });
 });

@@ -15,7 +15,7 @@ describe("an entry's details", () => {
 
     const { pages } = await readReport(phone);
 
-    expect(pages[1].text).toMatch(/Delay · 1 h 30 min.*Cause Late pump/);
+    expect(pages[1].text).toMatch(/Delay · 1 h 30 min.*Cause: Late pump/);
   });
 
   it("include a defect's status, company and due date", async () => {
@@ -25,7 +25,7 @@ describe("an entry's details", () => {
     const { pages } = await readReport(phone);
 
     expect(pages[1].text).toMatch(
-      /Defect · Overdue.*Responsible Apex Scaffolding · Due 10 Jan 2027/,
+      /Defect · Overdue.*Responsible: Apex Scaffolding · Due: 10 Jan 2027/,
     );
   });
 
@@ -87,7 +87,7 @@ describe("an entry's details", () => {
       selection: { excludedCategories: ['uncategorized'] },
     });
 
-    expect(whole.text).toContain('Closed 15:00 · After the repair No. 2');
+    expect(whole.text).toContain('Closed: 15:00 · After the repair: No. 2');
     expect(partial.text).not.toContain('After the repair');
   });
 });
@@ -107,7 +107,7 @@ describe('the entry that shows a repair', () => {
   it('names the defect and refers to its entry', async () => {
     const { text } = await readReport(await openPhoneWithRepair(12));
 
-    expect(text).toMatch(/No\. 2 Repair of defect 12.*Before the repair No\. 1 · Toe board/);
+    expect(text).toMatch(/No\. 2 Repair of defect 12.*Before the repair: No\. 1 · Toe board/);
   });
 
   it('gives only the number of a defect that is not in the report', async () => {
@@ -147,6 +147,19 @@ describe('the summaries', () => {
     const [, table] = (await readReport(phone)).text.split('Open defects');
 
     expect(table.match(/Undated|Later|Sooner|Repaired/g)).toEqual(['Sooner', 'Later', 'Undated']);
+  });
+
+  it('list and count the open defects from before the range, when that is chosen', async () => {
+    const phone = await openReportPhone();
+    const earlierDefect = { ...DEFECT, recordedAt: '2027-01-04T08:00:00.000Z' };
+    await addEntry(phone);
+    await addEntry(phone, { ...earlierDefect, title: 'Loose rail' });
+    await addEntry(phone, { ...earlierDefect, title: 'Repaired', defectClosedAt: CLOSED_AT });
+
+    const { pages, text } = await readReport(phone, { includeEarlierDefects: true });
+
+    expect(pages[0].text).toContain('1 open defect');
+    expect(text.match(/Loose rail|Repaired/g)).toEqual(['Loose rail']);
   });
 
   it('take nothing from an excluded category or from outside the range', async () => {

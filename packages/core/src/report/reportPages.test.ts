@@ -193,6 +193,6 @@ describe('text', () => {
 
     const { text } = await readReport(phone, { selection: { toDate: '2027-03-31' } });
 
-    expect(text.match(/09:00 No. \d+ Walk-round The concrete/g)).toHaveLength(10);
+    expect(text.match(/09:00 No. \d+ \d+ Mar Walk-round The concrete/g)).toHaveLength(10);
   });
 });

@@ -1,5 +1,5 @@
 import { categorySchema, type Entry } from '@sitelog/protocol';
-import { and, between, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '../database/database';
@@ -62,6 +62,16 @@ export function toggleEntry(
 
 export function matchRange({ projectId, fromDate, toDate }: ReportRange): SQL | undefined {
   return and(eq(entries.projectId, projectId), between(entries.localDate, fromDate, toDate));
+}
+
+/** Matches the defects that were raised before the range and are still open. */
+export function matchEarlierDefects({ projectId, fromDate }: ReportRange): SQL | undefined {
+  return and(
+    eq(entries.projectId, projectId),
+    eq(entries.category, 'defect'),
+    isNull(entries.defectClosedAt),
+    lt(entries.localDate, fromDate),
+  );
 }
 
 export function matchCategories({ excludedCategories = [] }: ReportSelection): SQL {

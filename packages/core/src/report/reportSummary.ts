@@ -5,6 +5,7 @@ import { entries, localFiles, mediaFiles, photos, transcripts } from '../databas
 import type { Store } from '../database/store';
 import { REPORT_LANGUAGES, reportLanguageSchema, type ReportLanguage } from './labels';
 import {
+  matchEarlierDefects,
   matchRange,
   matchSelection,
   selectIncludedSheetDates,
@@ -18,6 +19,8 @@ export interface ReportSummary {
   omittedEntryCount: number;
   /** Selected days that have a day sheet or a sign-off. */
   sheetCount: number;
+  /** Open defects from before the date range. */
+  earlierDefectCount: number;
   pendingTranscriptCount: number;
   photoCount: number;
   photoBytes: number;
@@ -62,6 +65,7 @@ export async function selectReportSummary(
     entryCount,
     omittedEntryCount: (await db.$count(entries, matchRange(selection))) - entryCount,
     sheetCount: (await selectIncludedSheetDates(db, selection)).length,
+    earlierDefectCount: await db.$count(entries, matchEarlierDefects(selection)),
     pendingTranscriptCount: await db.$count(
       transcripts,
       and(

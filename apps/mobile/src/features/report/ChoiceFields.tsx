@@ -1,7 +1,8 @@
-import type { ReportChoices } from '@sitelog/core';
+import type { ReportChoices, ReportSummary } from '@sitelog/core';
 import { AUDIO_LINK_LIFETIME_DAYS, MAX_LINE_LENGTH } from '@sitelog/protocol';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Flag from 'lucide-react-native/icons/flag';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -48,10 +49,11 @@ export function CoverFields({
 
 export function IncludeSwitches({
   choices,
-  sheetCount,
+  summary,
   onChange,
-}: ChoiceFieldsProps & { sheetCount: number }): ReactNode {
+}: ChoiceFieldsProps & { summary: ReportSummary | undefined }): ReactNode {
   const { t } = useTranslation();
+  const { sheetCount = 0, earlierDefectCount = 0 } = summary ?? {};
   const audioLinksHint = t('report.include.audioLinksHint', { dayCount: AUDIO_LINK_LIFETIME_DAYS });
   return (
     <ListGroup title={t('report.include.heading')}>
@@ -62,6 +64,15 @@ export function IncludeSwitches({
         isOn={choices.includeDaySheets}
         onChange={(includeDaySheets) => onChange({ includeDaySheets })}
       />
+      {earlierDefectCount > 0 && (
+        <SwitchRow
+          icon={Flag}
+          title={t('report.include.earlierDefects')}
+          subtitle={t('report.include.earlierDefectCount', { count: earlierDefectCount })}
+          isOn={choices.includeEarlierDefects}
+          onChange={(includeEarlierDefects) => onChange({ includeEarlierDefects })}
+        />
+      )}
       <SwitchRow
         icon={Image}
         title={t('report.include.photos')}

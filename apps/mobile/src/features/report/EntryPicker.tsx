@@ -11,10 +11,10 @@ import {
 } from '@sitelog/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { ModalWindow } from '../../ui/ModalWindow';
 import { BottomBar, Screen } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
 import { ScreenList } from '../../ui/ScreenList';
@@ -86,12 +86,7 @@ export function EntryPicker({
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('report.entries.title')}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={t('report.entries.title')} onRequestClose={onClose}>
       <Screen>
         <ScreenHeader exit="close" onExit={onClose}>
           <Chip
@@ -111,6 +106,6 @@ export function EntryPicker({
           <Button label={t('common.done')} onPress={onClose} />
         </BottomBar>
       </Screen>
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -1,5 +1,5 @@
 import { createTestCrew } from '@sitelog/core/test/dayFactories';
-import { createTestProject } from '@sitelog/core/test/factories';
+import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
@@ -72,6 +72,26 @@ it('leaves out the sheet of a day that is unticked', async () => {
 
   expect(await screen.findByText('Choose at least one entry or day sheet.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
+});
+
+async function seedDiaryWithEarlierDefect(account) {
+  const projectId = await seedDiary(account);
+  const defect = {
+    category: 'defect',
+    title: 'Loose rail',
+    recordedAt: '2027-01-04T08:00:00.000Z',
+  };
+  await createTestEntry(account, projectId, defect);
+  return projectId;
+}
+
+it('lists earlier open defects when their switch is turned on', async () => {
+  const app = await renderBuilder({ seed: seedDiaryWithEarlierDefect });
+
+  await pressControl(/^Earlier open defects/, 'switch');
+  await pressControl('Generate');
+
+  expect((await readPreview(app)).text).toMatch(/Earlier defects still open.*Loose rail/);
 });
 
 it('takes its first day from the date picker', async () => {

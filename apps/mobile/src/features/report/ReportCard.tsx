@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsCompactWidth } from '../../ui/useIsCompactWidth';
 import { AudioLinkTag } from './AudioLinkTag';
 import { useSendReportMutation } from './queries';
 import { CoverThumbnail } from './ReportIllustration';
@@ -20,6 +21,7 @@ import { ReportMenu } from './ReportMenu';
 export function ReportCard({ report }: { report: ReportView }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   const { locale, formatSize, formatDateTime } = useFormatters();
   const sending = useSendReportMutation(report);
   const volumeCount = report.fileIds.length;
@@ -50,7 +52,7 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
           onPress={() => router.navigate(`/reports/${report.id}`)}
           style={styles.summary}
         >
-          <CoverThumbnail />
+          {!isCompactWidth && <CoverThumbnail />}
           <View style={styles.texts}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {report.title}
@@ -82,11 +84,10 @@ const useStyles = createStyles((colors) => ({
   card: {
     gap: SPACING.md,
     padding: SPACING.lg,
-    paddingEnd: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginEnd: -SPACING.md },
   summary: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
 }));

@@ -74,11 +74,7 @@ export function ReportForm({ initialSelection, initialChoices }: ReportFormProps
           defaultTitle={getDefaultReportTitle(language, selection)}
           onChange={changeChoices}
         />
-        <IncludeSwitches
-          choices={choices}
-          sheetCount={summary?.sheetCount ?? 0}
-          onChange={changeChoices}
-        />
+        <IncludeSwitches choices={choices} summary={summary} onChange={changeChoices} />
         <ReportLanguageField
           choice={choices.language}
           language={language}

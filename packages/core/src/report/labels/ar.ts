@@ -45,6 +45,7 @@ function isolateText(text: string): string {
 export const ar: ReportLabels = {
   defaultLocale: 'ar',
   direction: 'rtl',
+  colon: ':',
   dailyTitle: 'تقرير الموقع اليومي',
   periodTitle: 'تقرير الموقع',
   reference: (code) => `التقرير ${isolateText(code)}`,
@@ -94,6 +95,7 @@ export const ar: ReportLabels = {
   },
   ofDelay: 'من التأخير',
   hoursWorked: 'من العمل',
+  unrecordedHours: 'لا تشمل ساعات العمل الفرق التي لم تُسجَّل ساعاتها.',
   hours: (hours) => `${hours} س`,
   minutes: (minutes) => `${minutes} د`,
   delayCause: 'السبب',
@@ -112,6 +114,8 @@ export const ar: ReportLabels = {
     title: 'العيوب المفتوحة',
     reportScope: 'العيوب الواردة في قيود هذا التقرير والتي كانت مفتوحة عند إصداره.',
     volumeScope: 'العيوب الواردة في قيود هذا الجزء والتي كانت مفتوحة عند إصداره.',
+    earlierTitle: 'عيوب سابقة ما زالت مفتوحة',
+    earlierScope: 'العيوب المسجلة قبل هذه الفترة والتي كانت مفتوحة عند إصدار التقرير.',
     description: 'الوصف',
     siteLocation: 'المكان',
     entry: 'القيد',
@@ -139,7 +143,6 @@ export const ar: ReportLabels = {
     changesTitle: 'تغييرات لاحقة لا يشملها التوقيع',
     omittedChanges: { other: 'عدد التغييرات في قيود خارج هذا التقرير: {count}' },
     recordedAt: (time) => `سُجّل الساعة ${time}`,
-    followUpsTitle: 'تحديثات لاحقة لا تغيّر ما تم التوقيع عليه',
     earlier: 'الاعتمادات السابقة',
     changes: {
       entry: { added: 'أُضيف قيد', edited: 'عُدّل قيد', deleted: 'حُذف قيد' },
@@ -151,7 +154,7 @@ export const ar: ReportLabels = {
         deleted: 'مُسح الكشف اليومي',
       },
     },
-    followUps: { transcribed: 'وصل النص', defectClosed: 'أُغلق عيب' },
+    followUps: { transcribed: 'فُرّغ بعد التوقيع', defectClosed: 'أُغلق العيب بعد التوقيع' },
   },
   categories: {
     progress: 'سير العمل',

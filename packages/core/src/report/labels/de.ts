@@ -40,6 +40,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 export const de: ReportLabels = {
   defaultLocale: 'de-DE',
   direction: 'ltr',
+  colon: ':',
   dailyTitle: 'Bautagesbericht',
   periodTitle: 'Baustellenbericht',
   reference: (code) => `Bericht ${code}`,
@@ -80,6 +81,7 @@ export const de: ReportLabels = {
   openDefects: { one: 'offener Mangel', other: 'offene Mängel' },
   ofDelay: 'Behinderung',
   hoursWorked: 'geleistet',
+  unrecordedHours: 'Kolonnen ohne erfasste Stunden fehlen in den geleisteten Stunden.',
   hours: (hours) => `${hours} Std.`,
   minutes: (minutes) => `${minutes} Min.`,
   delayCause: 'Ursache',
@@ -98,6 +100,8 @@ export const de: ReportLabels = {
     title: 'Offene Mängel',
     reportScope: 'Die Mängel aus den Einträgen dieses Berichts, die bei Ausstellung offen waren.',
     volumeScope: 'Die Mängel aus den Einträgen dieses Teils, die bei Ausstellung offen waren.',
+    earlierTitle: 'Frühere offene Mängel',
+    earlierScope: 'Die vor diesem Zeitraum erfassten Mängel, die bei Ausstellung offen waren.',
     description: 'Beschreibung',
     siteLocation: 'Ort',
     entry: 'Eintrag',
@@ -131,7 +135,6 @@ export const de: ReportLabels = {
       other: '{count} Änderungen an Einträgen außerhalb dieses Berichts',
     },
     recordedAt: (time) => `erfasst um ${time}`,
-    followUpsTitle: 'Spätere Ergänzungen, die das Unterschriebene nicht ändern',
     earlier: 'Frühere Freigaben',
     changes: {
       entry: {
@@ -155,7 +158,10 @@ export const de: ReportLabels = {
         deleted: 'Tagesblatt geleert',
       },
     },
-    followUps: { transcribed: 'Transkript eingegangen', defectClosed: 'Mangel behoben' },
+    followUps: {
+      transcribed: 'Nach der Unterschrift transkribiert',
+      defectClosed: 'Mangel nach der Unterschrift behoben',
+    },
   },
   categories: {
     progress: 'Fortschritt',

@@ -5,6 +5,7 @@ import type { ReportLabels } from './reportLabels';
 export const en: ReportLabels = {
   defaultLocale: 'en-GB',
   direction: 'ltr',
+  colon: ':',
   dailyTitle: 'Daily site report',
   periodTitle: 'Site report',
   reference: (code) => `Report ${code}`,
@@ -45,6 +46,7 @@ export const en: ReportLabels = {
   openDefects: { one: 'open defect', other: 'open defects' },
   ofDelay: 'of delay',
   hoursWorked: 'worked',
+  unrecordedHours: 'The hours worked leave out crews whose hours were not recorded.',
   hours: (hours) => `${hours} h`,
   minutes: (minutes) => `${minutes} min`,
   categories: {
@@ -73,6 +75,9 @@ export const en: ReportLabels = {
     title: 'Open defects',
     reportScope: 'The defects among this report’s entries that were open when it was issued.',
     volumeScope: 'The defects among this volume’s entries that were open when it was issued.',
+    earlierTitle: 'Earlier defects still open',
+    earlierScope:
+      'The defects raised before this period that were open when the report was issued.',
     description: 'Description',
     siteLocation: 'Location',
     entry: 'Entry',
@@ -120,8 +125,10 @@ export const en: ReportLabels = {
       other: '{count} changes to entries that are not in this report',
     },
     recordedAt: (time) => `recorded at ${time}`,
-    followUpsTitle: 'Later updates, which leave what was signed as it was',
-    followUps: { transcribed: 'Transcript arrived', defectClosed: 'Defect closed' },
+    followUps: {
+      transcribed: 'Transcribed after signing',
+      defectClosed: 'Defect closed after signing',
+    },
     earlier: 'Earlier sign-offs',
   },
 };

@@ -40,6 +40,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 export const es: ReportLabels = {
   defaultLocale: 'es-ES',
   direction: 'ltr',
+  colon: ':',
   dailyTitle: 'Parte diario de obra',
   periodTitle: 'Informe de obra',
   reference: (code) => `Informe ${code}`,
@@ -80,6 +81,7 @@ export const es: ReportLabels = {
   openDefects: { one: 'defecto abierto', other: 'defectos abiertos' },
   ofDelay: 'de retraso',
   hoursWorked: 'de trabajo',
+  unrecordedHours: 'Las horas de trabajo no incluyen las cuadrillas sin horas registradas.',
   hours: (hours) => `${hours} h`,
   minutes: (minutes) => `${minutes} min`,
   categories: {
@@ -108,6 +110,9 @@ export const es: ReportLabels = {
     title: 'Defectos abiertos',
     reportScope: 'Los defectos de los registros de este informe que seguían abiertos al emitirlo.',
     volumeScope: 'Los defectos de los registros de este volumen que seguían abiertos al emitirlo.',
+    earlierTitle: 'Defectos anteriores aún abiertos',
+    earlierScope:
+      'Los defectos anteriores a este periodo que seguían abiertos al emitir el informe.',
     description: 'Descripción',
     siteLocation: 'Ubicación',
     entry: 'Registro',
@@ -169,8 +174,10 @@ export const es: ReportLabels = {
       other: '{count} cambios en registros que no figuran en este informe',
     },
     recordedAt: (time) => `hora del registro: ${time}`,
-    followUpsTitle: 'Novedades posteriores, que no alteran lo firmado',
-    followUps: { transcribed: 'Transcripción recibida', defectClosed: 'Defecto cerrado' },
+    followUps: {
+      transcribed: 'Transcrito después de la firma',
+      defectClosed: 'Defecto cerrado después de la firma',
+    },
     earlier: 'Firmas anteriores',
   },
 };

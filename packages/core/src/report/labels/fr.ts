@@ -40,6 +40,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 export const fr: ReportLabels = {
   defaultLocale: 'fr-FR',
   direction: 'ltr',
+  colon: '\u00a0:',
   dailyTitle: 'Rapport journalier de chantier',
   periodTitle: 'Rapport de chantier',
   reference: (code) => `Rapport ${code}`,
@@ -81,6 +82,8 @@ export const fr: ReportLabels = {
   openDefects: { one: 'réserve ouverte', other: 'réserves ouvertes' },
   ofDelay: 'de retard',
   hoursWorked: 'de travail',
+  unrecordedHours:
+    'Les heures de travail excluent les équipes dont les heures n’ont pas été saisies.',
   hours: (hours) => `${hours} h`,
   minutes: (minutes) => `${minutes} min`,
   delayCause: 'Cause',
@@ -99,6 +102,9 @@ export const fr: ReportLabels = {
     title: 'Réserves ouvertes',
     reportScope: 'Les réserves des entrées de ce rapport encore ouvertes à son émission.',
     volumeScope: 'Les réserves des entrées de ce volume encore ouvertes à son émission.',
+    earlierTitle: 'Réserves antérieures encore ouvertes',
+    earlierScope:
+      'Les réserves antérieures à cette période encore ouvertes à l’émission du rapport.',
     description: 'Description',
     siteLocation: 'Emplacement',
     entry: 'Entrée',
@@ -132,7 +138,6 @@ export const fr: ReportLabels = {
       other: '{count} modifications d’entrées absentes de ce rapport',
     },
     recordedAt: (time) => `saisie à ${time}`,
-    followUpsTitle: 'Mises à jour ultérieures, sans effet sur ce qui a été signé',
     earlier: 'Visas précédents',
     changes: {
       entry: { added: 'Entrée ajoutée', edited: 'Entrée modifiée', deleted: 'Entrée supprimée' },
@@ -148,7 +153,10 @@ export const fr: ReportLabels = {
         deleted: 'Fiche du jour vidée',
       },
     },
-    followUps: { transcribed: 'Transcription reçue', defectClosed: 'Réserve levée' },
+    followUps: {
+      transcribed: 'Transcrit après la signature',
+      defectClosed: 'Réserve levée après la signature',
+    },
   },
   categories: {
     progress: 'Avancement',

@@ -40,6 +40,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 export const pl: ReportLabels = {
   defaultLocale: 'pl-PL',
   direction: 'ltr',
+  colon: ':',
   dailyTitle: 'Raport dzienny z budowy',
   periodTitle: 'Raport z budowy',
   reference: (code) => `Raport ${code}`,
@@ -92,6 +93,7 @@ export const pl: ReportLabels = {
   },
   ofDelay: 'przestoju',
   hoursWorked: 'pracy',
+  unrecordedHours: 'Godziny pracy nie obejmują brygad bez zapisanych godzin.',
   hours: (hours) => `${hours} godz.`,
   minutes: (minutes) => `${minutes} min`,
   delayCause: 'Przyczyna',
@@ -110,6 +112,8 @@ export const pl: ReportLabels = {
     title: 'Otwarte usterki',
     reportScope: 'Usterki z wpisów tego raportu, otwarte w chwili jego wydania.',
     volumeScope: 'Usterki z wpisów tej części, otwarte w chwili jej wydania.',
+    earlierTitle: 'Wcześniejsze otwarte usterki',
+    earlierScope: 'Usterki zgłoszone przed tym okresem, otwarte w chwili wydania raportu.',
     description: 'Opis',
     siteLocation: 'Miejsce',
     entry: 'Wpis',
@@ -147,7 +151,6 @@ export const pl: ReportLabels = {
       other: '{count} zmiany we wpisach spoza tego raportu',
     },
     recordedAt: (time) => `zapisany o ${time}`,
-    followUpsTitle: 'Późniejsze aktualizacje, które nie zmieniają podpisanej treści',
     earlier: 'Wcześniejsze zatwierdzenia',
     changes: {
       entry: { added: 'Dodano wpis', edited: 'Zmieniono wpis', deleted: 'Usunięto wpis' },
@@ -159,7 +162,10 @@ export const pl: ReportLabels = {
         deleted: 'Wyczyszczono kartę dnia',
       },
     },
-    followUps: { transcribed: 'Dotarła transkrypcja', defectClosed: 'Zamknięto usterkę' },
+    followUps: {
+      transcribed: 'Transkrypcja po podpisaniu',
+      defectClosed: 'Usterka zamknięta po podpisaniu',
+    },
   },
   categories: {
     progress: 'Postęp',

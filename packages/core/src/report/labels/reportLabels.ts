@@ -11,6 +11,8 @@ export interface ReportLabels {
   /** Formats dates and numbers when the phone has no regional variant of this language. */
   defaultLocale: string;
   direction: 'ltr' | 'rtl';
+  /** Follows the name of a field. French puts a space before it. */
+  colon: string;
   dailyTitle: string;
   periodTitle: string;
   reference(code: string): string;
@@ -52,6 +54,7 @@ export interface ReportLabels {
   ofDelay: string;
   /** Under the sum of people times hours on the cover. */
   hoursWorked: string;
+  unrecordedHours: string;
   hours(hours: string): string;
   minutes(minutes: string): string;
   categories: Record<Category, string>;
@@ -73,6 +76,8 @@ export interface ReportLabels {
     title: string;
     reportScope: string;
     volumeScope: string;
+    earlierTitle: string;
+    earlierScope: string;
     description: string;
     siteLocation: string;
     entry: string;
@@ -104,7 +109,7 @@ export interface ReportLabels {
     omittedChanges: PluralForms;
     /** Identifies a deleted entry. */
     recordedAt(time: string): string;
-    followUpsTitle: string;
+    /** Each precedes a list of entry numbers. */
     followUps: Record<DayFollowUp['type'], string>;
     earlier: string;
   };

@@ -2,11 +2,8 @@ import type { Category, Entry } from '@sitelog/protocol';
 
 import { getDefectStatus } from '../../defects/defectStatus';
 import type { EntryView } from '../../entries';
-import { formatLocalDate } from '../../time/localTime';
 import type { ReportLabels } from '../labels/reportLabels';
-import { SHORT_DATE_FORMAT } from '../reportLocale';
-import { formatEntryTime } from './entryTime';
-import { html, joinParts, renderIsolated, renderParts, type Html } from './html';
+import { html, joinParts, type Html } from './html';
 import type { ReportContent } from './reportContent';
 
 interface TagStyle {
@@ -65,46 +62,4 @@ export function renderRepairTag(labels: ReportLabels, { repairedDefect }: EntryV
   const { numberedRepair, unnumberedRepair } = labels.defect;
   const label = defectNumber === null ? unnumberedRepair : numberedRepair(defectNumber);
   return renderTag(CLOSED_DEFECT_STYLE, label);
-}
-
-function renderField(label: string, value: string | null): Html | null {
-  return value ? html`<b>${label}</b> ${renderIsolated(value)}` : null;
-}
-
-function renderDefectFields({ locale, entryNumbers }: ReportContent, entry: Entry): Html | null {
-  const { labels, tag } = locale;
-  const { defectDueDate, defectClosedAt, defectClosingEntryId } = entry;
-  const repairNumber =
-    defectClosedAt && defectClosingEntryId && entryNumbers.get(defectClosingEntryId);
-  return renderParts([
-    renderField(labels.defect.company, entry.defectCompany),
-    renderField(
-      labels.defect.dueDate,
-      defectDueDate && formatLocalDate(defectDueDate, tag, SHORT_DATE_FORMAT),
-    ),
-    renderField(
-      labels.defect.closedAt,
-      defectClosedAt && formatEntryTime(entry, defectClosedAt, tag),
-    ),
-    renderField(labels.defect.repairEntry, repairNumber ? labels.entryNumber(repairNumber) : null),
-  ]);
-}
-
-/** The defect's title is printed only when its entry is in the report. */
-export function renderRepairFields(
-  { locale: { labels }, entryNumbers }: ReportContent,
-  { repairedDefect }: EntryView,
-): Html | null {
-  const entryNumber = repairedDefect && entryNumbers.get(repairedDefect.id);
-  if (!entryNumber) return null;
-  const field = renderField(labels.defect.defectEntry, labels.entryNumber(entryNumber));
-  return html`<p class="entry-fields">${renderParts([field, repairedDefect.title])}</p>`;
-}
-
-/** An entry keeps the fields of its former categories, which must not be printed. */
-export function renderCategoryFields(content: ReportContent, entry: Entry): Html | null {
-  const fields =
-    (entry.category === 'defect' && renderDefectFields(content, entry)) ||
-    (entry.category === 'delay' && renderField(content.locale.labels.delayCause, entry.delayCause));
-  return fields ? html`<p class="entry-fields">${fields}</p>` : null;
 }

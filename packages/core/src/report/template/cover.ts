@@ -63,12 +63,22 @@ function renderDetails(content: ReportContent, volume: VolumeContent): Html {
   return html`<dl>${rows}</dl>`;
 }
 
+function renderOmissions(content: ReportContent): Html[] {
+  const { locale, omittedEntryCount, labourHours, hasUnrecordedHours } = content;
+  return [
+    labourHours > 0 && hasUnrecordedHours && locale.labels.unrecordedHours,
+    omittedEntryCount > 0 && locale.selectPlural(locale.labels.omittedEntries, omittedEntryCount),
+  ]
+    .filter(Boolean)
+    .map((sentence) => html`<p class="cover-omission">${sentence}</p>`);
+}
+
 export function renderCover(
   content: ReportContent,
   volume: VolumeContent,
   photoSource: string | null,
 ): Html {
-  const { report, project, locale, omittedEntryCount } = content;
+  const { report, project, locale } = content;
   const texts = [
     content.company.name,
     report.title,
@@ -90,7 +100,6 @@ export function renderCover(
     <h1>${renderIsolated(report.title)}</h1>
     <p class="cover-project">${renderIsolated(project.name)}</p>
     ${photoSource && html`<img class="cover-photo" src="${photoSource}" />`}
-    ${renderDetails(content, volume)} ${renderFigures(content)}
-    ${omittedEntryCount > 0 && html`<p class="cover-omission">${locale.selectPlural(locale.labels.omittedEntries, omittedEntryCount)}</p>`}
+    ${renderDetails(content, volume)} ${renderFigures(content)} ${renderOmissions(content)}
   </section>`;
 }

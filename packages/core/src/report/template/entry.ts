@@ -3,12 +3,8 @@ import { AUDIO_LINK_LIFETIME_DAYS, getAudioLinkPath } from '@sitelog/protocol';
 import { formatCoordinates, type EntryView } from '../../entries';
 import { addDays, formatDuration, formatLocalDate, formatTime } from '../../time/localTime';
 import { formatUtcOffset, LONG_DATE_FORMAT, type ReportLocale } from '../reportLocale';
-import {
-  renderCategoryFields,
-  renderCategoryTag,
-  renderRepairFields,
-  renderRepairTag,
-} from './category';
+import { renderCategoryTag, renderRepairTag } from './category';
+import { renderEntryFields, renderRepairFields } from './entryFields';
 import { formatEntryTime } from './entryTime';
 import { html, renderIsolated, renderParts, type Html } from './html';
 import { renderPhotoRows } from './photos';
@@ -35,7 +31,6 @@ function describePhotoRemoval({ labels, tag }: ReportLocale, entry: EntryView): 
 
 function renderFacts({ report, locale }: ReportContent, entry: EntryView): Html | null {
   const facts = renderParts([
-    entry.siteLocation,
     report.includeGps && describeLocation(locale, entry),
     describeEditing(locale, entry),
     report.includePhotos && describePhotoRemoval(locale, entry),
@@ -57,11 +52,18 @@ function renderAudioLink(content: ReportContent, entry: EntryView): Html | null 
   return html`<p class="audio-link note keep">${label} <a dir="ltr" href="${url}">${url}</a></p>`;
 }
 
-function renderTime(locale: ReportLocale, entry: NumberedEntry, showsUtcOffset: boolean): Html {
+/** In a report of several days it has the date too, because a page can start in the middle of one. */
+function renderTime(
+  { locale, days }: ReportContent,
+  entry: NumberedEntry,
+  showsUtcOffset: boolean,
+): Html {
+  const date = formatLocalDate(entry.localDate, locale.tag, { day: 'numeric', month: 'short' });
   return html`<div class="entry-time">
     <b>${formatTime(entry.recordedAt, entry.tzOffsetMin, locale.tag)}</b>
     ${showsUtcOffset && html`<p class="note">${formatUtcOffset(entry.tzOffsetMin)}</p>`}
     <p class="note">${locale.labels.entryNumber(entry.entryNumber)}</p>
+    ${days.size > 1 && html`<p class="note">${date}</p>`}
   </div>`;
 }
 
@@ -82,14 +84,14 @@ export function renderEntry(
   showsUtcOffset: boolean,
 ): Html {
   const { report, locale } = content;
-  const time = renderTime(locale, entry, showsUtcOffset);
+  const time = renderTime(content, entry, showsUtcOffset);
   const title = renderHeading(content, entry);
   const hasNothingToShow = !entry.transcript && !report.includePhotos;
   const text = [
     hasNothingToShow && html`<p class="transcript-status">${locale.labels.photosNotIncluded}</p>`,
     renderTranscript(locale.labels, entry),
     renderRepairFields(content, entry),
-    renderCategoryFields(content, entry),
+    renderEntryFields(content, entry),
     renderFacts(content, entry),
     renderAudioLink(content, entry),
   ];
@@ -107,11 +109,12 @@ export function renderEntry(
       <div class="entry-body">${text}${photoRows}</div>
     </article>`;
   }
+  // An empty block would let the page break before the day's sign-off, and leave it alone there.
   return html`<article class="entry">
     <div class="entry-start keep">
       ${time}
       <div class="entry-body">${title}${text}${photoRows.slice(0, 1)}</div>
     </div>
-    <div class="entry-body">${photoRows.slice(1)}</div>
+    ${photoRows.length > 1 && html`<div class="entry-body">${photoRows.slice(1)}</div>`}
   </article>`;
 }

@@ -14,7 +14,7 @@ function renderFigure(value: string, label: string): Html {
 }
 
 /** Sums the whole report on the cover of each volume, and leaves out a figure of zero. */
-export function renderFigures({ days, locale, labourHours }: ReportContent): Html {
+export function renderFigures({ days, locale, labourHours, earlierDefects }: ReportContent): Html {
   const { labels } = locale;
   const outline = [...days.values()];
   const entries = listOutlineEntries(outline);
@@ -26,14 +26,14 @@ export function renderFigures({ days, locale, labourHours }: ReportContent): Htm
 
   const siteFigures = [
     labourHours > 0 && renderFigure(locale.formatHours(labourHours), labels.hoursWorked),
-    renderCount(entries.filter(isOpenDefect).length, labels.openDefects),
+    renderCount(entries.filter(isOpenDefect).length + earlierDefects.length, labels.openDefects),
     delayMin > 0 && renderFigure(locale.formatDelay(delayMin), labels.ofDelay),
   ].filter(Boolean);
   const entryFigure = renderCount(entries.length, labels.entries);
   const photoFigure = renderCount(listOutlinePhotos(outline).length, labels.photos);
   const allFigures = [
     entryFigure,
-    renderCount(days.size, labels.days),
+    days.size > 1 && renderCount(days.size, labels.days),
     photoFigure,
     renderCount(clipCount, labels.recordings),
     ...siteFigures,

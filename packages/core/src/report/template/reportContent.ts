@@ -19,7 +19,11 @@ export interface ReportContent {
   days: Map<string, OutlineDay>;
   /** By entry id. An entry that is not in the report is absent. */
   entryNumbers: Map<string, number>;
+  /** Empty unless the user has chosen to list them. */
+  earlierDefects: EntryView[];
   labourHours: number;
+  /** Whether `labourHours` lacks a crew that has no hours. */
+  hasUnrecordedHours: boolean;
   omittedEntryCount: number;
 }
 

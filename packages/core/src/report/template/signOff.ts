@@ -4,7 +4,7 @@ import { isDrawnSignature, type DayItemLabel, type SignOffView } from '../../sig
 import { formatTime } from '../../time/localTime';
 import type { ReportLocale } from '../reportLocale';
 import { formatDateTime, formatDayTitle } from './entryTime';
-import { html, renderParts, type Html, type HtmlValue } from './html';
+import { html, joinParts, renderParts, type Html, type HtmlValue } from './html';
 import type { ReportContent } from './reportContent';
 
 function renderSignature({ labels }: ReportLocale, { signature }: SignOff): Html {
@@ -50,16 +50,29 @@ function listChanges(content: ReportContent, { changes }: SignOffView): HtmlValu
   ];
 }
 
+/** These leave what was signed as it was, so they are notes and not changes. */
+function renderFollowUps({ locale, entryNumbers }: ReportContent, view: SignOffView): HtmlValue {
+  const { labels } = locale;
+  return Object.entries(labels.signOff.followUps).map(([type, label]) => {
+    const entryNames = view.followUps
+      .filter((followUp) => followUp.type === type)
+      .flatMap(({ id }) => entryNumbers.get(id) ?? [])
+      .sort((a, b) => a - b)
+      .map(labels.entryNumber);
+    return (
+      entryNames.length > 0 &&
+      html`<p class="sign-off-follow-up note">${label}${labels.colon} ${joinParts(entryNames)}</p>`
+    );
+  });
+}
+
 /** Names its day, because it can be alone on a page and can have been signed on a later day. */
 export function renderSignOff(content: ReportContent, view: SignOffView): Html {
-  const { locale, entryNumbers } = content;
+  const { locale } = content;
   const labels = locale.labels.signOff;
   const { current } = view;
   const formatSigningTime = ({ signedAt, tzOffsetMin }: SignOff): string =>
     formatDateTime(signedAt, tzOffsetMin, locale.tag);
-  const followUps = view.followUps
-    .filter(({ id }) => entryNumbers.has(id))
-    .map((followUp) => describeItem(content, labels.followUps[followUp.type], followUp));
   const earlier = view.earlier.map((signOff) =>
     renderParts([signOff.signerName, formatSigningTime(signOff)]),
   );
@@ -78,6 +91,6 @@ export function renderSignOff(content: ReportContent, view: SignOffView): Html {
     <div class="sign-off-changes">
       ${renderList(labels.changesTitle, listChanges(content, view))}
     </div>
-    ${renderList(labels.followUpsTitle, followUps)} ${renderList(labels.earlier, earlier)}
+    ${renderFollowUps(content, view)} ${renderList(labels.earlier, earlier)}
   </div>`;
 }

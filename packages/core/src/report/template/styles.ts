@@ -64,9 +64,10 @@ th { vertical-align: bottom; line-height: 1.2; }
 .figure + .figure { margin-inline-start: 14pt; }
 .figure b { display: block; white-space: nowrap; font-size: 22pt; line-height: 1.15; letter-spacing: -0.02em; color: #14171a; }
 .figure small { font-size: 12pt; letter-spacing: 0; }
+.cover-omission + .cover-omission { margin-top: 2pt; }
 .cover-omission { margin-top: 14pt; font-size: 9pt; color: #4c535a; }
 
-.day-heading { border-bottom: 2pt solid #14171a; padding-bottom: 5pt; }
+.day-heading { border-bottom: 2pt solid #14171a; padding-bottom: 5pt; page-break-after: avoid; }
 .day-heading h2 { font-size: 18pt; line-height: 1.25; letter-spacing: -0.02em; }
 .day-heading h2::first-letter, .sign-off-day::first-letter { text-transform: uppercase; }
 .day-heading p { flex: none; max-width: 42%; margin-inline-start: 12pt; font-size: 9pt; text-align: end; }
@@ -94,7 +95,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .entry-time b { display: block; font-size: 10.5pt; line-height: 14.5pt; white-space: nowrap; }
 .entry-time .note { line-height: 1.3; }
 .entry-body { margin-inline-start: 13%; }
-.entry-start.keep > .entry-body { min-height: 32pt; }
+.entry-start.keep > .entry-body { min-height: 38pt; }
 .entry h3 { font-size: 10.5pt; line-height: 14.5pt; margin-bottom: 2pt; }
 .entry-title { margin-inline-end: 3pt; }
 .tag { display: inline-block; padding: 0 5pt; border-radius: 4pt; font-size: 8.5pt; line-height: 14.5pt; white-space: nowrap; vertical-align: top; }
@@ -105,6 +106,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .tag-info { color: #16447e; background: #e2edfb; }
 .tag-neutral { color: #3a4046; background: #ecece8; }
 .entry-fields { margin-top: 4pt; font-size: 9pt; }
+.entry-fields > bdi { display: inline-block; max-width: 97%; vertical-align: top; }
 .entry-fields b { font-size: 8pt; color: #4c535a; }
 .entry-opening { padding-bottom: 60pt; margin-bottom: -60pt; }
 .paragraph + .paragraph { margin-top: 4pt; }
@@ -126,6 +128,7 @@ th { vertical-align: bottom; line-height: 1.2; }
 .sign-off-signer p { color: #4c535a; }
 .signature { flex: none; width: 108pt; height: 54pt; stroke-width: 7; }
 .sign-off-list { margin-top: 5pt; padding-inline-start: 7pt; border-inline-start: 1.5pt solid #c4c7ca; font-size: 9pt; }
+.sign-off-follow-up { margin-top: 3pt; }
 .sign-off-changes .sign-off-list { border-color: #ffd21f; }
 .sign-off-changes h4 { color: #654300; }
 
