@@ -1,41 +1,46 @@
 import type { Crew, Equipment } from '@sitelog/protocol';
-import { and, desc, eq, lt, not } from 'drizzle-orm';
+import { and, desc, eq, lt, not, notInArray } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
-import { crews, equipment } from '../database/schema';
+import { crews, daySheets, equipment } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
-import { foldText } from '../text/foldText';
 import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
 import { selectDaySheet } from './daySheetViews';
+import { getNameKey } from './rowNames';
 
 /** Copies of the crews and equipment that the target day lacks. */
 export interface CopySource {
-  /** The last day that has any crew or equipment. */
+  /** The last working day that has any crew or equipment. */
   date: string;
   crews: Crew[];
   equipment: Equipment[];
 }
 
 async function selectLastDate(db: Database, day: Day): Promise<string | undefined> {
+  const noWorkDates = db
+    .select({ date: daySheets.date })
+    .from(daySheets)
+    .where(and(eq(daySheets.projectId, day.projectId), eq(daySheets.isNoWorkDay, true)));
   const dates: string[] = [];
   for (const table of [crews, equipment]) {
     const [row] = await db
       .select({ date: table.date })
       .from(table)
       .where(
-        and(eq(table.projectId, day.projectId), lt(table.date, day.date), not(table.isRemoved)),
+        and(
+          eq(table.projectId, day.projectId),
+          lt(table.date, day.date),
+          not(table.isRemoved),
+          notInArray(table.date, noWorkDates),
+        ),
       )
       .orderBy(desc(table.date))
       .limit(1);
     if (row) dates.push(row.date);
   }
   return dates.sort().at(-1);
-}
-
-function getName(row: Crew | Equipment): string {
-  return foldText('company' in row ? `${row.company}\n${row.trade ?? ''}` : row.name);
 }
 
 /**
@@ -45,7 +50,7 @@ function getName(row: Crew | Equipment): string {
 function buildCopies<Row extends Crew | Equipment>(sourceRows: Row[], date: string): Row[] {
   const nameCounts = new Map<string, number>();
   return sourceRows.map((row) => {
-    const name = getName(row);
+    const name = getNameKey(row);
     const nameIndex = nameCounts.get(name) ?? 0;
     nameCounts.set(name, nameIndex + 1);
     return { ...row, date, id: deriveId('copy', row.projectId, date, name, String(nameIndex)) };
@@ -55,8 +60,8 @@ function buildCopies<Row extends Crew | Equipment>(sourceRows: Row[], date: stri
 /** Leaves out a row that was copied already, or was typed in by hand. */
 function filterMissing<Row extends Crew | Equipment>(copies: Row[], targetRows: Row[]): Row[] {
   const ids = new Set(targetRows.map((row) => row.id));
-  const names = new Set(targetRows.map(getName));
-  return copies.filter((row) => !ids.has(row.id) && !names.has(getName(row)));
+  const names = new Set(targetRows.map(getNameKey));
+  return copies.filter((row) => !ids.has(row.id) && !names.has(getNameKey(row)));
 }
 
 async function selectCopySource(db: Database, day: Day): Promise<CopySource | null> {

@@ -143,6 +143,15 @@ describe('copyLastDay', () => {
     expect((await getCopySource(store, monday)).date).toBe(friday.date);
   });
 
+  it('passes over a day without work, even if crews stood idle', async () => {
+    const { account, store, friday, monday, getDay } = await openProject();
+    await createTestCrew(account, friday);
+    await createTestCrew(account, getDay('2027-01-09'));
+    await updateDaySheet(store, getDay('2027-01-09'), { isNoWorkDay: true });
+
+    expect((await getCopySource(store, monday)).date).toBe(friday.date);
+  });
+
   it('has nothing to copy once the copy exists, even if it was renamed', async () => {
     const { account, store, friday, monday } = await openProject();
     await createTestCrew(account, friday);

@@ -5,7 +5,12 @@ import { crews, daySheets } from '../database/schema';
 import type { Store } from '../database/store';
 import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
-import { EMPTY_DAY_SHEET_FIELDS, getDaySheetId, type DaySheetFields } from './daySheetViews';
+import {
+  EMPTY_DAY_SHEET_FIELDS,
+  getDaySheetId,
+  selectDaySheet,
+  type DaySheetFields,
+} from './daySheetViews';
 
 export type CrewFields = Pick<Crew, 'company' | 'trade' | 'peopleCount' | 'hours'>;
 export type EquipmentFields = Pick<Equipment, 'name' | 'workingHours' | 'idleHours'>;
@@ -103,4 +108,18 @@ export async function updateEquipment(
   await store.write((transaction) =>
     applyChange(transaction, { name: 'updateEquipment', rowId: equipmentId, values: changes }),
   );
+}
+
+/** Removes all of the day's crews and equipment. */
+export function removeDayResources(store: Store, day: Day): Promise<void> {
+  return store.write(async (transaction) => {
+    const sheet = await selectDaySheet(transaction.db, day);
+    const values = { isRemoved: true };
+    for (const { id } of sheet.crews) {
+      await applyChange(transaction, { name: 'updateCrew', rowId: id, values });
+    }
+    for (const { id } of sheet.equipment) {
+      await applyChange(transaction, { name: 'updateEquipment', rowId: id, values });
+    }
+  });
 }

@@ -1,7 +1,7 @@
 import { useTestServer } from '@sitelog/server/test/testServer';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { copyLastDay, getDaySheet, updateCrew, updateDaySheet } from '.';
+import { copyLastDay, getDaySheet, getReplacedNote, updateCrew, updateDaySheet } from '.';
 import { createTestCrew, createTestEquipment, signTestDay } from '../../test/dayFactories';
 import { createTestEntry, createTestPhoto } from '../../test/factories';
 import { createPhonePair, syncInTurn } from '../../test/syncFixtures';
@@ -54,6 +54,41 @@ it('keeps the fields that two phones filled in offline', async () => {
 
   const sheet = await converge((store) => getDaySheet(store, monday));
   expect(sheet).toMatchObject({ weather: 'rain', temperatureC: -4.5, note: 'Road closed' });
+});
+
+describe('when two phones write the note offline', () => {
+  async function writeBothNotes(laterNote = 'Inspector on site') {
+    const { phone, otherPhone, monday, goOffline, converge } = await createPair();
+    goOffline();
+    await updateDaySheet(phone.store, monday, { note: 'Crane off hire' });
+    await updateDaySheet(otherPhone.store, monday, { note: laterNote });
+    phone.setOffline(false);
+    await phone.syncNow();
+    await converge((store) => getDaySheet(store, monday));
+    return { phone, otherPhone, monday };
+  }
+
+  it('gives the replaced note to the phone that wrote it, and only that one', async () => {
+    const { phone, otherPhone, monday } = await writeBothNotes();
+
+    expect(await getReplacedNote(phone.store, monday)).toBe('Crane off hire');
+    expect(await getReplacedNote(otherPhone.store, monday)).toBeNull();
+  });
+
+  it('does not count a note that the later one contains as replaced', async () => {
+    const { phone, monday } = await writeBothNotes('Crane off hire at noon');
+
+    expect(await getReplacedNote(phone.store, monday)).toBeNull();
+  });
+
+  it('forgets the replaced note when its phone clears the note', async () => {
+    const { phone, monday } = await writeBothNotes();
+    phone.setOffline(true);
+
+    await updateDaySheet(phone.store, monday, { note: null });
+
+    expect(await getReplacedNote(phone.store, monday)).toBeNull();
+  });
 });
 
 it('makes no duplicate, and loses no edit, when two phones copy the last day', async () => {

@@ -1,4 +1,10 @@
-import { addDays, formatLocalDate, type Day } from '@sitelog/core';
+import {
+  addDays,
+  findRepeatedCrew,
+  formatLocalDate,
+  type Day,
+  type DaySheetView,
+} from '@sitelog/core';
 import { MAX_CREW_SIZE, type Crew } from '@sitelog/protocol';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -76,24 +82,39 @@ function CrewRow({ crew, onPress }: { crew: Crew; onPress(): void }): ReactNode 
   );
 }
 
-export function CrewSection({ day, sheet, copySource }: Omit<DayPage, 'signOff'>): ReactNode {
+/** Returns the total hours, and whatever would make the totals mislead. */
+function useTotalsText({ crews, totals, isNoWorkDay }: DaySheetView): string {
   const { t } = useTranslation();
-  const { formatHours } = useDayFormatters();
+  const hours = useDayFormatters().formatHours(totals.labourHours);
+  const hasHours = totals.labourHours > 0;
+  const repeatedCrew = findRepeatedCrew(crews);
+  const lines = [
+    hasHours &&
+      t(isNoWorkDay ? 'daySheet.crews.idleHours' : 'daySheet.crews.labourHours', { hours }),
+    hasHours && crews.some((crew) => crew.hours === null) && t('daySheet.crews.missingHours'),
+    repeatedCrew && t('daySheet.crews.repeated', { company: repeatedCrew.company }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+type CrewSectionProps = Pick<DayPage, 'day' | 'sheet' | 'copySource'>;
+
+export function CrewSection({ day, sheet, copySource }: CrewSectionProps): ReactNode {
+  const { t } = useTranslation();
   const [form, setForm] = useState<{ crew: Crew | null } | null>(null);
-  const { peopleCount, labourHours } = sheet.totals;
-  const footer = t('daySheet.crews.labourHours', { hours: formatHours(labourHours) });
+  const totalsText = useTotalsText(sheet);
 
   return (
     <View>
       <View style={styles.heading}>
         <Text role="heading" variant="secondaryStrong" color="secondaryText">
           {sheet.crews.length > 0
-            ? t('daySheet.crews.titleWithCount', { total: peopleCount })
+            ? t('daySheet.crews.titleWithCount', { total: sheet.totals.peopleCount })
             : t('daySheet.crews.title')}
         </Text>
         {copySource && <CopyButton day={day} sourceDate={copySource.date} />}
       </View>
-      <ListGroup footer={labourHours > 0 ? footer : undefined}>
+      <ListGroup footer={totalsText || undefined}>
         {sheet.crews.map((crew) => (
           <CrewRow key={crew.id} crew={crew} onPress={() => setForm({ crew })} />
         ))}

@@ -11,8 +11,9 @@ import { SignOffStatus } from '../signOff/SignOffStatus';
 import { CrewSection } from './CrewSection';
 import { DayPager } from './DayPager';
 import { DayRoute, type DayContentProps } from './DayRoute';
-import { NoteSection, NoWorkSection } from './DayTextSections';
 import { EquipmentSection } from './EquipmentSection';
+import { NoteSection, ReplacedNoteNotice } from './NoteSection';
+import { IdleResourcesNotice, NoWorkSection } from './NoWorkSection';
 import { useDayFormatters } from './useDayFormatters';
 import { WeatherSection } from './WeatherSection';
 
@@ -22,12 +23,17 @@ const SIGN_OFF_LABEL_KEYS = {
   changed: 'signOff.review',
 } as const;
 
-function DaySheet({ project, day, sheet, copySource, signOff }: DayContentProps): ReactNode {
+function DaySheet({ project, ...page }: DayContentProps): ReactNode {
+  const { day, sheet, copySource, signOff } = page;
   const { t } = useTranslation();
   const { formatLongDate } = useDayFormatters();
   const signOffState = getSignOffState(signOff);
-  // Crews that stood idle on a day without work are evidence for a delay claim, so they stay.
-  const showsResources = !sheet.isNoWorkDay || sheet.crews.length + sheet.equipment.length > 0;
+  const hasResources = sheet.crews.length + sheet.equipment.length > 0;
+  const showsResources = !sheet.isNoWorkDay || hasResources;
+
+  function openSignOff(): void {
+    router.navigate(`/projects/${day.projectId}/days/${day.date}/sign`);
+  }
 
   return (
     <Screen>
@@ -39,9 +45,11 @@ function DaySheet({ project, day, sheet, copySource, signOff }: DayContentProps)
           title={formatLongDate(day.date)}
           subtitle={t('daySheet.subtitle', { project: project.name })}
         />
-        {signOff && <SignOffStatus signOff={signOff} />}
+        {signOff && <SignOffStatus signOff={signOff} onPress={openSignOff} />}
+        <ReplacedNoteNotice {...page} />
         <WeatherSection day={day} sheet={sheet} />
         <NoWorkSection day={day} sheet={sheet} />
+        {sheet.isNoWorkDay && hasResources && <IdleResourcesNotice day={day} />}
         {showsResources && <CrewSection day={day} sheet={sheet} copySource={copySource} />}
         {showsResources && <EquipmentSection day={day} sheet={sheet} />}
         <NoteSection day={day} sheet={sheet} />
@@ -51,7 +59,7 @@ function DaySheet({ project, day, sheet, copySource, signOff }: DayContentProps)
           label={t(SIGN_OFF_LABEL_KEYS[signOffState])}
           icon={Signature}
           variant={signOffState === 'signed' ? 'outline' : 'accent'}
-          onPress={() => router.navigate(`/projects/${day.projectId}/days/${day.date}/sign`)}
+          onPress={openSignOff}
         />
       </BottomBar>
     </Screen>

@@ -4,6 +4,7 @@ import { createTestEntry, createTestProject } from '@sitelog/core/test/factories
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../../../test/controls';
+import { changeOnOtherPhone } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
 
 const MONDAY = '2027-01-11';
@@ -220,4 +221,56 @@ describe('dates', () => {
 
     expect(await screen.findByText('This isn’t here')).toBeVisible();
   });
+});
+
+describe('totals', () => {
+  it.each([
+    ['Crews without hours are not in this total.', { company: 'Apex', hours: null }],
+    ['Harlow Concrete is listed more than once', {}],
+  ])('come with the remark “%s”', async (remark, secondCrew) => {
+    async function seedDays(account, { monday }) {
+      await createTestCrew(account, monday);
+      await createTestCrew(account, monday, secondCrew);
+    }
+
+    await openDaySheet({ seedDays });
+
+    expect(await screen.findByText(remark, { exact: false })).toBeOnTheScreen();
+  });
+
+  it('do not call the hours of a day without work worked', async () => {
+    await openDaySheet({ seedDays: seedMondayCrew });
+
+    await pressControl('No work today', 'switch');
+
+    expect(await screen.findByText('Hours on site without work: 72')).toBeOnTheScreen();
+  });
+});
+
+it('removes all crews and equipment of a day without work after a confirmation', async () => {
+  const app = await openDaySheet({ seedDays: seedMondayCrew });
+  await createTestEquipment(app, app.data);
+  await pressControl('No work today', 'switch');
+
+  await pressControl('Remove them all');
+  await pressControl('Remove');
+
+  await waitFor(async () =>
+    expect(await app.getSheet()).toMatchObject({ crews: [], equipment: [] }),
+  );
+});
+
+it('adds back a note that another phone replaced', async () => {
+  const writeNote = ({ store }, day, note) => updateDaySheet(store, day, { note });
+  const app = await openDaySheet({
+    seedDays: (account, { monday }) => writeNote(account, monday, 'Crane off hire'),
+    isSynced: true,
+  });
+  await changeOnOtherPhone(app.email, (account) => writeNote(account, app.data, 'Road closed'));
+  app.setAirplaneMode(false);
+
+  await pressControl('Add it back');
+
+  await waitFor(() => expect(screen.queryByText('Add it back')).toBeNull());
+  expect((await app.getSheet()).note).toBe('Road closed\n\nCrane off hire');
 });

@@ -7,8 +7,10 @@ import {
   getDaySheet,
   getDaySheetSuggestions,
   getDaySummary,
+  getReplacedNote,
   getSignOffView,
   pickChangedFields,
+  removeDayResources,
   updateCrew,
   updateDaySheet,
   updateEquipment,
@@ -37,6 +39,7 @@ export interface DayPage {
   sheet: DaySheetView;
   copySource: CopySource | null;
   signOff: SignOffView | null;
+  replacedNote: string | null;
 }
 
 /** Keeps the previous day's page until the next has loaded, so that paging does not flash. */
@@ -49,6 +52,7 @@ export function useDayPageQuery(day: Day): UseQueryResult<DayPage> {
       sheet: await getDaySheet(store, day),
       copySource: await getCopySource(store, day),
       signOff: await getSignOffView(store, day),
+      replacedNote: await getReplacedNote(store, day),
     }),
     placeholderData: keepPreviousData,
   });
@@ -89,6 +93,11 @@ export function useUpdateDayTextMutation(
 export function useCopyLastDayMutation(day: Day): UseMutationResult<void, Error, void> {
   const { store } = useAccount();
   return useMutation({ mutationFn: () => copyLastDay(store, day) });
+}
+
+export function useRemoveResourcesMutation(day: Day): UseMutationResult<void, Error, void> {
+  const { store } = useAccount();
+  return useMutation({ mutationFn: () => removeDayResources(store, day) });
 }
 
 export function useAdjustPeopleMutation(crewId: string): UseMutationResult<void, Error, number> {

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   buildSignaturePath,
   hasEnoughInk,
+  toLocalDate,
   TYPED_SIGNATURE,
   type SignOffPreview,
 } from '@sitelog/core';
@@ -23,6 +24,8 @@ import { FormField } from '../../ui/TextField';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import type { DayPage } from '../daySheet/queries';
+import { DraftNotice } from '../diary/DraftNotice';
+import { useDraftSummariesQuery } from '../diary/queries';
 import { DayContents } from './DayContents';
 import { useSignDayMutation } from './queries';
 import { SignaturePad, type StrokeStore } from './SignaturePad';
@@ -48,6 +51,10 @@ export function SignOffForm({ title, day, sheet, preview, onSigned }: SignOffFor
   const { isDirty, isSubmitted, isSubmitting } = formState;
   const discardDialog = useDiscardGuard(hasInk || isDirty);
 
+  const draft = useDraftSummariesQuery().data?.find(
+    ({ projectId, recordedAt, tzOffsetMin }) =>
+      projectId === day.projectId && toLocalDate(recordedAt, tzOffsetMin) === day.date,
+  );
   const isTooLarge = preview.itemCount > MAX_SIGNED_ITEM_COUNT;
   const isSignatureMissing = !isTyped && !hasInk;
   const padError = isSubmitted && isSignatureMissing ? t('signOff.form.signatureMissing') : '';
@@ -67,6 +74,7 @@ export function SignOffForm({ title, day, sheet, preview, onSigned }: SignOffFor
     <>
       <ScreenBody>
         {title}
+        {draft && <DraftNotice draft={draft} title={t('signOff.contents.draftTitle')} />}
         {isTooLarge && (
           <Notice
             tone="warning"

@@ -24,7 +24,7 @@ async function openSignOff({ isSigned = false } = {}) {
   });
   await pressControl(isSigned ? 'View sign-off' : 'Sign off the day');
   const { store } = app.getAccount();
-  return { store, ...app.data, getView: () => getSignOffView(store, app.data.day) };
+  return { app, store, ...app.data, getView: () => getSignOffView(store, app.data.day) };
 }
 
 /** Draws on a pad that is half as wide as the stored box. */
@@ -117,4 +117,24 @@ it('signs again with the remembered name, and keeps the earlier sign-off', async
 
   expect(await screen.findByText('Earlier sign-offs')).toBeVisible();
   expect((await getView()).current).toMatchObject({ revision: 2, signerName: 'A. Inspector' });
+});
+
+it('warns that an unsaved log of the day would not be signed', async () => {
+  const { app, day } = await openSignOff();
+  const { capture } = app.getAccount();
+
+  await capture.startRecording(day.projectId);
+  app.recorder.feedAudio(2);
+  await capture.stopRecording();
+
+  expect(await screen.findByText(/^Save your unsaved log first/)).toBeOnTheScreen();
+});
+
+it('opens the sign-off from its status on the day sheet', async () => {
+  await openSignOff({ isSigned: true });
+  await pressControl('Done');
+
+  await pressControl(/^Signed by A. Inspector/);
+
+  expect(await screen.findByText(/^What was signed/)).toBeOnTheScreen();
 });

@@ -31,6 +31,7 @@ export const signOff = {
     equipmentCount_other: '{{count, number}} pieces of equipment',
     note: 'The note for the day',
     emptySheet: 'Nothing on the day sheet',
+    draftTitle: 'Save your unsaved log first, or it won’t be signed',
     tooManyTitle: 'This day holds too much to sign',
     tooManyMessage: 'One sign-off covers up to {{max, number}} entries, crews and equipment.',
   },
