@@ -1,8 +1,8 @@
 import type { Entry, Project } from '@sitelog/protocol';
-import { desc, eq, sum } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, sum } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
-import { dailyLogs, entries, photos, projects } from '../database/schema';
+import { dailyLogs, deferredTombstones, entries, photos, projects } from '../database/schema';
 import type { Store } from '../database/store';
 import { selectOpenDefectCount } from '../defects';
 
@@ -58,4 +58,26 @@ export function listProjects(store: Store): Promise<ProjectSummary[]> {
     }
     return summaries.sort((left, right) => getActivityTimeMs(right) - getActivityTimeMs(left));
   });
+}
+
+export function countOverdueDefects(
+  store: Store,
+  projectId: string,
+  today: string,
+): Promise<number> {
+  const isOverdue = and(
+    eq(entries.projectId, projectId),
+    eq(entries.category, 'defect'),
+    isNull(entries.defectClosedAt),
+    lt(entries.defectDueDate, today),
+  );
+  return store.read((db) => db.$count(entries, isOverdue));
+}
+
+/** Lists the projects that another phone deleted, which stay here while they hold unsynced work. */
+export async function listDeletedProjectIds(store: Store): Promise<string[]> {
+  const rows = await store.read((db) =>
+    db.select().from(deferredTombstones).where(eq(deferredTombstones.tableName, 'projects')),
+  );
+  return rows.map((row) => row.id);
 }

@@ -76,10 +76,10 @@ async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejecti
 }
 
 /** Lists what needs the user's attention, oldest first. */
-export function listRejections(store: Store): Promise<Rejection[]> {
+export function listRejections(store: Store, limit = Infinity): Promise<Rejection[]> {
   return store.read(async (db) => {
     const rejections = [];
-    for (const group of (await selectProblemGroups(db)).values()) {
+    for (const group of [...(await selectProblemGroups(db)).values()].slice(0, limit)) {
       rejections.push(await describeGroup(db, group));
     }
     return rejections;

@@ -13,6 +13,7 @@ import {
   uploads,
 } from '../database/schema';
 import type { Store } from '../database/store';
+import { selectProblemGroups } from './problemGroups';
 import { entrySyncState, type SyncState } from './syncState';
 import type { SyncStatus } from './syncStatus';
 import { selectWaitingChanges, type WaitingChanges } from './waitingChanges';
@@ -34,6 +35,8 @@ export function countWaitingEntries(store: Store): Promise<number> {
 }
 
 export interface WaitingCounts {
+  /** The length of `listRejections`, without describing each. */
+  rejectionCount: number;
   entryCount: number;
   /** Day sheets with their sign-offs, projects, reports, deletions and settings. */
   changeCount: number;
@@ -41,6 +44,7 @@ export interface WaitingCounts {
 
 export function getWaitingCounts(store: Store): Promise<WaitingCounts> {
   return store.read(async (db) => ({
+    rejectionCount: (await selectProblemGroups(db)).size,
     entryCount: await db.$count(entries, isEntryWaiting),
     changeCount: (await selectWaitingChanges(db, 0)).changeCount,
   }));

@@ -3,6 +3,7 @@ import type { Project } from '@sitelog/protocol';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Flag from 'lucide-react-native/icons/flag';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { ListGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { ScreenTitle } from '../../ui/ScreenHeader';
+import { useIsDeletedElsewhere } from '../projects/queries';
 import { SyncBanner } from '../sync/SyncBanner';
 import { DiaryFilterChips } from './DiaryFilterChips';
 import { DraftNotice } from './DraftNotice';
@@ -41,6 +43,7 @@ interface DiaryIntroProps {
 /** All that stands above the first day, and scrolls away with it. */
 export function DiaryIntro({ project, filter, onFilterChange }: DiaryIntroProps): ReactNode {
   const { t } = useTranslation();
+  const isDeleted = useIsDeletedElsewhere(project.id);
   const draft = useDraftSummariesQuery().data?.find(({ projectId }) => projectId === project.id);
   return (
     <>
@@ -48,7 +51,17 @@ export function DiaryIntro({ project, filter, onFilterChange }: DiaryIntroProps)
         title={project.name}
         subtitle={[project.client, project.siteLabel].filter(Boolean).join(' · ')}
       />
-      <SyncBanner />
+      {isDeleted ? (
+        <Notice
+          tone="danger"
+          icon={Trash2}
+          title={t('projects.deletedElsewhere')}
+          message={t('diary.deletedMessage')}
+          action={{ label: t('diary.deletedAction'), onPress: () => router.navigate('/sync') }}
+        />
+      ) : (
+        <SyncBanner />
+      )}
       {project.status === 'archived' && (
         <Notice tone="info" icon={Archive} title={t('diary.archivedTitle')} />
       )}

@@ -34,6 +34,20 @@ it('groups the diary by day, newest first, with each day’s count', async () =>
   ]);
 });
 
+it('counts the defects that are overdue on the project’s card', async () => {
+  async function seed(account) {
+    const projectId = await createTestProject(account);
+    for (const defectDueDate of ['2027-01-10', '2027-01-11', null]) {
+      await createTestEntry(account, projectId, { category: 'defect', defectDueDate });
+    }
+  }
+
+  await renderApp({ seed, isOffline: true });
+
+  const name = /3 open defects, 1 overdue$/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 it('requires a name for a new project', async () => {
   await renderApp();
   await pressControl('New project');

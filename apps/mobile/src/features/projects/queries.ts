@@ -1,9 +1,11 @@
 import {
   canCreateProject,
+  countOverdueDefects,
   createProject,
   deleteProject,
   getProject,
   getProjectContents,
+  listDeletedProjectIds,
   listProjects,
   updateProject,
   type ProjectContents,
@@ -20,6 +22,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../shell/servicesContext';
+import { useToday } from '../../shell/useToday';
 import { useShowToast } from '../../ui/Toast';
 
 export function useProjectsQuery(): UseQueryResult<ProjectSummary[]> {
@@ -34,6 +37,24 @@ export function useProjectQuery(projectId: string): UseQueryResult<Project | nul
     queryKey: ['project', projectId],
     queryFn: () => getProject(store, projectId),
   });
+}
+
+export function useOverdueDefectCountQuery(projectId: string): UseQueryResult<number> {
+  const { store } = useAccount();
+  const today = useToday();
+  return useQuery({
+    queryKey: ['overdueDefectCount', projectId, today],
+    queryFn: () => countOverdueDefects(store, projectId, today),
+  });
+}
+
+export function useIsDeletedElsewhere(projectId: string): boolean {
+  const { store } = useAccount();
+  const { data } = useQuery({
+    queryKey: ['deletedProjectIds'],
+    queryFn: () => listDeletedProjectIds(store),
+  });
+  return data?.includes(projectId) ?? false;
 }
 
 export function useProjectContentsQuery(projectId: string): UseQueryResult<ProjectContents> {

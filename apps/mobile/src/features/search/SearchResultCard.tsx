@@ -70,7 +70,7 @@ export const SearchResultCard = memo(function SearchResultCard(props: SearchResu
   return (
     <Touchable
       label={[origin, plainTitle, ...snippetTexts].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/entries/${entry.id}`)}
+      onPress={() => router.navigate(`/entries/${entry.id}`)}
       style={styles.card}
     >
       <TagRow>

@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { useSyncActivity } from './queries';
+import { useSyncProblem } from './queries';
 
 /** Shown on a new phone until the whole diary's text has arrived. */
 export function FirstDownloadCard({ progress }: { progress: number }): ReactNode {
   const { t } = useTranslation();
-  const activity = useSyncActivity();
-  const isPaused = activity === 'offline' || activity === 'failing';
+  const isPaused = useSyncProblem() !== null;
   // A new account's first pull is over at once, and the card would only flash.
   if (progress === 0 && !isPaused) return null;
 

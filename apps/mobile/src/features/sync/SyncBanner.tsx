@@ -13,14 +13,14 @@ import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useSyncActivity } from './queries';
+import { useSyncProblem } from './queries';
 import { useUnsyncedSummary } from './useUnsyncedSummary';
 
 /** Says how much is not backed up yet, and opens the list. It is absent when all is synced. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const activity = useSyncActivity();
+  const problem = useSyncProblem();
   const summary = useUnsyncedSummary();
   const [title, ...details] = summary?.lines ?? [];
   useAnnouncement(summary ? (title ?? t('sync.doneTitle')) : null);
@@ -28,7 +28,7 @@ export function SyncBanner(): ReactNode {
 
   const { lines, needsAttention } = summary;
   const color = needsAttention ? 'danger' : 'onStrong';
-  const activityIcon = activity === 'offline' || activity === 'failing' ? CloudOff : CloudUpload;
+  const activityIcon = problem ? CloudOff : CloudUpload;
   return (
     <Touchable
       label={lines.join('. ')}

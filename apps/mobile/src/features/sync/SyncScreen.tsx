@@ -13,9 +13,13 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { BottomBar, Screen, ScreenBody } from '../../ui/Screen';
 import { ScreenHeader, ScreenTitle } from '../../ui/ScreenHeader';
-import { useRejectionsQuery, useSyncActivity, useWaitingListQuery } from './queries';
+import {
+  useRejectionsQuery,
+  useSyncProblem,
+  useSyncRowsMutation,
+  useWaitingListQuery,
+} from './queries';
 import { RejectionCard } from './RejectionCard';
-import { usePullToRefresh } from './usePullToRefresh';
 import { WaitingChangesGroup } from './WaitingChangesGroup';
 import { WaitingEntryRow } from './WaitingEntryRow';
 
@@ -50,10 +54,10 @@ function WaitingGroups({ waiting }: { waiting: WaitingList }): ReactNode {
 
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation();
-  const activity = useSyncActivity();
+  const problem = useSyncProblem();
   const waiting = useWaitingListQuery().data;
   const rejections = useRejectionsQuery().data;
-  const { refreshing, onRefresh } = usePullToRefresh();
+  const syncRows = useSyncRowsMutation();
   if (!waiting || !rejections) return <LoadingScreen cardHeights={[96, 96]} />;
 
   const isDone = waiting.entryCount + waiting.changeCount + rejections.length === 0;
@@ -62,12 +66,12 @@ export function SyncScreen(): ReactNode {
       <ScreenHeader />
       <ScreenBody>
         <ScreenTitle title={t('sync.title')} subtitle={isDone ? undefined : t('sync.subtitle')} />
-        {(activity === 'offline' || activity === 'failing') && (
+        {problem && (
           <Notice
             tone="warning"
             icon={CloudOff}
-            title={t(`sync.${activity}Title`)}
-            message={t(`sync.${activity}Message`)}
+            title={t(`sync.${problem}Title`)}
+            message={t(`sync.${problem}Message`)}
           />
         )}
         {rejections.map((rejection) => (
@@ -86,8 +90,8 @@ export function SyncScreen(): ReactNode {
         <Button
           label={t('sync.syncNow')}
           icon={RefreshCw}
-          isLoading={refreshing}
-          onPress={onRefresh}
+          isLoading={syncRows.isPending}
+          onPress={() => syncRows.mutate()}
         />
       </BottomBar>
     </Screen>

@@ -20,7 +20,7 @@ export function WaitingChangesGroup({ waiting }: { waiting: WaitingList }): Reac
           title={t('sync.daySheet', { date: formatDate(date) })}
           subtitle={projectName ?? undefined}
           isStrong
-          onPress={() => router.push(`/projects/${projectId}/days/${date}`)}
+          onPress={() => router.navigate(`/projects/${projectId}/days/${date}`)}
         />
       ))}
       {hasCompanyChange && <ListRow title={t('sync.rejection.subjects.companyProfile')} isStrong />}

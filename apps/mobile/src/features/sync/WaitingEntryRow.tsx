@@ -49,7 +49,7 @@ export function WaitingEntryRow({ entry }: { entry: WaitingEntry }): ReactNode {
   return (
     <Touchable
       label={`${title}, ${subtitle}, ${reasonLabel}`}
-      onPress={() => router.push(`/entries/${entry.id}`)}
+      onPress={() => router.navigate(`/entries/${entry.id}`)}
       style={styles.row}
     >
       <View>

@@ -4,6 +4,7 @@ import {
   getProjectStorage,
   getWaitingCounts,
   getWaitingList,
+  keepRejectedPhoto,
   listMoveTargets,
   listRejections,
   moveRejection,
@@ -11,10 +12,10 @@ import {
   setProjectKept,
   type ProjectStorage,
   type Rejection,
-  type SyncStatus,
   type WaitingCounts,
   type WaitingList,
 } from '@sitelog/core';
+import type { Project } from '@sitelog/protocol';
 import {
   useMutation,
   useQuery,
@@ -27,8 +28,20 @@ import { useStore } from 'zustand';
 import { useAccount } from '../../shell/servicesContext';
 import { useShowToast } from '../../ui/Toast';
 
-export function useSyncActivity(): SyncStatus['activity'] {
-  return useStore(useAccount().sync.status, (status) => status.activity);
+/** One cause can reject thousands of entries. Later cards appear as these are resolved. */
+const MAX_REJECTION_CARD_COUNT = 20;
+
+/** Returns why rows cannot sync now, or null. A poll that succeeds renders nothing. */
+export function useSyncProblem(): 'offline' | 'failing' | null {
+  return useStore(useAccount().sync.status, ({ activity }) =>
+    activity === 'offline' || activity === 'failing' ? activity : null,
+  );
+}
+
+/** Uploads go on after the mutation has settled. */
+export function useSyncRowsMutation(): UseMutationResult<void, Error, void> {
+  const { sync } = useAccount();
+  return useMutation({ mutationFn: () => sync.syncRows() });
 }
 
 export function useWaitingCountsQuery(): UseQueryResult<WaitingCounts> {
@@ -48,10 +61,15 @@ export function useFirstDownloadQuery(): UseQueryResult<number | null> {
 
 export function useRejectionsQuery(): UseQueryResult<Rejection[]> {
   const { store } = useAccount();
-  return useQuery({ queryKey: ['rejections'], queryFn: () => listRejections(store) });
+  return useQuery({
+    queryKey: ['rejections'],
+    queryFn: () => listRejections(store, MAX_REJECTION_CARD_COUNT),
+  });
 }
 
-export function useMoveTargetsQuery(): UseQueryResult<{ id: string; name: string }[]> {
+export type MoveTarget = Pick<Project, 'id' | 'name'>;
+
+export function useMoveTargetsQuery(): UseQueryResult<MoveTarget[]> {
   const { store } = useAccount();
   return useQuery({ queryKey: ['moveTargets'], queryFn: () => listMoveTargets(store) });
 }
@@ -66,6 +84,11 @@ export function useDiscardRejectionMutation(): UseMutationResult<void, Error, st
   return useMutation({ mutationFn: (rejectionId) => discardRejection(store, rejectionId) });
 }
 
+export function useKeepPhotoMutation(): UseMutationResult<void, Error, string> {
+  const account = useAccount();
+  return useMutation({ mutationFn: (rejectionId) => keepRejectedPhoto(account, rejectionId) });
+}
+
 export function useMoveRejectionMutation(
   rejectionId: string,
 ): UseMutationResult<void, Error, string> {
@@ -75,7 +98,6 @@ export function useMoveRejectionMutation(
   return useMutation({
     mutationFn: (projectId) => moveRejection(account, rejectionId, projectId),
     onSuccess: () => showToast({ kind: 'success', message: t('sync.rejection.movedToast') }),
-    meta: { showsOwnError: true },
   });
 }
 

@@ -1,9 +1,15 @@
-import { deleteProject, getDiaryPage, updateCompanyName, updatePreferences } from '@sitelog/core';
+import {
+  deleteProject,
+  getDiaryPage,
+  listProjects,
+  updateCompanyName,
+  updatePreferences,
+} from '@sitelog/core';
 import { createTestCrew, signTestDay } from '@sitelog/core/test/dayFactories';
 import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/controls';
+import { pressControl, typeText } from '../../../test/controls';
 import { changeOnOtherPhone, seedTwoProjects } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
 
@@ -17,7 +23,7 @@ async function seedPhotoEntry(account) {
 }
 
 /** Shows an entry that was saved offline in a project that another phone has deleted. */
-async function openDeletedProjectRejection() {
+async function openDeletedProjectRejection({ hasCrew = false } = {}) {
   const seed = async (account) => [
     await createTestProject(account, { name: 'Dock Street' }),
     await createTestProject(account, { name: 'Mill Lane' }),
@@ -25,9 +31,11 @@ async function openDeletedProjectRejection() {
   const app = await renderApp({ seed, isSynced: true, isOffline: true });
   const [deletedId, otherId] = app.data;
   await createTestEntry(app.getAccount(), deletedId, { title: 'Slab pour' });
+  if (hasCrew) await createTestCrew(app.getAccount(), { projectId: deletedId, date: '2027-01-11' });
   await changeOnOtherPhone(app.email, ({ store }) => deleteProject(store, deletedId));
   app.setAirplaneMode(false);
   await pressControl('1 item needs your attention');
+  await screen.findByText('Discard');
   return { ...app, otherId };
 }
 
@@ -125,6 +133,40 @@ it('moves an entry out of a project that another phone deleted', async () => {
   await screen.findByText('Everything is backed up');
   const { entries } = await getDiaryPage(app.getAccount().store, app.otherId, null);
   expect(entries).toMatchObject([{ title: 'Slab pour' }]);
+});
+
+it('moves a day sheet into an existing project only after a confirmation', async () => {
+  await openDeletedProjectRejection({ hasCrew: true });
+  await pressControl('Move to another project');
+  await pressControl('Mill Lane');
+
+  await pressControl('Merge and move');
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+it('moves a rejected entry to a project that is created for it', async () => {
+  const app = await openDeletedProjectRejection();
+
+  await pressControl('Move to another project');
+  await screen.findByText('Move to');
+  await pressControl('New project');
+  await typeText('Project name', 'Canal Wharf');
+  await pressControl('Create project');
+
+  await screen.findByText('Everything is backed up');
+  expect(await listProjects(app.getAccount().store)).toContainEqual(
+    expect.objectContaining({ name: 'Canal Wharf', entryCount: 1 }),
+  );
+});
+
+it('says on its card and in its diary that another phone deleted a project', async () => {
+  await openDeletedProjectRejection();
+  await pressControl('Back');
+
+  await pressControl(/^Dock Street.*Deleted on another phone$/);
+
+  expect(await screen.findByRole('button', { name: 'Choose what to do' })).toBeOnTheScreen();
 });
 
 it('discards a rejected entry after a confirmation', async () => {

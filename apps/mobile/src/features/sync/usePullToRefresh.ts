@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useSyncRowsMutation } from './queries';
 
-import { useAccount } from '../../shell/servicesContext';
-
-/** Returns the list props that sync when the user pulls down. Uploads go on after the spinner. */
+/** Returns the list props that sync when the user pulls down. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh(): void } {
-  const { sync } = useAccount();
-  const { isPending, mutate } = useMutation({ mutationFn: () => sync.syncRows() });
+  const { isPending, mutate } = useSyncRowsMutation();
   return { refreshing: isPending, onRefresh: () => mutate() };
 }

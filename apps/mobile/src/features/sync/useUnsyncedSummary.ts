@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRejectionsQuery, useWaitingCountsQuery } from './queries';
+import { useWaitingCountsQuery } from './queries';
 
 interface UnsyncedSummary {
   /** The most urgent first. Empty when everything is backed up. */
@@ -12,10 +12,9 @@ interface UnsyncedSummary {
 export function useUnsyncedSummary(): UnsyncedSummary | undefined {
   const { t } = useTranslation();
   const counts = useWaitingCountsQuery().data;
-  const rejectionCount = useRejectionsQuery().data?.length;
-  if (counts === undefined || rejectionCount === undefined) return undefined;
+  if (!counts) return undefined;
 
-  const { entryCount, changeCount } = counts;
+  const { rejectionCount, entryCount, changeCount } = counts;
   const lines = [
     rejectionCount > 0 && t('sync.attention', { count: rejectionCount }),
     entryCount > 0 && t('sync.waiting', { count: entryCount }),

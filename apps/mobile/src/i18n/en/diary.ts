@@ -27,6 +27,8 @@ export const diary = {
   emptyMessage: 'Tap Start log and say what you see. It works without a signal.',
   morePhotos: '+{{count, number}}',
   archivedTitle: 'This project is archived',
+  deletedMessage: 'Your unsynced work is still here. Move it to another project to keep it.',
+  deletedAction: 'Choose what to do',
   draftTitle: 'You have an unsaved log',
   draftMessage: 'Started {{dateTime}}. Everything you captured is still here.',
   draftIn: 'Unsaved log in {{name}}',

@@ -11,6 +11,8 @@ export const projects = {
   openDefects_other: '{{count, number}} open',
   openDefectsLabel_one: '{{count, number}} open defect',
   openDefectsLabel_other: '{{count, number}} open defects',
+  overdueDefects: '{{total, number}} overdue',
+  deletedElsewhere: 'Deleted on another phone',
   dayAndTime: '{{day}} {{time}}',
   actionsFor: 'Actions for {{name}}',
   edit: 'Edit project',

@@ -55,6 +55,7 @@ export const sync = {
     subjects: {
       project: 'Project',
       entry: 'Entry',
+      photo: 'Photo',
       report: 'Report',
       daySheet: 'Day sheet',
       companyProfile: 'Company name and logo',
@@ -67,6 +68,8 @@ export const sync = {
       'This project was deleted on another phone before your work here synced. Move it to another project to keep it.',
     row_deleted:
       'This was deleted on another phone before your work here synced. Move it to a project to keep it.',
+    photo_deleted:
+      'A photo of this entry was removed on another phone before your work on it synced.',
     row_missing:
       'This belongs to something that isn’t in your backup yet. Open SiteLog on your other phone, then try again.',
     entry_limit_exceeded: 'This entry has more photos or recordings than one entry can hold.',
@@ -76,9 +79,12 @@ export const sync = {
     file_damaged: 'A file on this phone is missing or damaged, so it can’t be backed up.',
     upgrade: 'Upgrade to Pro',
     move: 'Move to another project',
+    keepPhoto: 'Keep the photo',
     moveTitle: 'Move to',
-    noTargetsTitle: 'No other project',
-    noTargetsMessage: 'Create a project first, then come back here.',
+    mergeTitle: 'Merge the day sheets into “{{name}}”?',
+    mergeMessage:
+      'Their crews, equipment and notes join that project’s sheets for the same dates, and count in its totals. This can’t be undone.',
+    merge: 'Merge and move',
     movedToast: 'Moved. It will sync now.',
     discard: 'Discard',
     discardTitle: 'Discard this for good?',
