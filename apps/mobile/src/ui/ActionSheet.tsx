@@ -35,13 +35,8 @@ export function ActionSheet({ title, actions, onClose, children }: ActionSheetPr
     <Sheet title={title} onClose={onClose}>
       {children}
       <ListGroup>
-        {actions.map((action) => (
-          <ListRow
-            key={action.title}
-            {...action}
-            accessory="none"
-            onPress={() => chooseAction(action)}
-          />
+        {actions.map((action, index) => (
+          <ListRow key={index} {...action} accessory="none" onPress={() => chooseAction(action)} />
         ))}
       </ListGroup>
     </Sheet>

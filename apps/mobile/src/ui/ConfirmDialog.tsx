@@ -33,7 +33,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
         style={styles.scrim}
         contentContainerStyle={styles.content}
       >
-        <View onAccessibilityEscape={props.onCancel} style={styles.dialog}>
+        <View style={styles.dialog}>
           <Text role="heading" variant="heading">
             {title}
           </Text>

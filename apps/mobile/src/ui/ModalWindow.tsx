@@ -4,7 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 interface WindowProps {
   label: string;
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onRequestClose(): void;
   children: ReactNode;
 }
@@ -16,13 +16,18 @@ const SetDialogContext = createContext<((dialog: WindowProps | null) => void) | 
  * dismissed, and of two nested ones that unmount together, the outer stays and blocks every touch.
  * An overlay is a plain view in the app's window, so it can mount and unmount in any order.
  */
-function IosWindow({ children }: WindowProps): ReactNode {
+function IosWindow({ onRequestClose, children }: WindowProps): ReactNode {
   // An input under the overlay would keep the focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <FullWindowOverlay>
       {/* Touches bubble through the React tree, and must not reach a pressable ancestor. */}
-      <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.fill}>
+      <View
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        onAccessibilityEscape={onRequestClose}
+        style={styles.fill}
+      >
         {children}
       </View>
     </FullWindowOverlay>

@@ -56,6 +56,15 @@ describe('on iOS', () => {
     expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
   });
 
+  it("closes only the dialog for VoiceOver's escape gesture", async () => {
+    const onClose = await openDiscardDialog();
+
+    fireEvent(screen.getByText(i18n.t('common.discard.title')), 'accessibilityEscape');
+
+    expect(await screen.findByText('Fields')).toBeVisible();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
   it('dismisses the keyboard of the screen under it', () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 

@@ -53,7 +53,6 @@ export function Sheet(props: SheetProps): ReactNode {
           style={[styles.container, { paddingTop }]}
         >
           <Animated.View
-            onAccessibilityEscape={requestClose}
             style={[styles.panel, isTall && styles.fill, { paddingBottom }, panelStyle]}
           >
             <GestureDetector gesture={dragGesture}>
