@@ -86,7 +86,8 @@ const config: ExpoConfig = {
     // A new phone gets the diary from the server.
     allowBackup: false,
     permissions: ['CAMERA', 'ACCESS_NETWORK_STATE'],
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+    // The template and the libraries' own manifests would add these.
+    blockedPermissions: ['ACCESS_WIFI_STATE', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
     ),
   },
@@ -95,6 +96,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-iap',
     '@react-native-community/datetimepicker',
+    // With `supportsRTL` or `forcesRTL`, each launch would overwrite the language's direction.
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -74,6 +74,13 @@ describe('Android manifest', () => {
     ]);
   });
 
+  it("removes the Wi-Fi permission that NetInfo's manifest adds at build time", () => {
+    expect(getPermissions()).toContainEqual({
+      'android:name': 'android.permission.ACCESS_WIFI_STATE',
+      'tools:node': 'remove',
+    });
+  });
+
   it('requests shared storage only up to Android 9', () => {
     expect(getPermissions()).toContainEqual(
       expect.objectContaining({
@@ -87,6 +94,14 @@ describe('Android manifest', () => {
     expect(manifest.application[0].service).toMatchObject([
       { $: { 'android:foregroundServiceType': 'microphone' } },
     ]);
+  });
+
+  it('turns backups off', () => {
+    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('allows a mirrored layout', () => {
+    expect(manifest.application[0].$['android:supportsRtl']).toBe('true');
   });
 
   it('allows no cleartext traffic', () => {
@@ -113,6 +128,10 @@ describe('iOS property lists', () => {
 
   it('allow recording and syncing in the background', () => {
     expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['audio', 'processing']);
+  });
+
+  it('leave the layout direction to the interface language', () => {
+    expect(Object.keys(infoPlist).filter((key) => key.endsWith('RTL'))).toEqual([]);
   });
 
   it('require TLS on the internet', () => {
