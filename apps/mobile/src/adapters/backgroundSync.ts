@@ -1,8 +1,10 @@
-import { startAccountManager, type Account, type CoreServices } from '@sitelog/core';
+import { startAccountManager, type CoreServices } from '@sitelog/core';
 import { Mutex } from 'async-mutex';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import pTimeout from 'p-timeout';
+
+import { runQueues } from '../shell/startApp';
 
 const TASK_NAME = 'sync';
 const MINIMUM_INTERVAL_MIN = 15;
@@ -21,11 +23,6 @@ function createDeferred(): { promise: Promise<void>; resolve(): void } {
   let resolve: (() => void) | undefined;
   const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
   return { promise, resolve: () => resolve?.() };
-}
-
-async function runQueues({ sync, transcription }: Account): Promise<void> {
-  await sync.syncNow();
-  await transcription.run();
 }
 
 /**
