@@ -11,7 +11,7 @@ async function openScreen(phone: Phone, route: string) {
   await buttons.or(phone.page.getByRole('switch')).nth(LOADED_BUTTON_INDEX).waitFor();
 }
 
-/** Finds everything by route and role, so that it runs with any `--locale`. */
+/** The main screens, for a quick look at a language, width or text size. */
 export const scenes: Scenes = {
   'languages-paywall': async (phone, capture) => {
     const { page } = phone;

@@ -4,7 +4,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Send from 'lucide-react-native/icons/send';
@@ -28,7 +27,6 @@ const DIRECTIONAL_ICONS = new Set([
   ArrowUpRight,
   ChevronLeft,
   ChevronRight,
-  ListChecks,
   LogOut,
   Redo2,
   Send,

@@ -43,7 +43,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={setToast}>
       {children}
       {toast && (
-        <Animated.View key={toast.message} entering={FadeInUp} style={[styles.toast, { top }]}>
+        <Animated.View
+          key={toast.message}
+          entering={FadeInUp}
+          style={[styles.toast, styles[toast.kind], { top }]}
+        >
           <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="onStrong" />
           <Text variant="secondaryStrong" color="onStrong" style={styles.message}>
             {toast.message}
@@ -67,8 +71,9 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.notice,
-    backgroundColor: colors.strong,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
+  success: { backgroundColor: colors.success },
+  error: { backgroundColor: colors.danger },
   message: { flexShrink: 1 },
 }));

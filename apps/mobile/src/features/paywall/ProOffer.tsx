@@ -21,6 +21,26 @@ import { BillingNotice } from './BillingNotice';
 import { OPTION_HEIGHT, PackageOptions } from './PackageOptions';
 import { useBillingMutation, usePackagesQuery } from './queries';
 
+function Benefits(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={InfinityIcon}
+        title={t('paywall.unlimited')}
+        subtitle={t('paywall.unlimitedDetail')}
+        isStrong
+      />
+      <ListRow
+        icon={Zap}
+        title={t('paywall.priority')}
+        subtitle={t('paywall.priorityDetail')}
+        isStrong
+      />
+    </ListGroup>
+  );
+}
+
 export function ProOffer({ isAtLimit }: { isAtLimit: boolean }): ReactNode {
   const { t } = useTranslation();
   const { data: packages = [], isFetching, refetch } = usePackagesQuery();
@@ -58,20 +78,7 @@ export function ProOffer({ isAtLimit }: { isAtLimit: boolean }): ReactNode {
               : t('paywall.subtitle')
           }
         />
-        <ListGroup>
-          <ListRow
-            icon={InfinityIcon}
-            title={t('paywall.unlimited')}
-            subtitle={t('paywall.unlimitedDetail')}
-            isStrong
-          />
-          <ListRow
-            icon={Zap}
-            title={t('paywall.priority')}
-            subtitle={t('paywall.priorityDetail')}
-            isStrong
-          />
-        </ListGroup>
+        {!isCompact && <Benefits />}
         {!selected && isFetching && (
           <SkeletonGroup>
             <Skeleton height={OPTION_HEIGHT} radius={RADIUS.card} />
@@ -91,6 +98,8 @@ export function ProOffer({ isAtLimit }: { isAtLimit: boolean }): ReactNode {
             </Text>
           </>
         )}
+        {/* Where little fits, the price comes first, so that it is in view with Subscribe. */}
+        {isCompact && <Benefits />}
         <LegalLinks />
       </ScreenBody>
       <BottomBar>

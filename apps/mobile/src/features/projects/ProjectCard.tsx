@@ -95,7 +95,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
                     {name}
                   </Text>
                   {subtitle ? (
-                    <Text variant="secondary" numberOfLines={1}>
+                    <Text variant="secondary" numberOfLines={2}>
                       {subtitle}
                     </Text>
                   ) : null}
