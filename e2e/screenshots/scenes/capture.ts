@@ -84,6 +84,7 @@ export const scenes: Scenes = {
     const projectId = await openCapture(phone);
     await feedAudio(phone, 3);
     await phone.press('Save');
+    await phone.page.getByRole('heading', { name: 'Projects' }).waitFor();
     await phone.open(`/projects/${projectId}`);
     await phone.press(/^\d+:\d+/);
     await phone.waitForText('It will be added to this entry');

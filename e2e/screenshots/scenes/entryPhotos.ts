@@ -10,7 +10,7 @@ export const scenes: Scenes = {
       photos: ['scaffold'],
     };
     const [{ entries }] = await phone.signIn({
-      projects: [{ name: 'Dock Street Block B', entries: [entry] }],
+      projects: [{ name: 'Dock Street Block B', entries: [entry] }, { name: 'Mill Lane Homes' }],
       isSynced: true,
     });
     await phone.set('device', { network: 'airplane' });
@@ -19,6 +19,15 @@ export const scenes: Scenes = {
     await phone.page.getByRole('button', { name: 'Photo 3 of 3' }).waitFor();
     await waitForCopies(phone);
     await capture('entry-photos-added');
+
+    await phone.press('More actions');
+    await phone.press('Move to another project');
+    await phone.waitForText('Mill Lane Homes');
+    await capture('entry-move');
+    await phone.press(/^Mill Lane Homes$/);
+    await phone.waitForText('It keeps its recorded time');
+    await capture('entry-move-confirmation');
+    await phone.press('Cancel');
 
     await phone.press('More actions');
     await phone.press('Remove a photo');

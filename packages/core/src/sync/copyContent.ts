@@ -3,13 +3,19 @@ import { eq, or } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { inList } from '../database/inList';
-import { localFiles, mediaFiles, SYNCED_TABLES, transcriptionJobs } from '../database/schema';
+import {
+  localFiles,
+  mediaFiles,
+  photoDrafts,
+  SYNCED_TABLES,
+  transcriptionJobs,
+} from '../database/schema';
 import type { Transaction } from '../database/store';
 import type { Day } from '../daySheet/days';
 import { registerFile } from '../media/storedFiles';
 import { applyChange } from './applyChange';
 import { copyDay } from './copyDay';
-import { listDates, listOwnerIds, selectProblemGroups } from './problemGroups';
+import { listDates, listOwnerIds, type ProblemGroup } from './problemGroups';
 import { listFileIds } from './rowReferences';
 
 /** Parents first. */
@@ -24,25 +30,38 @@ const COPIED_TABLES = [
 
 type AnyRow = Record<string, unknown> & { id: string };
 
-interface Content {
+/** The rows to copy, each with its descendants. */
+export interface ContentScope {
   entryIds: string[];
   reportIds: string[];
-  /** The photo that is copied without its entry, if any. */
+  /** Photos that are copied without their entry. */
   photoIds: string[];
   days: Day[];
-  /** Only the files that are on this phone: the server has deleted the others. */
-  files: MediaFile[];
-  rows: { name: MutationName; row: AnyRow }[];
 }
 
-export async function selectContent(db: Database, rejectionId: string): Promise<Content> {
-  const group = (await selectProblemGroups(db)).get(rejectionId);
-  const photoIds = group?.subject === 'photo' ? [group.id] : [];
-  const isWhole = group !== undefined && group.subject !== 'photo';
-  const entryIds = isWhole ? listOwnerIds(group, 'entryId') : [];
-  const reportIds = isWhole ? listOwnerIds(group, 'reportId') : [];
-  // Only a project's rejection can be moved and have days.
-  const days = isWhole ? listDates(group).map((date) => ({ projectId: group.id, date })) : [];
+interface Content extends ContentScope {
+  /** Only the files that are on this phone. */
+  files: MediaFile[];
+  rows: { name: MutationName; row: AnyRow }[];
+  /** The files for lack of which a clip, photo or report is not among `rows`. */
+  missingFileIds: string[];
+}
+
+export const EMPTY_SCOPE: ContentScope = { entryIds: [], reportIds: [], photoIds: [], days: [] };
+
+export function getGroupScope(group: ProblemGroup): ContentScope {
+  if (group.subject === 'photo') return { ...EMPTY_SCOPE, photoIds: [group.id] };
+  return {
+    entryIds: listOwnerIds(group, 'entryId'),
+    reportIds: listOwnerIds(group, 'reportId'),
+    photoIds: [],
+    // Only a project's rejection can be moved and have days.
+    days: listDates(group).map((date) => ({ projectId: group.id, date })),
+  };
+}
+
+export async function selectContent(db: Database, scope: ContentScope): Promise<Content> {
+  const { entryIds, reportIds, photoIds } = scope;
   const fileRows = await db
     .select({ file: mediaFiles })
     .from(mediaFiles)
@@ -57,12 +76,15 @@ export async function selectContent(db: Database, rejectionId: string): Promise<
   const fileIds = new Set(fileRows.map(({ file }) => file.id));
 
   const rows: Content['rows'] = [];
+  const missingFileIds: string[] = [];
   for (const [tableName, name] of COPIED_TABLES) {
     const table = SYNCED_TABLES[tableName];
     const ownerId = 'entryId' in table ? table.entryId : table.id;
     const condition = or(inList(ownerId, [...entryIds, ...reportIds]), inList(table.id, photoIds));
     for (const row of await db.select().from(table).where(condition)) {
-      if (listFileIds(row).every((id) => fileIds.has(id))) rows.push({ name, row });
+      const missingIds = listFileIds(row).filter((id) => !fileIds.has(id));
+      if (missingIds.length === 0) rows.push({ name, row });
+      missingFileIds.push(...missingIds);
     }
   }
   // The thumbnail of a photo that cannot be copied would have no parent.
@@ -70,7 +92,7 @@ export async function selectContent(db: Database, rejectionId: string): Promise<
   const files = fileRows
     .map(({ file }) => file)
     .filter(({ photoId }) => photoId === null || rowIds.has(photoId));
-  return { entryIds, reportIds, photoIds, days, files, rows };
+  return { ...scope, files, rows, missingFileIds };
 }
 
 /** Replaces the ids in every field of `row` whose name says that it holds ids. */
@@ -96,8 +118,15 @@ export async function writeCopies(
   for (const { row } of content.rows) newIds.set(row.id, createId());
 
   for (const { name, row } of content.rows) {
-    // The links in a moved report's PDF lead to the old entries, so they stay off.
-    const { id, ...values } = { ...replaceIds(row, newIds), projectId, audioLinkToken: null };
+    const keepsRepair = row.projectId === projectId || newIds.has(row.defectClosingEntryId);
+    const { id, ...values } = {
+      ...replaceIds(row, newIds),
+      projectId,
+      // The links in a moved report's PDF lead to the old entries, so they stay off.
+      audioLinkToken: null,
+      // A defect has no link to a repair in another project.
+      ...(!keepsRepair && { defectClosingEntryId: null }),
+    };
     // `applyChange` validates the values, and drops the fields that `name` does not have.
     await applyChange(transaction, { name, rowId: id, values } as Change);
   }
@@ -109,5 +138,9 @@ export async function writeCopies(
   const isMoved = inList(transcriptionJobs.entryId, content.entryIds);
   for (const job of await db.select().from(transcriptionJobs).where(isMoved)) {
     await db.insert(transcriptionJobs).values(replaceIds(job, newIds));
+  }
+  for (const entryId of content.entryIds) {
+    const isOwnDraft = eq(photoDrafts.entryId, entryId);
+    await db.update(photoDrafts).set(replaceIds({ entryId }, newIds)).where(isOwnDraft);
   }
 }

@@ -1,5 +1,7 @@
 export { discardRejection } from './discardRejection';
-export { keepRejectedPhoto, listMoveTargets, moveRejection } from './moveRejection';
+export { listMoveTargets } from './moveContent';
+export { IncompleteEntryError, moveEntry } from './moveEntry';
+export { keepRejectedPhoto, moveRejection } from './moveRejection';
 export type { RejectionReason } from './problems';
 export { listRejections, type Rejection, type Remedy } from './rejections';
 export { retryRejection } from './retryRejections';

@@ -25,7 +25,11 @@ const SUBJECT_CREATION_NAMES: (string | null)[] = [
   'createSupportRequest',
 ];
 
-const DELETION_REASONS: RejectionReason[] = ['project_deleted', 'row_deleted', 'photo_deleted'];
+export const DELETION_REASONS: RejectionReason[] = [
+  'project_deleted',
+  'row_deleted',
+  'photo_deleted',
+];
 
 function isProjectWide({ reason, name }: Problem): boolean {
   return reason === 'project_deleted' || name === 'createProject';

@@ -5,8 +5,14 @@ import type { Database } from '../database/database';
 import { inList } from '../database/inList';
 import { drafts, entries, projects, reports } from '../database/schema';
 import type { Store } from '../database/store';
-import { selectContent } from './copyContent';
-import { listDates, listOwnerIds, selectProblemGroups, type ProblemGroup } from './problemGroups';
+import { getGroupScope, selectContent } from './copyContent';
+import {
+  DELETION_REASONS,
+  listDates,
+  listOwnerIds,
+  selectProblemGroups,
+  type ProblemGroup,
+} from './problemGroups';
 import type { RejectionReason } from './problems';
 
 /** `move` is `moveRejection`, `keep` is `keepRejectedPhoto`, and so on. */
@@ -34,6 +40,8 @@ export interface Rejection extends Omit<ProblemGroup, 'problems'> {
   reports: Pick<Report, 'id' | 'title'>[];
   /** The dates of the affected day sheets and sign-offs, oldest first. */
   dates: string[];
+  /** True when no remedy can keep a recording or photo, which this phone never downloaded. */
+  hasLostMedia: boolean;
   /** A deleted project stays until its draft is saved or discarded in Capture. */
   hasDraft: boolean;
 }
@@ -57,11 +65,14 @@ async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejecti
     dates: listDates(group),
   };
   const isMovable = Object.values(affected).some((items) => items.length > 0);
+  // The server has deleted the files of a deleted row, so only those on this phone are left.
+  const isIncomplete =
+    DELETION_REASONS.includes(group.reason) &&
+    (await selectContent(db, getGroupScope(group))).missingFileIds.length > 0;
   const isAvailable: Record<Remedy, boolean> = {
     retry: true,
     move: isMovable,
-    // The server has deleted the photo's files, so this phone must have them all.
-    keep: group.subject === 'photo' && (await selectContent(db, group.id)).rows.length > 0,
+    keep: !isIncomplete,
     // A deleted project that only its draft keeps here has nothing to discard.
     discard: isMovable || problems.some((problem) => problem.name !== null),
   };
@@ -70,6 +81,7 @@ async function describeGroup(db: Database, group: ProblemGroup): Promise<Rejecti
     ...affected,
     remedies: REMEDIES[group.reason].filter((remedy) => isAvailable[remedy]),
     projectName: project?.name ?? null,
+    hasLostMedia: isIncomplete,
     hasDraft:
       group.subject === 'project' && (await db.$count(drafts, eq(drafts.projectId, projectId))) > 0,
   };

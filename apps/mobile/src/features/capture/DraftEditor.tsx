@@ -14,7 +14,7 @@ import { LanguageSelectors } from './LanguageSelectors';
 import { LevelMeter } from './LevelMeter';
 import { LocationStatus } from './LocationStatus';
 import { PhotoStrip } from './PhotoStrip';
-import { useLinkDefectMutation } from './queries';
+import { getDraftKey, useLinkDefectMutation } from './queries';
 import { RecordingTimer } from './RecordingTimer';
 import { RepairNotice } from './RepairNotice';
 import { useCaptureProblem } from './useCaptureProblem';
@@ -42,8 +42,11 @@ export function DraftEditor({
   const problems = useCaptureProblem();
   const recording = useRecording(projectId, problems);
   const picking = usePhotoPicking(
-    (pick) => capture.pickPhotos(projectId, pick),
-    draft.photos.length,
+    {
+      photoCount: draft.photos.length,
+      addPickedPhotos: (pick) => capture.pickPhotos(projectId, pick),
+      queryKey: getDraftKey(projectId),
+    },
     problems,
   );
   const hasMedia = recording.isRecording || hasDraftMedia(draft);
@@ -54,6 +57,8 @@ export function DraftEditor({
   const linkDefect = useLinkDefectMutation(projectId);
   const [recoveredDraftTime] = useState(hasMedia ? draft.recordedAt : null);
   const isRecovered = hasMedia && recoveredDraftTime === draft.recordedAt;
+  const isLinkRefused =
+    isRecovered && defectId !== undefined && defectId !== draft.repairedDefectId;
 
   // A recovered draft may be days old, so nothing is added to it unasked.
   const runOpeningAction = useEffectEvent(() => {
@@ -82,14 +87,12 @@ export function DraftEditor({
         <RepairNotice
           projectId={projectId}
           linkedDefectId={draft.repairedDefectId}
-          isLinkRefused={
-            isRecovered && defectId !== undefined && defectId !== draft.repairedDefectId
-          }
+          isLinkRefused={isLinkRefused}
         />
         <CaptureNotice
           problem={problems.problem}
           recording={recording}
-          recoveredDraft={isRecovered ? draft : null}
+          recoveredDraft={isRecovered && !isLinkRefused ? draft : null}
         />
         <View style={styles.status}>
           <RecordingTimer recording={recording} clips={draft.clips} />

@@ -11,8 +11,9 @@ import { PhotoPreview } from '../media/PhotoPreview';
 import { useRemovePhotoMutation } from './queries';
 import { openAnnotate } from './usePhotoPicking';
 
-function DraftPhotoPreview({ photo: { copies, original } }: { photo: DraftPhoto }): ReactNode {
-  return <PhotoPreview source={{ fileName: getFileName(copies?.print ?? original) }} />;
+function DraftPhotoPreview({ photo }: { photo: DraftPhoto }): ReactNode {
+  const fileName = getFileName(photo.copies?.print ?? photo.original);
+  return <PhotoPreview photo={photo} source={{ fileName }} />;
 }
 
 interface PhotoMenuProps {

@@ -9,6 +9,8 @@ import {
 import {
   useMutation,
   useQuery,
+  useQueryClient,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -49,10 +51,14 @@ export function useStorageLevelQuery(): UseQueryResult<StorageLevel> {
   );
 }
 
+export function getDraftKey(projectId: string): QueryKey {
+  return ['draft', projectId];
+}
+
 export function useDraftQuery(projectId: string): UseQueryResult<DraftContent> {
   const { store, capture } = useAccount();
   return useQuery({
-    queryKey: ['draft', projectId],
+    queryKey: getDraftKey(projectId),
     async queryFn() {
       await capture.waitForRecovery();
       return getDraftContent(store, projectId);
@@ -91,6 +97,12 @@ export function useRemovePhotoMutation(projectId: string): UseMutationResult<voi
   return useMutation({ mutationFn: (photoId) => capture.removePhoto(projectId, photoId) });
 }
 
+/** The diary behind Capture must not offer the closed draft while Capture slides away. */
+function useRefreshDraftSummaries(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ queryKey: ['draftSummaries'] });
+}
+
 /** The data is the new entry's id, or null when there was nothing to save. */
 export function useSaveDraftMutation(
   projectId: string,
@@ -103,6 +115,7 @@ export function useSaveDraftMutation(
   return useMutation({
     ...trackMutation('saveFailed'),
     mutationFn: () => capture.saveDraft(projectId),
+    onSettled: useRefreshDraftSummaries(),
     onSuccess(entryId) {
       if (entryId === null) return;
       playHaptic('success');
@@ -113,5 +126,8 @@ export function useSaveDraftMutation(
 
 export function useDiscardDraftMutation(projectId: string): UseMutationResult<void, Error, void> {
   const { capture } = useAccount();
-  return useMutation({ mutationFn: () => capture.discardDraft(projectId) });
+  return useMutation({
+    mutationFn: () => capture.discardDraft(projectId),
+    onSettled: useRefreshDraftSummaries(),
+  });
 }

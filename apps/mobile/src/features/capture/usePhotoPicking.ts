@@ -1,6 +1,6 @@
 import type { AddedPhotos, PickedPhoto } from '@sitelog/core';
 import { MAX_PHOTOS_PER_ENTRY } from '@sitelog/protocol';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -22,12 +22,19 @@ export function openAnnotate(photoId: string): void {
   router.push({ pathname: '/annotate', params: { photoId } });
 }
 
-/** `addPickedPhotos` stores what `pick` returns, in a draft or in a saved entry. */
+/** A draft or a saved entry. */
+interface PhotoTarget {
+  photoCount: number;
+  addPickedPhotos(pick: () => Promise<PickedPhoto[]>): Promise<AddedPhotos>;
+  /** Of the query that shows the photos whose copies are not made yet. */
+  queryKey: QueryKey;
+}
+
 export function usePhotoPicking(
-  addPickedPhotos: (pick: () => Promise<PickedPhoto[]>) => Promise<AddedPhotos>,
-  photoCount: number,
+  { photoCount, addPickedPhotos, queryKey }: PhotoTarget,
   { trackMutation, setProblem }: ProblemTracker,
 ): PhotoPicking {
+  const queryClient = useQueryClient();
   const { permissions, photoPicker } = useServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const remainingCount = MAX_PHOTOS_PER_ENTRY - photoCount;
@@ -42,6 +49,8 @@ export function usePhotoPicking(
   const mutation = useMutation({
     ...trackMutation('photoFailed'),
     mutationFn: (source: PhotoSource) => addPickedPhotos(() => pickPhotos(source)),
+    // Stays pending until the query is current, or a finished photo would briefly look failed.
+    onSettled: () => queryClient.refetchQueries({ queryKey }),
   });
 
   function addPhotos(source: PhotoSource): void {

@@ -14,7 +14,7 @@ import { CameraDeniedDialog } from '../capture/CaptureDialogs';
 import { NamedNotice } from '../capture/CaptureNotice';
 import { useCaptureProblem } from '../capture/useCaptureProblem';
 import { usePhotoPicking } from '../capture/usePhotoPicking';
-import { useUnfinishedPhotoCountQuery } from './queries';
+import { getUnfinishedPhotoCountKey, useUnfinishedPhotoCountQuery } from './queries';
 import { UnfinishedPhotosNotice } from './UnfinishedPhotosNotice';
 
 const SOURCE_ICONS = { camera: Camera, library: Images };
@@ -26,18 +26,23 @@ export function AddPhotoButtons({ entry }: { entry: EntryView }): ReactNode {
   const unfinishedCount = useUnfinishedPhotoCountQuery(entry.id).data ?? 0;
   const photoCount = entry.photos.length + unfinishedCount;
   const picking = usePhotoPicking(
-    (pick) => entryPhotos.pickPhotos(entry.id, pick),
-    photoCount,
+    {
+      photoCount,
+      addPickedPhotos: (pick) => entryPhotos.pickPhotos(entry.id, pick),
+      queryKey: getUnfinishedPhotoCountKey(entry.id),
+    },
     problems,
   );
   const isFull = photoCount >= MAX_PHOTOS_PER_ENTRY && !picking.isAdding;
+  const hasUnfinishedPhotos = unfinishedCount > 0 && !picking.isAdding;
+  const { problem } = problems;
+  // Its advice to use a different photo would contradict the offer to try again.
+  const isExplainedBelow = hasUnfinishedPhotos && problem === 'photo_unreadable';
 
   return (
     <>
-      {problems.problem && <NamedNotice name={problems.problem} />}
-      {unfinishedCount > 0 && !picking.isAdding && (
-        <UnfinishedPhotosNotice entryId={entry.id} problems={problems} />
-      )}
+      {problem && !isExplainedBelow && <NamedNotice name={problem} />}
+      {hasUnfinishedPhotos && <UnfinishedPhotosNotice entryId={entry.id} problems={problems} />}
       {isFull ? (
         <IconLabel icon={Images} label={t('entry.photos.full', { max: MAX_PHOTOS_PER_ENTRY })} />
       ) : (

@@ -1,17 +1,12 @@
-import { canRemovePhoto, type EntryView } from '@sitelog/core';
+import type { EntryView } from '@sitelog/core';
 import { useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ImageMinus from 'lucide-react-native/icons/image-minus';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import Type from 'lucide-react-native/icons/type';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { LoadingScreen } from '../../shell/LoadingScreen';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
-import { ActionSheet } from '../../ui/ActionSheet';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Screen, ScreenBody } from '../../ui/Screen';
@@ -24,15 +19,17 @@ import { DetailsSection } from '../details/DetailsSection';
 import { EntryPlayer } from '../player/EntryPlayer';
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { EntryFacts } from './EntryFacts';
+import { EntryMenu, type EntryAction } from './EntryMenu';
 import { EntryPhotos } from './EntryPhotos';
 import { DeleteEntryDialog, TitleSheet, TranscriptSheet } from './EntrySheets';
+import { MoveEntrySheet } from './MoveEntrySheet';
 import { useEntryQuery } from './queries';
 import { RemovePhotoSheet } from './RemovePhotoSheet';
 import { RetrySheet } from './RetrySheet';
 import { TranscriptSection } from './TranscriptSection';
 import { useEntryTitle } from './useEntryTitle';
 
-type Overlay = 'menu' | 'title' | 'transcript' | 'retry' | 'removePhoto' | 'delete';
+type Overlay = 'menu' | 'transcript' | EntryAction;
 
 function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
   const { t } = useTranslation();
@@ -44,29 +41,6 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
   const subtitle = [formatDateTime(recordedAt, tzOffsetMin), entry.siteLocation]
     .filter(Boolean)
     .join(' · ');
-
-  const titleAction = {
-    title: t(entry.title === null ? 'entry.addTitle' : 'entry.editTitle'),
-    icon: Type,
-    onPress: () => setOverlay('title'),
-  };
-  const retryAction = {
-    title: t('entry.retry.again'),
-    subtitle: t('entry.retry.againDetail'),
-    icon: RotateCw,
-    onPress: () => setOverlay('retry'),
-  };
-  const removePhotoAction = {
-    title: t('entry.photos.removeOne'),
-    icon: ImageMinus,
-    onPress: () => setOverlay('removePhoto'),
-  };
-  const deleteAction = {
-    title: t('entry.deleteEntry'),
-    icon: Trash2,
-    isDanger: true,
-    onPress: () => setOverlay('delete'),
-  };
 
   return (
     <Screen>
@@ -80,8 +54,8 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
       <ScreenBody>
         <Touchable
           label={`${title}, ${subtitle}`}
-          accessibilityHint={titleAction.title}
-          onPress={titleAction.onPress}
+          accessibilityHint={t(entry.title === null ? 'entry.addTitle' : 'entry.editTitle')}
+          onPress={() => setOverlay('title')}
         >
           <ScreenTitle title={title} subtitle={subtitle} />
         </Touchable>
@@ -89,12 +63,12 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
         {entry.photos.length > 0 && <EntryPhotos entry={entry} />}
         {transcript && (
           <Card>
-            <EntryPlayer clips={entry.clips} />
+            {entry.clips.length > 0 && <EntryPlayer clips={entry.clips} />}
             <TranscriptSection
               entry={entry}
               transcript={transcript}
               onEdit={() => setOverlay('transcript')}
-              onRetry={retryAction.onPress}
+              onRetry={() => setOverlay('retry')}
             />
           </Card>
         )}
@@ -106,22 +80,12 @@ function EntryDetail({ entry }: { entry: EntryView }): ReactNode {
         <CloseDefectBar defect={entry} />
       )}
 
-      {overlay === 'menu' && (
-        <ActionSheet
-          title={title}
-          actions={[
-            titleAction,
-            ...(transcript ? [retryAction] : []),
-            ...(canRemovePhoto(entry) ? [removePhotoAction] : []),
-            deleteAction,
-          ]}
-          onClose={overlayProps.onClose}
-        />
-      )}
+      {overlay === 'menu' && <EntryMenu {...overlayProps} onOpen={setOverlay} />}
       {overlay === 'title' && <TitleSheet {...overlayProps} />}
       {overlay === 'transcript' && <TranscriptSheet {...overlayProps} />}
       {overlay === 'retry' && <RetrySheet {...overlayProps} />}
       {overlay === 'removePhoto' && <RemovePhotoSheet {...overlayProps} />}
+      {overlay === 'move' && <MoveEntrySheet {...overlayProps} />}
       {overlay === 'delete' && <DeleteEntryDialog {...overlayProps} />}
     </Screen>
   );

@@ -29,7 +29,7 @@ export function RemovePhotoDialog({
       onConfirm={() => removePhoto.mutate(photo.id, { onSuccess: onRemoved, onSettled: onClose })}
       onCancel={onClose}
     >
-      <PhotoPreview source={{ fileId: photo.thumbnailFileId }} />
+      <PhotoPreview photo={photo} source={{ fileId: photo.thumbnailFileId }} />
     </ConfirmDialog>
   );
 }

@@ -108,7 +108,7 @@ export function TranscriptSection(props: TranscriptSectionProps): ReactNode {
         </TagRow>
         <IconButton label={t('entry.transcript.edit')} icon={Pencil} fill={null} onPress={onEdit} />
       </View>
-      {status === 'failed' && (
+      {status === 'failed' && entry.clips.length > 0 && (
         <Button label={t('entry.retry.action')} icon={RotateCw} onPress={onRetry} />
       )}
     </>

@@ -3,15 +3,18 @@ import {
   editTranscript,
   getEntry,
   listUnfinishedPhotos,
+  moveEntry,
   removeEntryPhoto,
   retryTranscription,
   updateEntryTitle,
   type EntryView,
   type RetryRequest,
 } from '@sitelog/core';
+import type { Project } from '@sitelog/protocol';
 import {
   useMutation,
   useQuery,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -65,6 +68,22 @@ export function useDeleteEntryMutation(): UseMutationResult<void, Error, string>
   });
 }
 
+export function useMoveEntryMutation(
+  entryId: string,
+): UseMutationResult<string, Error, Pick<Project, 'id' | 'name'>> {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: (project) => moveEntry(account, entryId, project.id),
+    onSuccess(_newId, { name }) {
+      showToast({ kind: 'success', message: t('entry.move.toast', { name }) });
+      goBack();
+    },
+    meta: { showsOwnError: true },
+  });
+}
+
 export function useRemoveEntryPhotoMutation(
   entryId: string,
 ): UseMutationResult<void, Error, string> {
@@ -77,10 +96,14 @@ export function useRemoveEntryPhotoMutation(
   });
 }
 
+export function getUnfinishedPhotoCountKey(entryId: string): QueryKey {
+  return ['unfinishedPhotoCount', entryId];
+}
+
 export function useUnfinishedPhotoCountQuery(entryId: string): UseQueryResult<number> {
   const { store, capture } = useAccount();
   return useQuery({
-    queryKey: ['unfinishedPhotoCount', entryId],
+    queryKey: getUnfinishedPhotoCountKey(entryId),
     async queryFn() {
       await capture.waitForRecovery();
       return (await listUnfinishedPhotos(store, entryId)).length;

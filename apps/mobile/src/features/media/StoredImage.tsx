@@ -12,17 +12,11 @@ interface StoredImageProps {
   source: FileSource;
   /** A smaller copy to show until `source` is on this phone. */
   placeholderSource?: FileSource;
-  /** Gives the size and corners. */
+  /** Gives the size and corners. The image covers it. */
   style?: StyleProp<ViewStyle>;
-  contentFit?: 'cover' | 'contain';
 }
 
-export function StoredImage({
-  source,
-  placeholderSource,
-  style,
-  contentFit = 'cover',
-}: StoredImageProps): ReactNode {
+export function StoredImage({ source, placeholderSource, style }: StoredImageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: sourceUri, errorUpdateCount } = useFileUriQuery(source);
@@ -36,7 +30,7 @@ export function StoredImage({
           recyclingKey={JSON.stringify(source)}
           accessibilityLabel=""
           cachePolicy="memory"
-          contentFit={contentFit}
+          contentFit="cover"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -9,6 +9,20 @@ export const entry = {
   deleteMessage:
     'Its recordings, photos and transcript will be deleted from every phone and from your backup. This can’t be undone.',
   deletedToast: 'Entry deleted',
+  lostMedia:
+    'Some photos or recordings were never fully downloaded to this phone, so they can’t be kept.',
+  move: {
+    title: 'Move to {{name}}?',
+    message:
+      'It keeps its recorded time. The server stamps a new time of receipt, and audio links in earlier reports stop working.',
+    defectMessage:
+      'It keeps its recorded time and gets a new defect number. The server stamps a new time of receipt, and audio links in earlier reports stop working.',
+    confirm: 'Move entry',
+    incomplete: 'Not all of this entry is on this phone yet. Try again when you have a signal.',
+    toast: 'Moved to {{name}}',
+    noTargetsTitle: 'No other project',
+    noTargetsMessage: 'Create a project first, then come back here.',
+  },
   location: {
     accuracy: 'Within {{metres, number}} m',
     openMap: 'Open in maps',

@@ -1,0 +1,68 @@
+import { getDiaryPage } from '@sitelog/core';
+import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../test/controls';
+import { changeOnOtherPhone, openEntry } from '../../../test/diaryDriver';
+import { renderApp } from '../../../test/renderApp';
+
+async function chooseMove() {
+  await pressControl('More actions');
+  await pressControl('Move to another project');
+}
+
+async function askToMove(entryValues = {}) {
+  const app = await renderApp({
+    seed: async (account) => ({
+      entryId: await createTestEntry(account, await createTestProject(account), entryValues),
+      targetId: await createTestProject(account, { name: 'Mill Lane' }),
+    }),
+    url: ({ entryId }) => `/entries/${entryId}`,
+    isSynced: true,
+    isOffline: true,
+  });
+  await chooseMove();
+  await pressControl('Mill Lane');
+  return app;
+}
+
+it('moves the entry after a confirmation, without a signal', async () => {
+  const app = await askToMove({ title: 'Slab pour' });
+
+  await pressControl('Move entry');
+
+  await screen.findByText('Moved to Mill Lane');
+  const { entries } = await getDiaryPage(app.getAccount().store, app.data.targetId, null);
+  expect(entries).toMatchObject([{ title: 'Slab pour' }]);
+});
+
+it('says that a defect gets a new number', async () => {
+  await askToMove({ category: 'defect' });
+
+  expect(await screen.findByText(/gets a new defect number/)).toBeOnTheScreen();
+});
+
+it('explains that an entry with a file on the server needs a signal', async () => {
+  const app = await askToMove();
+  await changeOnOtherPhone(app.email, async (account) => {
+    await account.capture.entryPhotos.pickPhotos(app.data.entryId, () => {
+      app.photoPicker.queueLibraryPhoto();
+      return app.photoPicker.pickPhotos(1);
+    });
+  });
+  app.setAirplaneMode(false);
+  await app.getAccount().sync.syncNow();
+  app.setAirplaneMode(true);
+
+  await pressControl('Move entry');
+
+  expect(await screen.findByText(/^Not all of this entry is on this phone/)).toBeOnTheScreen();
+});
+
+it('says when there is no other project', async () => {
+  await openEntry();
+
+  await chooseMove();
+
+  expect(await screen.findByText('No other project')).toBeOnTheScreen();
+});
