@@ -1,16 +1,25 @@
-// The invariants of reports and annotations.
+// The invariants of reports and of the files of photos.
 
 import { expect } from 'vitest';
 
-import { listRejections } from '../../src';
+import { getEntry, listRejections } from '../../src';
 import { readMediaFile } from '../syncFixtures';
 import { readServerRows } from './snapshots';
 
-/** The report or entry of a file that never reached the server is still offered to its user. */
+/** Lists the rows that the phone's rejections offer, with the photos of a whole entry. */
+export async function listOfferedIds({ store }) {
+  const rows = [];
+  for (const { id, subject, entries, reports } of await listRejections(store)) {
+    rows.push({ id }, ...reports);
+    if (subject === 'photo') continue;
+    for (const entry of entries) rows.push(...(await getEntry(store, entry.id)).photos);
+  }
+  return rows.map(({ id }) => id);
+}
+
+/** The report or photo of a file that never reached the server is still offered to its user. */
 export async function checkUnsyncedFilesAreKept({ model }, phone) {
-  const offeredIds = (await listRejections(phone.store))
-    .flatMap(({ entries, reports }) => [...entries, ...reports])
-    .map(({ id }) => id);
+  const offeredIds = await listOfferedIds(phone);
   for (const { id, owner, phone: author } of model.addedFiles.values()) {
     if (author !== phone || model.confirmedFileIds.has(id)) continue;
     if (model.listDeleters(owner).includes(phone)) continue;

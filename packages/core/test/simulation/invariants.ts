@@ -36,11 +36,14 @@ export async function checkSyncedIsNotEarly(world, phone) {
 
   for (const entry of syncedRows.map(({ id }) => model.entries.get(id))) {
     if (model.isDeleted(entry)) continue;
-    const fileIds = knownFiles.filter((file) => file.entryId === entry.id).map((file) => file.id);
+    const fileIds = knownFiles
+      .filter((file) => file.entryId === entry.id && !model.isDeleted({ id: file.photoId }))
+      .map((file) => file.id);
     expect(uploadedIds, 'files of a synced entry').toEqual(expect.arrayContaining(fileIds));
-    const unsent = listEdits(model, entry).filter(
-      (edit) => edit.phone === phone && !edit.wasApplied,
+    const livePhotos = [...model.photos.values()].filter(
+      (photo) => photo.entryId === entry.id && !model.isDeleted(photo),
     );
+    const unsent = [entry, ...livePhotos].flatMap((row) => model.listUnsentEdits(phone, row));
     expect(
       unsent.map((edit) => edit.value),
       'unsent edits of a synced entry',
@@ -58,9 +61,7 @@ export async function checkUnsyncedContentIsKept({ model }, phone) {
     const hasUnsentFile =
       entry.phone === phone &&
       [...entry.files.keys()].some((id) => !model.confirmedFileIds.has(id));
-    const hasUnsentEdit = listEdits(model, entry).some(
-      (edit) => edit.phone === phone && !edit.wasApplied,
-    );
+    const hasUnsentEdit = model.listUnsentEdits(phone, entry).length > 0;
     if (hasUnsentFile || hasUnsentEdit) expect(offeredIds, 'unsynced content').toContain(entry.id);
   }
 }
@@ -114,18 +115,16 @@ export async function checkNoEditIsLost(world) {
   }
   for (const row of rows.entries.filter(({ id }) => model.entries.has(id))) {
     const entry = model.entries.get(row.id);
-    const { caption = null, annotatedFileId = null } =
-      rows.photos.find((photo) => photo.entryId === row.id) ?? {};
-    const { title, siteLocation } = row;
-    const fields = { title, siteLocation, caption, annotatedFileId };
-    for (const [field, value] of Object.entries(fields)) {
-      expect(model.listFinalValues(entry, field), field).toContain(value);
+    for (const field of ['title', 'siteLocation']) {
+      expect(model.listFinalValues(entry, field), field).toContain(row[field]);
     }
     const texts = rows.transcriptEdits
       .filter((edit) => edit.entryId === row.id)
       .map(({ text }) => text);
     const expected = listEdits(model, entry).filter((edit) => edit.field === 'transcript');
-    expect(texts.sort(), 'transcript edits').toEqual(expected.map(({ value }) => value).sort());
+    expect(texts.sort(), 'transcript edits').toEqual(
+      [...entry.copiedTexts, ...expected.map(({ value }) => value)].sort(),
+    );
   }
 }
 

@@ -8,6 +8,7 @@ export function createModel() {
   /** By id. */
   const projects = new Map();
   const entries = new Map();
+  const photos = new Map();
   const days = new Map();
   /** Crews, equipment and sign-offs. */
   const dayRows = new Map();
@@ -17,8 +18,8 @@ export function createModel() {
   const deletions = new Map();
   const confirmedFileIds = new Set();
 
-  function listDeleters({ id, projectId }) {
-    return [...(deletions.get(id) ?? []), ...(deletions.get(projectId) ?? [])];
+  function listDeleters({ id, entryId, projectId }) {
+    return [id, entryId, projectId].flatMap((rowId) => deletions.get(rowId) ?? []);
   }
 
   function recordValue(phone, row, field, value) {
@@ -29,11 +30,14 @@ export function createModel() {
   return {
     projects,
     entries,
+    photos,
+    /** The photos that a remedy had to save again, once for each copy. */
+    copiedPhotos: [],
     days,
     dayRows,
     reports: new Map(),
     movedReports: [],
-    /** The files of reports and annotations, by id. */
+    /** The files of reports and photos, by id. */
     addedFiles: new Map(),
     companyProfile: { name: null },
     /** `{ targetDay, content }` for each day that a remedy moved. */
@@ -47,6 +51,11 @@ export function createModel() {
     recordValue,
     isDeleted: (row) => listDeleters(row).length > 0,
     createNumber: () => ++valueCount,
+
+    listUnsentEdits: (phone, row) =>
+      [...edits.values()].filter(
+        (edit) => edit.row === row && edit.phone === phone && !edit.wasApplied,
+      ),
 
     recordDeletion(phone, rowId) {
       deletions.set(rowId, [...(deletions.get(rowId) ?? []), phone]);

@@ -1,6 +1,12 @@
 import { expect } from 'vitest';
 
-import { listRejections, moveRejection, retryRejection } from '../../src';
+import {
+  discardRejection,
+  keepRejectedPhoto,
+  listRejections,
+  moveRejection,
+  retryRejection,
+} from '../../src';
 import { addEntry } from './actions/entries';
 import { addProject } from './actions/projects';
 import {
@@ -16,6 +22,12 @@ import {
   checkSyncedIsNotEarly,
   checkUnsyncedContentIsKept,
 } from './invariants';
+import {
+  checkCopiedPhotos,
+  checkPhotos,
+  checkUnsyncedPhotoEditsAreKept,
+  recordPhotosToCopy,
+} from './photoInvariants';
 import {
   checkDayRows,
   checkDefectNumbers,
@@ -47,11 +59,16 @@ async function syncUntilStable({ phones, syncPhone }) {
 async function applyRemedies(world) {
   const moves = [];
   for (const phone of world.phones) {
+    await recordPhotosToCopy(world, phone);
     for (const { id, reason, remedies, entries, reports, dates } of await listRejections(
       phone.store,
     )) {
-      expect(['server_failed', 'row_deleted', 'project_deleted']).toContain(reason);
+      expect(['server_failed', 'row_deleted', 'project_deleted', 'photo_deleted']).toContain(
+        reason,
+      );
       if (remedies.includes('retry')) await retryRejection(phone.store, id);
+      if (remedies.includes('keep')) await keepRejectedPhoto(phone, id);
+      else if (reason === 'photo_deleted') await discardRejection(phone.store, id);
       if (!remedies.includes('move')) continue;
       const projectId = await addProject(world, phone);
       for (const date of dates) {
@@ -99,6 +116,7 @@ export async function runSchedule(server, plan, actions) {
       await checkUnsyncedContentIsKept(world, phone);
       await checkUnsyncedDaysAreKept(world, phone);
       await checkUnsyncedFilesAreKept(world, phone);
+      await checkUnsyncedPhotoEditsAreKept(world, phone);
     }
 
     await world.repairServer();
@@ -113,6 +131,8 @@ export async function runSchedule(server, plan, actions) {
     await checkMovedDays(world);
     await checkDefectNumbers(world, world.phones[0]);
     await checkReports(world);
+    await checkPhotos(world);
+    await checkCopiedPhotos(world);
     await checkMediaIsIdentical(world, moves);
     await checkAddedFilesAreIdentical(world);
   } finally {

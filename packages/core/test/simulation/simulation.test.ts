@@ -5,7 +5,9 @@ import { it } from 'vitest';
 import { dayActions } from './actions/days';
 import { entryActions } from './actions/entries';
 import { fileActions } from './actions/files';
+import { moveActions } from './actions/moves';
 import { phoneActions } from './actions/phones';
+import { photoActions } from './actions/photos';
 import { projectActions } from './actions/projects';
 import { serverActions } from './actions/server';
 import { runSchedule } from './runSchedule';
@@ -20,6 +22,8 @@ const server = useTestServer({ runsWorkers: false });
 const action = fc.oneof(
   ...projectActions,
   ...entryActions,
+  ...photoActions,
+  ...moveActions,
   ...dayActions,
   ...fileActions,
   ...phoneActions,
@@ -60,5 +64,36 @@ it(
     );
 
     await fc.assert(property, { seed, numRuns: CONTENDED_RUN_COUNT, unbiased: true });
+  },
+);
+
+// Among all the actions, one phone's removal rarely meets another's change to the same photo.
+const photoRunCount = Math.ceil(runCount / 4);
+const photoAction = fc.oneof(
+  ...photoActions,
+  ...[...entryActions, ...phoneActions, ...serverActions]
+    .filter(({ name }) =>
+      [
+        'deleteEntry',
+        'createEntry',
+        'toggleOffline',
+        'injectFault',
+        'takeBackup',
+        'restoreBackup',
+      ].includes(name),
+    )
+    .map((action) => ({ ...action, weight: action.name === 'toggleOffline' ? 4 : 1 })),
+);
+
+it(
+  `loses nothing in ${photoRunCount} schedules of changes to a few photos`,
+  { timeout: (photoRunCount + 100) * TIMEOUT_PER_RUN_MS },
+  async () => {
+    const photoSchedule = fc.array(photoAction, { minLength: 25, maxLength: 25 });
+    const property = fc.asyncProperty(photoSchedule, (actions) =>
+      runSchedule(server, 'pro', actions),
+    );
+
+    await fc.assert(property, { seed, numRuns: photoRunCount, unbiased: true });
   },
 );
