@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { MAIN_BUTTON_HEIGHT, RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface ButtonColors {
   text: ColorName;
@@ -49,6 +50,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { text, fill, border }: ButtonColors = VARIANTS[variant];
+  const hasRoomForIcon = !useIsCompactWidth() || isIconOnly;
   return (
     <Touchable
       label={label}
@@ -64,7 +66,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {!isLoading && icon && <Icon icon={icon} size={size === 'large' ? 22 : 18} color={text} />}
+      {!isLoading && icon && hasRoomForIcon && (
+        <Icon icon={icon} size={size === 'large' ? 22 : 18} color={text} />
+      )}
       {!isIconOnly && (
         <Text
           variant={size === 'large' ? 'button' : 'secondaryStrong'}

@@ -10,6 +10,9 @@ import { Input } from './Input';
 import { createStyles } from './theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 
+/** The field stays above the results, and shares its line with buttons. */
+const MAX_FIELD_FONT_SCALE = 1.3;
+
 interface SearchFieldProps {
   label: string;
   value: string;
@@ -27,6 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         role="searchbox"
         label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

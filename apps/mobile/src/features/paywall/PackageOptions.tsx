@@ -52,7 +52,7 @@ export function PackageOptions({
           {isSelected && <Icon icon={Check} size={17} color="onStrong" />}
         </View>
         <View style={styles.texts}>
-          <View>
+          <View style={styles.price}>
             <Text variant="bodyStrong">{t(`paywall.${period}`)}</Text>
             <Text color="secondaryText">{price}</Text>
           </View>
@@ -97,6 +97,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.full,
   },
   selectedMark: { borderColor: colors.strong, backgroundColor: colors.strong },
+  price: { flexShrink: 1 },
   texts: {
     flex: 1,
     flexDirection: 'row',

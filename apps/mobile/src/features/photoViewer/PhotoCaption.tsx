@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { TextEditSheet } from '../../ui/TextEditSheet';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useUpdateCaptionMutation } from './queries';
 
 interface CaptionSheetProps {
@@ -35,6 +36,7 @@ function CaptionSheet({ photo, title, onClose }: CaptionSheetProps): ReactNode {
 export function PhotoCaption({ photo }: { photo: Photo }): ReactNode {
   const { t } = useTranslation();
   const { caption } = photo;
+  const isCompact = useIsCompactHeight();
   const [isEditing, setIsEditing] = useState(false);
   const action = t(caption === null ? 'details.caption.add' : 'details.caption.edit');
 
@@ -46,7 +48,7 @@ export function PhotoCaption({ photo }: { photo: Photo }): ReactNode {
         onPress={() => setIsEditing(true)}
         style={styles.row}
       >
-        <Text variant="bodyStrong" isCentered numberOfLines={4} style={styles.text}>
+        <Text variant="bodyStrong" isCentered numberOfLines={isCompact ? 2 : 4} style={styles.text}>
           {caption ?? action}
         </Text>
         <Icon icon={Pencil} size={17} color="secondaryText" />

@@ -16,6 +16,7 @@ import { FormField } from '../../ui/TextField';
 import { createStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactWidth } from '../../ui/useIsCompactWidth';
 import { LegalLinks } from '../settings/LegalLinks';
 import { useRequestCodeMutation } from './queries';
 import { RequestNotice, SessionEndNotice, useHasNotice } from './SignInNotices';
@@ -33,8 +34,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   const illustrationWidth = Math.min(280, useWindowDimensions().height * 0.26);
   const requestCode = useRequestCodeMutation();
   const hasNotice = useHasNotice(requestCode.error);
-  // With both, the field would be out of view.
-  const isIllustrationHidden = useIsCompactHeight() && hasNotice;
+  const isCompactHeight = useIsCompactHeight();
+  // In these cases the drawing would push the field out of view.
+  const isIllustrationHidden = useIsCompactWidth() || (isCompactHeight && hasNotice);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
