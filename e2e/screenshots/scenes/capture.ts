@@ -87,7 +87,7 @@ export const scenes: Scenes = {
     await phone.page.getByRole('heading', { name: 'Projects' }).waitFor();
     await phone.open(`/projects/${projectId}`);
     await phone.press(/^\d+:\d+/);
-    await phone.waitForText('It will be added to this entry');
+    await phone.page.getByText('It will be added to this entry').scrollIntoViewIfNeeded();
   },
 
   'capture-photo-limit': async (phone, capture) => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestEntry, createTestProject } from '../../test/factories';
 import { openTestStore } from '../../test/testStore';
-import { deleteEntry, getEntry, updateEntryDetails } from '../entries';
+import { getEntry, updateEntryDetails } from '../entries';
 import { closeDefect, reopenDefect } from './closeDefect';
 import { countDefects, getDefectPage, selectOpenDefects } from './defectLists';
 import { getDefectStatus } from './defectStatus';

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getEntry } from '@sitelog/core';
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -109,6 +111,12 @@ describe('an "after" photo', () => {
     await pressControl(/^Repair of a defect/);
 
     await waitFor(() => expect(screen).toHavePathname(`/entries/${app.data}`));
+  });
+
+  it('is offered again when its entry has been deleted', async () => {
+    await openDefect({ defectClosedAt: CLOSED_AT, defectClosingEntryId: randomUUID() });
+
+    expect(await screen.findByRole('button', { name: 'Take an “after” photo' })).toBeOnTheScreen();
   });
 
   it('leaves the defect open when the user removes the link', async () => {

@@ -68,5 +68,5 @@ export function AddPhotoButtons({ entry }: { entry: EntryView }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
 });

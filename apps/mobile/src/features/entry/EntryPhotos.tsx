@@ -2,12 +2,10 @@ import type { EntryView } from '@sitelog/core';
 import type { Photo } from '@sitelog/protocol';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -59,9 +57,9 @@ export function EntryPhotos({ entry }: { entry: EntryView }): ReactNode {
             ]}
           />
           {photo.addedAt !== null && (
-            <View style={styles.tag}>
-              <Tag tone="neutral" icon={ImagePlus} label={t('entry.photos.addedLater')} />
-            </View>
+            <Text variant="tag" color="secondaryText" style={styles.caption}>
+              {t('entry.photos.addedLater')}
+            </Text>
           )}
           {photo.caption !== null && (
             <Text variant="caption" numberOfLines={2} style={styles.caption}>
@@ -78,13 +76,6 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   row: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
   photo: { borderRadius: 6 },
-  tag: {
-    position: 'absolute',
-    top: SPACING.sm,
-    start: SPACING.sm,
-    end: SPACING.sm,
-    flexDirection: 'row',
-  },
   caption: { paddingTop: 6, paddingHorizontal: SPACING.xs },
   first: { borderTopStartRadius: RADIUS.card, borderBottomStartRadius: RADIUS.card },
   last: { borderTopEndRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
