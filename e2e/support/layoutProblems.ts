@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 /** A string, because tsx adds helpers to named functions that do not exist in the page. */
 const LIST_LAYOUT_PROBLEMS = String.raw`(() => {
   const TOLERANCE_PX = 2;
+  const ADDRESS_OR_HASH = /@|[0-9a-f]{64}/;
   const WORD = /[\p{L}\p{N}]+/gu;
   const root = [...document.querySelectorAll('#root, [aria-modal]')].at(-1);
 
@@ -31,7 +32,8 @@ const LIST_LAYOUT_PROBLEMS = String.raw`(() => {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const rects = [...range.getClientRects()].filter((rect) => rect.width > 0);
-      if (rects.some((rect) => rect.top > rects[0].top + TOLERANCE_PX)) return 'split word';
+      const isSplit = rects.some((rect) => rect.top > rects[0].top + TOLERANCE_PX);
+      if (isSplit && !ADDRESS_OR_HASH.test(node.data)) return 'split word';
       if (rects.some((rect) => isClipped(rect, element))) return 'overflowing';
     }
   }

@@ -2,7 +2,7 @@ import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
 
 import { createContext, launchBrowser } from './browser';
-import { openPhone } from './phone';
+import { openPhone, type PhoneOptions } from './phone';
 
 /** Shares one Chromium between the tests of a file. What a test opens is closed after it. */
 export function useTestBrowser() {
@@ -12,8 +12,8 @@ export function useTestBrowser() {
   afterAll(() => browser.close());
 
   return {
-    async openPhone() {
-      const phone = await openPhone(browser, { previewUrl });
+    async openPhone(options: Omit<PhoneOptions, 'previewUrl'> = {}) {
+      const phone = await openPhone(browser, { ...options, previewUrl });
       onTestFinished(phone.close);
       return phone;
     },

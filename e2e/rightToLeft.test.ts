@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+
+import { useTestBrowser } from './support/testBrowser';
+
+const browser = useTestBrowser();
+
+it('archives a swiped project in a right-to-left layout', async () => {
+  const phone = await browser.openPhone({ locale: 'ar' });
+  const { page } = phone;
+  await phone.signIn({ projects: [{ name: 'Canal Wharf' }], isSynced: true });
+  const { y } = await page.getByText('Canal Wharf').boundingBox();
+
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 8 });
+  const archiveButton = page.getByRole('button', { name: 'Archive', exact: true });
+  await archiveButton.waitFor();
+  await page.mouse.up();
+  await archiveButton.click();
+
+  await page.getByText('Canal Wharf').waitFor({ state: 'hidden' });
+  expect(await page.getByRole('button', { name: /^Archived/ }).count()).toBe(1);
+});
