@@ -80,7 +80,11 @@ export const scenes: Scenes = {
   },
 
   'report-builder-earlier-defects': async (phone) => {
-    await openBuilder(phone);
+    const entries = [
+      { daysAgo: 12, text: 'Toe board missing.', details: { category: 'defect' } },
+      { text: 'Slab poured.' },
+    ];
+    await openBuilder(phone, { name: 'Dock Street', entries });
     await choose(phone, 'switch', /^Earlier open defects/);
   },
 

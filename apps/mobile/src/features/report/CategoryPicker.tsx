@@ -24,12 +24,16 @@ function describeOption(
     : getPlainCategoryTag(t, option);
 }
 
+/** Names the shorter side of the choice, which carries over to the next report. */
 export function describeCategories(t: TFunction, excludedCategories: CategoryOption[]): string {
-  const [first, ...others] = OPTIONS.filter((option) => !excludedCategories.includes(option));
+  const includedCategories = OPTIONS.filter((option) => !excludedCategories.includes(option));
   if (excludedCategories.length === 0) return t('report.categories.all');
-  if (!first) return t('report.categories.none');
-  if (others.length === 0) return describeOption(t, first).label;
-  return t('report.categories.some', { count: OPTIONS.length, includedCount: others.length + 1 });
+  if (includedCategories.length === 0) return t('report.categories.none');
+  const joinNames = (options: CategoryOption[]): string =>
+    options.map((option) => describeOption(t, option).label).join(' · ');
+  return excludedCategories.length < includedCategories.length
+    ? t('report.categories.allExcept', { names: joinNames(excludedCategories) })
+    : t('report.categories.only', { names: joinNames(includedCategories) });
 }
 
 interface CategoryPickerProps {

@@ -63,6 +63,16 @@ it('prints only day sheets when no category is chosen', async () => {
   expect(text).not.toContain('Slab pour');
 });
 
+it('names a category that is left out', async () => {
+  await renderBuilder();
+
+  await pressControl('All categories');
+  await pressControl('Defect', 'checkbox');
+  await pressControl('Done');
+
+  expect(await screen.findByRole('button', { name: 'All except: Defect' })).toBeOnTheScreen();
+});
+
 it('leaves out the sheet of a day that is unticked', async () => {
   await renderBuilder({ seed: seedDiaryWithSheet });
 

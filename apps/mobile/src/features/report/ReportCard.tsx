@@ -32,7 +32,8 @@ export function ReportCard({ report }: { report: ReportView }): ReactNode {
         ? t('common.entryCount', { count: report.entryCount })
         : t('report.include.daySheets'),
     size: formatSize(report.sizeBytes),
-    reference: getReportReference(report.id),
+    // A non-breaking hyphen keeps it on one line.
+    reference: getReportReference(report.id).replace('-', '\u2011'),
   });
   const created = t('report.list.created', { date: formatDateTime(report.createdAt) });
   const shareActions = report.fileIds.map((_fileId, volumeIndex) => ({
