@@ -14,7 +14,9 @@ CREATE TRIGGER search_add_entry AFTER INSERT ON entries BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER search_change_entry AFTER UPDATE ON entries
-WHEN new.title IS NOT old.title OR new.site_location IS NOT old.site_location BEGIN
+WHEN new.title IS NOT old.title OR new.site_location IS NOT old.site_location
+  OR new.category IS NOT old.category OR new.defect_company IS NOT old.defect_company
+  OR new.delay_cause IS NOT old.delay_cause BEGIN
   INSERT INTO search_queue (entry_id) VALUES (new.id) ON CONFLICT DO NOTHING;
 END;
 --> statement-breakpoint

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { createTestEntry, createTestPhoto, createTestProject } from '../../test/factories';
 import { openTestStore } from '../../test/testStore';
 import { buildSuccess, setUpTranscription } from '../../test/transcriptionSetup';
-import { deleteEntry, removeEntryPhoto } from '../entries';
+import { deleteEntry, removeEntryPhoto, updateEntryDetails } from '../entries';
 import { editTranscript } from '../transcription';
 import { searchEntries } from './searchEntries';
 import { updateSearchIndex } from './searchIndex';
@@ -110,6 +110,27 @@ it('no longer finds text that an edit replaced', async () => {
   await editTranscript(store, entryIds[0], 'Stain on wall');
 
   expect((await runSearch(store, 'crack')).results).toEqual([]);
+});
+
+it.each([
+  ['defect', 'defectCompany'],
+  ['delay', 'delayCause'],
+])('finds a %s by a %s that was added after indexing', async (category, field) => {
+  const { store, entryIds } = await openDiary({ category });
+  await runSearch(store, 'apex');
+
+  await updateEntryDetails(store, entryIds[0], { [field]: 'Apex Scaffolding' });
+
+  expect(await findHighlights(store, 'apex')).toBe('Apex');
+});
+
+it('no longer finds the company of a defect that changed category', async () => {
+  const { store, entryIds } = await openDiary({ category: 'defect', defectCompany: 'Apex' });
+  await runSearch(store, 'apex');
+
+  await updateEntryDetails(store, entryIds[0], { category: 'progress' });
+
+  expect((await runSearch(store, 'apex')).results).toEqual([]);
 });
 
 it('no longer finds a deleted entry', async () => {

@@ -39,9 +39,17 @@ async function assignDocumentIds(db: Database, entryIds: string[]): Promise<void
 
 /** Reads only the columns with text. Whole entry views would take several times as long. */
 async function selectDocuments(db: Database, entryIds: string[]): Promise<SearchDocument[]> {
-  const { id, title, siteLocation } = entries;
+  const { id, title, siteLocation, category, defectCompany, delayCause } = entries;
   const entryRows = await db
-    .select({ id, title, siteLocation, documentId: searchDocuments.id })
+    .select({
+      id,
+      title,
+      siteLocation,
+      category,
+      defectCompany,
+      delayCause,
+      documentId: searchDocuments.id,
+    })
     .from(entries)
     .innerJoin(searchDocuments, eq(searchDocuments.entryId, id))
     .where(inList(id, entryIds));

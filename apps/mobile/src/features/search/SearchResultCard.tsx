@@ -1,5 +1,7 @@
 import type { SearchResult, Snippet } from '@sitelog/core';
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
@@ -17,7 +19,13 @@ import { Touchable } from '../../ui/Touchable';
 import { getCategoryTag } from '../details/categoryTags';
 import { StoredImage } from '../media/StoredImage';
 
-const FIELD_ICONS = { siteLocation: MapPin, originalText: Mic, caption: ImageIcon };
+const FIELD_ICONS = {
+  siteLocation: MapPin,
+  defectCompany: HardHat,
+  delayCause: Clock,
+  originalText: Mic,
+  caption: ImageIcon,
+};
 const MAX_SNIPPET_COUNT = 4;
 
 function HighlightedText({ snippet }: { snippet: Snippet }): ReactNode {
