@@ -1,15 +1,23 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_SIGNED_ITEM_COUNT } from '../../../packages/protocol/src';
 import type { Phone } from '../../support/phone';
+import { interceptPulls } from '../../support/pulls';
 import type { Scenes } from '../scene';
 
+const CREW = { company: 'Harlow Concrete', trade: 'Concrete', peopleCount: 9, hours: 8 };
 const LONG_COMPANY = 'Northern Counties Mechanical & Electrical Installations (Leeds) Limited';
 
-/** Opens the sheet of `daysAgo` days before the phone's today. */
-async function openDay(phone: Phone, projectId: string, daysAgo: number) {
-  const date = await phone.page.evaluate(
+/** Returns the date `daysAgo` days before the phone's today. */
+function getDate(phone: Phone, daysAgo: number) {
+  return phone.page.evaluate(
     (daysAgo) => new Date(Date.now() - daysAgo * 86_400_000).toLocaleDateString('sv'),
     daysAgo,
   );
-  await phone.open(`/projects/${projectId}/days/${date}`);
+}
+
+async function openDay(phone: Phone, projectId: string, daysAgo: number) {
+  await phone.open(`/projects/${projectId}/days/${await getDate(phone, daysAgo)}`);
 }
 
 async function fillFields(phone: Phone, fields: Record<string, string>) {
@@ -93,6 +101,41 @@ export const scenes: Scenes = {
       'Note for the day': 'Road closed until ten, so deliveries came through the north gate.',
     });
     await scrollTo(phone, 'Road closed');
+  },
+
+  'day-sheet-idle-crews': async (phone, capture) => {
+    await phone.signIn();
+    await interceptPulls(phone, ({ rows: { daySheets } }) => {
+      for (const sheet of daySheets) sheet.note &&= 'HSE inspector on site.';
+    });
+    const crews = [CREW, CREW, { ...CREW, company: 'Apex Scaffolding', hours: null }];
+    const days = [
+      { daysAgo: 0, sheet: { note: 'Crane off hire at noon.' } },
+      { daysAgo: 1, sheet: { isNoWorkDay: true }, crews },
+    ];
+    const [{ projectId }] = await phone.setUp({ projects: [{ name: 'Canal Wharf', days }] });
+    await openDay(phone, projectId, 0);
+    await phone.waitForText('Add it back');
+    await capture('day-sheet-note-replaced');
+
+    await phone.press('Previous day');
+    await phone.waitForText('Remove them all');
+    await capture('day-sheet-no-work-with-crews');
+    await scrollTo(phone, 'Hours on site without work');
+  },
+
+  'sign-off-too-large': async (phone) => {
+    await phone.signIn();
+    await interceptPulls(phone, ({ rows: { crews } }) => {
+      const [crew] = crews;
+      while (crew && crews.length <= MAX_SIGNED_ITEM_COUNT)
+        crews.push({ ...crew, id: randomUUID() });
+    });
+    const [{ projectId }] = await phone.setUp({
+      projects: [{ name: 'Canal Wharf', days: [{ daysAgo: 0, crews: [CREW] }] }],
+    });
+    await phone.open(`/projects/${projectId}/days/${await getDate(phone, 0)}/sign`);
+    await phone.waitForText('This day holds too much to sign');
   },
 
   'sign-off-again': async (phone, capture) => {

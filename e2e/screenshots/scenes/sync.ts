@@ -50,10 +50,29 @@ export const scenes: Scenes = {
     await phone.press('Move to another project');
     await phone.waitForText('Move to');
     await capture('sync-move');
-    await phone.press('Close');
+    await phone.press(/^Mill Lane Homes$/);
+    await phone.waitForText('Merge and move');
+    await capture('sync-merge');
+    await phone.press('Cancel');
 
     await phone.press('Discard');
     await phone.waitForText('Discard this for good?');
+  },
+
+  'sync-photo-removed': async (phone) => {
+    const entry = { title: 'East scaffold, bay 4', photos: ['scaffold'] };
+    const [{ entries }] = await phone.signIn({
+      projects: [{ name: 'Dock Street Block B', entries: [entry] }],
+      isSynced: true,
+    });
+    await rejectMutations(phone, () => 'row_deleted');
+    await phone.open(`/entries/${entries[0].entryId}`);
+    await phone.press('Photo 1 of 1');
+    await phone.press('Add a caption');
+    await phone.page.getByRole('textbox').fill('Toe board missing');
+    await phone.press('Save');
+    await phone.open('/sync');
+    await phone.waitForText('Keep the photo');
   },
 
   'sync-day-rejected': async (phone, capture) => {

@@ -106,7 +106,9 @@ export function SignOffForm({ title, day, sheet, preview, onSigned }: SignOffFor
           />
         </ListGroup>
       </ScreenBody>
-      {!isTyped && <SignaturePad store={strokeStore} error={padError || undefined} />}
+      {!isTyped && !isTooLarge && (
+        <SignaturePad store={strokeStore} error={padError || undefined} />
+      )}
       <BottomBar>
         <Button
           label={t('signOff.sign')}

@@ -1,11 +1,13 @@
 import type { Rejection } from '@sitelog/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { Tag, TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { RemedyButtons } from './RemedyButtons';
@@ -50,6 +52,9 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNod
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
       <Text>{t(`sync.rejection.${rejection.reason}`)}</Text>
+      {rejection.hasLostMedia && (
+        <Notice tone="warning" icon={ImageOff} title={t('entry.lostMedia')} />
+      )}
       <RemedyButtons rejection={rejection} />
     </Card>
   );
