@@ -1,8 +1,8 @@
-import { addDays } from 'date-fns';
-
 import type { Phone } from '../../support/phone';
 import { chooseFiles, createPictures, waitForCopies } from '../../support/pictures';
 import type { Scenes } from '../scene';
+
+const TWO_DAYS_MS = 48 * 3_600_000;
 
 /** Keeps the recorder's worklet within reach, so that a scene need not wait ten real minutes. */
 const EXPOSE_WORKLET = `window.AudioWorkletNode = class extends AudioWorkletNode {
@@ -73,7 +73,7 @@ export const scenes: Scenes = {
     await chooseFiles(phone, 'Choose from library', await createPictures(2));
     await phone.waitForText('2 of 20 photos');
     await waitForCopies(phone);
-    await phone.page.clock.setSystemTime(addDays(new Date(), 2));
+    await phone.page.clock.setSystemTime(Date.now() + TWO_DAYS_MS);
     await phone.restart();
     await phone.open(`/projects/${projectId}/capture`);
     await phone.waitForText('so it belongs to that day');
