@@ -59,9 +59,12 @@ export function QueryProvider({ store, children }: QueryProviderProps): ReactNod
             // A failed database read goes to the error boundary, which offers to try again.
             throwOnError: (_error, query) => !query.meta?.isExternal,
           },
-          mutations: { networkMode: 'always', gcTime: 0 },
+          // A finite `gcTime` is a timer that repeats while a closed screen's mutation is pending.
+          mutations: { networkMode: 'always', gcTime: Infinity },
         },
         mutationCache: new MutationCache({
+          onSettled: (_data, _error, _variables, _result, mutation, { client }) =>
+            client.getMutationCache().remove(mutation),
           onError(error, _variables, _context, mutation) {
             if (mutation.meta?.showsOwnError) return;
             if (isUnreachableError(error)) {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createHttpTranscriber } from '@sitelog/core';
-import { createChromiumPrinter } from '@sitelog/core/dev/chromiumPrinter';
+import { closeChromium, createChromiumPrinter } from '@sitelog/core/dev/chromiumPrinter';
 import { createFakeLocationProvider } from '@sitelog/core/dev/fakeLocationProvider';
 import { createFakeRecorder } from '@sitelog/core/dev/fakeRecorder';
 import { createNodeServices } from '@sitelog/core/dev/nodeServices';
@@ -55,6 +55,8 @@ export function createTestPhone(options: PhoneOptions = {}) {
     rmSync(directory, { recursive: true, force: true });
     if (reportedErrors.length > 0) throw reportedErrors[0];
   });
+  // An idle Chromium stays open for longer than Jest waits for its worker to exit.
+  addCleanup(closeChromium);
 
   const clock = createTestClock();
   const network = createSwitchableNetwork(nodeHost.fetch);
