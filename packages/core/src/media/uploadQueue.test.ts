@@ -67,6 +67,28 @@ it('resumes at the byte after a dropped connection and a restart', async () => {
   expect(await getSyncState(phone, entryId)).toBe('synced');
 });
 
+it('does not hold a dropped connection against a file', async () => {
+  const { phone, projectId } = await createPhoneWithProject(server);
+  interceptUploads(phone, () => Promise.reject(createNetworkError()));
+
+  await createTestEntry(phone, projectId);
+  await phone.syncNow();
+
+  expect((await getWaitingList(phone.store)).entries).toMatchObject([{ hasFailedUpload: false }]);
+});
+
+it('does not try every file of a backlog against a full account', async () => {
+  const { phone, projectId } = await createPhoneWithProject(server);
+  interceptUploads(phone, () => createErrorResponse('storage_limit_exceeded'));
+  const clips = [];
+  while (clips.length < 12) clips.push(await createTestClip(phone, { bytes: randomBytes(2000) }));
+
+  await createTestEntry(phone, projectId, { clips });
+  await phone.syncNow();
+
+  expect(phone.requests.filter(({ method }) => method === 'PUT').length).toBeLessThan(clips.length);
+});
+
 it('reports the progress of an entry', async () => {
   const { phone, projectId } = await createPhoneWithProject(server);
   blockUploads(phone, (path) => !path.endsWith('offset=0'));
@@ -117,12 +139,22 @@ describe('when photo 3 of 5 fails to upload', () => {
     return { phone, entryId, failingId };
   }
 
-  it('uploads the rest, and does not show the entry as synced', async () => {
-    const { phone, entryId, failingId } = await failThirdPhoto();
+  it('uploads the rest', async () => {
+    const { phone, failingId } = await failThirdPhoto();
 
     const waitingFiles = (await listFileRows(phone)).filter((file) => !file.uploadedAt);
     expect(waitingFiles).toMatchObject([{ id: failingId }]);
+  });
+
+  it('does not show the entry as synced', async () => {
+    const { phone, entryId } = await failThirdPhoto();
+
     expect(await getSyncState(phone, entryId)).toBe('uploading');
+  });
+
+  it('gives the server as the reason for waiting', async () => {
+    const { phone } = await failThirdPhoto();
+
     expect(await getFirstWaitReason(phone)).toEqual({ type: 'serverFailing' });
   });
 

@@ -2,7 +2,7 @@ import { MAX_UPLOAD_CHUNK_BYTES, type MediaFile } from '@sitelog/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { getPreferences } from '../account/preferences';
-import { ApiError } from '../api/apiError';
+import { ApiError, isUnreachableError } from '../api/apiError';
 import { getBackoffDelayMs } from '../api/backoff';
 import { createTransferSizer } from '../api/transferSizer';
 import type { Store } from '../database/store';
@@ -76,8 +76,25 @@ export function createUploadQueue(
     });
   }
 
-  /** Returns false when the upload failed in a way that a later retry can overcome. */
-  async function tryUpload(upload: Upload): Promise<boolean> {
+  function scheduleRetry({ file, failureCount }: Upload): void {
+    failedIds.add(file.id);
+    cancelRetry ??= clock.schedule(
+      () => void dispatcher.run(),
+      getBackoffDelayMs(Math.max(++failedRunCount, failureCount + 1)),
+    );
+  }
+
+  async function handleFailure(upload: Upload, error: unknown): Promise<void> {
+    // A lost signal is not the file's fault, so the file keeps its position in the queue.
+    if (isUnreachableError(error)) return scheduleRetry(upload);
+    const errorCode = await getUploadErrorCode(files, upload.file, error);
+    await store.write(({ db }) => recordUploadFailure(db, upload.file, errorCode));
+    if (errorCode !== null) return;
+    if (!(error instanceof ApiError)) reportError(error);
+    scheduleRetry(upload);
+  }
+
+  async function runUpload(upload: Upload): Promise<void> {
     const { file } = upload;
     try {
       const uploadedAt = await uploadFile(dependencies, sizer, file, (uploadedBytes) => {
@@ -86,15 +103,8 @@ export function createUploadQueue(
       });
       await store.write(({ db }) => confirmUpload(db, upload, uploadedAt));
       failedRunCount = 0;
-      return true;
     } catch (error) {
-      if (error instanceof UploadPausedError) return true;
-      const errorCode = await getUploadErrorCode(files, file, error);
-      await store.write(({ db }) => recordUploadFailure(db, file.id, errorCode));
-      if (errorCode !== null) return true;
-      if (!(error instanceof ApiError)) reportError(error);
-      failedIds.add(file.id);
-      return false;
+      if (!(error instanceof UploadPausedError)) await handleFailure(upload, error);
     } finally {
       releaseUpload(upload);
     }
@@ -104,11 +114,7 @@ export function createUploadQueue(
     while (!stopSignal.aborted && connectivity.getState().isConnected) {
       const upload = failedIds.size < MAX_FAILURES_PER_RUN ? await claimUpload(lane) : null;
       if (!upload) break;
-      if (await tryUpload(upload)) continue;
-      cancelRetry ??= clock.schedule(
-        () => void dispatcher.run(),
-        getBackoffDelayMs(++failedRunCount),
-      );
+      await runUpload(upload);
     }
     return null;
   }

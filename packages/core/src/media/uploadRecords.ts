@@ -1,5 +1,5 @@
 import { getFileName, type ErrorCode, type MediaFile } from '@sitelog/protocol';
-import { and, asc, eq, isNull, not, sql } from 'drizzle-orm';
+import { and, asc, eq, gte, inArray, isNull, not, sql } from 'drizzle-orm';
 
 import { ApiError, getErrorCode } from '../api/apiError';
 import type { Database } from '../database/database';
@@ -25,6 +25,8 @@ const FINAL_ERROR_CODES: Partial<Record<ErrorCode, UploadErrorCode>> = {
 export interface Upload {
   file: MediaFile;
   epoch: string | null;
+  /** How often the server has failed or refused the file. */
+  failureCount: number;
 }
 
 export async function hasQueuedUploads(db: Database): Promise<boolean> {
@@ -43,7 +45,7 @@ export async function selectNextUpload(
     (table) => sql`not exists (select 1 from ${table} where ${table.rowId} = ${uploads.fileId})`,
   );
   const row = await db
-    .select({ file: mediaFiles })
+    .select({ file: mediaFiles, failureCount: uploads.failureCount })
     .from(uploads)
     .innerJoin(mediaFiles, eq(mediaFiles.id, uploads.fileId))
     .where(
@@ -59,7 +61,7 @@ export async function selectNextUpload(
     .orderBy(asc(uploads.failureCount), asc(uploads.priority), sql`${uploads}.rowid`)
     .limit(1)
     .get();
-  return row ? { file: row.file, epoch } : null;
+  return row ? { ...row, epoch } : null;
 }
 
 /** Stores the server's confirmation, unless a restore has made it void meanwhile. */
@@ -86,13 +88,22 @@ export async function getUploadErrorCode(
   return (await isFileIntact(files, getFileName(file), file)) ? null : 'file_damaged';
 }
 
+/** A file that exceeds the storage limit also stops every queued file that is at least as large. */
 export async function recordUploadFailure(
   db: Database,
-  fileId: string,
+  file: MediaFile,
   errorCode: UploadErrorCode | null,
 ): Promise<void> {
+  const largerFileIds = db
+    .select({ id: mediaFiles.id })
+    .from(mediaFiles)
+    .where(and(isNull(mediaFiles.uploadedAt), gte(mediaFiles.sizeBytes, file.sizeBytes)));
+  const isAffected =
+    errorCode === 'storage_limit_exceeded'
+      ? inArray(uploads.fileId, largerFileIds)
+      : eq(uploads.fileId, file.id);
   await db
     .update(uploads)
     .set({ errorCode, failureCount: sql`${uploads.failureCount} + 1` })
-    .where(and(eq(uploads.fileId, fileId), isNull(uploads.errorCode)));
+    .where(and(isAffected, isNull(uploads.errorCode)));
 }
