@@ -42,8 +42,6 @@ export interface TransportOptions {
 const KEEP_ALIVE_TIMEOUT_MS = 72_000;
 /** Ends a stalled upload. A slow one ends at Node's `requestTimeout` of 300 s, and resumes. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
-/** Lets an upload keep arriving during a disk write, so that the next write is a larger one. */
-const STREAM_BUFFER_BYTES = 512 * 1024;
 
 /** For every route that sets no limit of its own. Apple's notifications are the largest. */
 export const MAX_BODY_BYTES = 100_000;
@@ -68,7 +66,6 @@ export async function createApp(
 ): Promise<App> {
   const serverOptions = {
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-    highWaterMark: STREAM_BUFFER_BYTES,
     ...tls,
   };
   const app = Fastify({

@@ -1,5 +1,5 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { rm, writeFile, type FileHandle } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
 import { and, eq } from 'drizzle-orm';
@@ -12,7 +12,7 @@ import { mediaFiles } from '../sync/schema';
 import { lockUserState } from '../sync/userState';
 import { createDirectoryDurably, moveFileDurably } from './disk';
 import { findMediaFile, type StoredMediaFile } from './mediaFiles';
-import { getPartialPath } from './partialFiles';
+import { removePartialFiles } from './partialFiles';
 import { addStorageUsage, checkStorageLimit } from './storageUsage';
 
 export type UploadServices = Pick<
@@ -23,7 +23,7 @@ export type UploadServices = Pick<
 const COPY_BUFFER_BYTES = 512 * 1024;
 
 /** Copies `source` to a flushed file, and returns the SHA-256 of exactly the bytes copied. */
-async function copyAndHash(source: FileHandle, targetPath: string): Promise<string> {
+export async function copyAndHash(source: FileHandle, targetPath: string): Promise<string> {
   const hash = createHash('sha256');
   const buffer = Buffer.allocUnsafe(COPY_BUFFER_BYTES);
 
@@ -79,23 +79,22 @@ function publishFile(
 }
 
 /**
- * Verifies the partial file, makes it durable at its disk path and returns `uploadedAt`. It works
- * on a private copy, because a request in any process may still be writing to the partial file.
+ * Moves the flushed file at `privatePath`, whose hash is `sha256`, to its disk path, and returns
+ * `uploadedAt`. A wrong hash discards all that has been uploaded.
  */
 export async function completeUpload(
   services: UploadServices,
   file: StoredMediaFile,
-  partial: FileHandle,
+  privatePath: string,
+  sha256: string,
 ): Promise<string> {
-  const copyPath = `${getPartialPath(services.mediaDirectory, file)}.${randomUUID()}`;
-  try {
-    const sha256 = await copyAndHash(partial, copyPath);
-    if (sha256 !== file.sha256) {
-      const message = `sha256 ${sha256} of the upload differs from ${file.sha256} of its row`;
-      throw new HttpError('upload_checksum_mismatch', message);
-    }
-    return await publishFile(services, file, copyPath);
-  } finally {
-    await rm(copyPath, { force: true });
-  }
+  const uploadedAt = sha256 === file.sha256 ? await publishFile(services, file, privatePath) : null;
+  await removePartialFiles(
+    services.mediaDirectory,
+    file.userId,
+    ({ fileId }) => fileId === file.id,
+  );
+  if (uploadedAt) return uploadedAt;
+  const message = `sha256 ${sha256} of the upload differs from ${file.sha256} of its row`;
+  throw new HttpError('upload_checksum_mismatch', message);
 }

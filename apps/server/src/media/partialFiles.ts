@@ -1,3 +1,6 @@
+// Each partial file holds the first bytes of an upload. Only a private one is ever published.
+
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -15,26 +18,39 @@ function getUploadDirectory(mediaDirectory: string, userId: string): string {
   return path.join(getUserDirectory(mediaDirectory, userId), 'uploads');
 }
 
-/** Returns the path that collects the bytes of `file` until all have arrived. */
-export function getPartialPath(mediaDirectory: string, file: StoredMediaFile): string {
+/** Returns the path in which any request can add to the bytes of `file`. */
+export function getSharedPath(mediaDirectory: string, file: StoredMediaFile): string {
   return path.join(getUploadDirectory(mediaDirectory, file.userId), file.id);
 }
 
-/** Lists the user's unfinished uploads, and the copies of them that are being verified. */
+/** Returns a path to which no other request writes. */
+export function createPrivatePath(mediaDirectory: string, file: StoredMediaFile): string {
+  return `${getSharedPath(mediaDirectory, file)}.${randomUUID()}`;
+}
+
+export function findLongestPartialFile(
+  partialFiles: PartialFile[],
+  file: StoredMediaFile,
+): PartialFile | undefined {
+  return partialFiles
+    .filter(({ fileId }) => fileId === file.id)
+    .sort((first, second) => second.sizeBytes - first.sizeBytes)[0];
+}
+
 export async function listPartialFiles(
   mediaDirectory: string,
   userId: string,
 ): Promise<PartialFile[]> {
   const directory = getUploadDirectory(mediaDirectory, userId);
-  const files: PartialFile[] = [];
-  for (const name of await listDirectory(directory)) {
-    const filePath = path.join(directory, name);
-    const stats = await findFileStats(filePath);
-    if (!stats) continue;
-    const fileId = path.parse(name).name;
-    files.push({ fileId, filePath, sizeBytes: stats.size, modifiedAt: stats.mtime });
-  }
-  return files;
+  const files = await Promise.all(
+    (await listDirectory(directory)).map(async (name) => {
+      const filePath = path.join(directory, name);
+      const stats = await findFileStats(filePath);
+      const fileId = path.parse(name).name;
+      return stats ? [{ fileId, filePath, sizeBytes: stats.size, modifiedAt: stats.mtime }] : [];
+    }),
+  );
+  return files.flat();
 }
 
 export async function removePartialFiles(

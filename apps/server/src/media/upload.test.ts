@@ -19,7 +19,7 @@ import {
 import { useTestServer } from '../../test/testServer';
 import { listStoredFiles, startStalledUpload } from '../../test/uploads';
 import { findMediaFile } from './mediaFiles';
-import { getPartialPath } from './partialFiles';
+import { getSharedPath } from './partialFiles';
 
 const STORAGE_LIMIT_BYTES = 2_000_000;
 
@@ -49,6 +49,14 @@ describe('uploading', () => {
     await uploadChunk(account, file, bytes.subarray(700), 700);
 
     await expectStoredBytes();
+  });
+
+  it('leaves no partial file after several chunks', async () => {
+    await uploadChunk(account, file, bytes.subarray(0, 700));
+    await uploadChunk(account, file, bytes.subarray(700, 900), 700);
+    await uploadChunk(account, file, bytes.subarray(900), 900);
+
+    expect(await listStoredFiles(server, account)).toEqual([`${file.rowId}.m4a`]);
   });
 
   it('leaves one file on the volume', async () => {
@@ -107,7 +115,7 @@ describe('interruptions', () => {
   it('asks for the last byte again when a crash interrupted verification', async () => {
     const { db, mediaDirectory } = server.context;
     const storedFile = await findMediaFile(db, mediaDirectory, account.user.id, file.rowId);
-    const partialPath = getPartialPath(mediaDirectory, storedFile);
+    const partialPath = getSharedPath(mediaDirectory, storedFile);
     await mkdir(path.dirname(partialPath), { recursive: true });
     await writeFile(partialPath, bytes);
 

@@ -1,67 +1,91 @@
-import { constants } from 'node:fs';
-import { open, rm, type FileHandle } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { constants, createReadStream } from 'node:fs';
+import { open, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { UploadStatus } from '@sitelog/protocol';
 
 import { HttpError } from '../http/httpError';
-import { completeUpload, type UploadServices } from './completeUpload';
-import { createDirectoryDurably, findFileStats } from './disk';
+import { copyAndHash, completeUpload, type UploadServices } from './completeUpload';
+import { createDirectoryDurably, ignoreMissingPath } from './disk';
 import type { StoredMediaFile } from './mediaFiles';
-import { getPartialPath, listPartialFiles } from './partialFiles';
+import {
+  createPrivatePath,
+  findLongestPartialFile,
+  getSharedPath,
+  listPartialFiles,
+  type PartialFile,
+} from './partialFiles';
 import { checkStorageLimit } from './storageUsage';
-
-export interface Chunk {
-  offset: number;
-  body: AsyncIterable<Buffer>;
-}
+import { writeChunk, type Chunk } from './writeChunk';
 
 export async function getUploadStatus(
   mediaDirectory: string,
   file: StoredMediaFile,
 ): Promise<UploadStatus> {
   if (file.uploadedAt) return { uploadedBytes: file.sizeBytes, uploadedAt: file.uploadedAt };
-  const stats = await findFileStats(getPartialPath(mediaDirectory, file));
+  const longest = findLongestPartialFile(await listPartialFiles(mediaDirectory, file.userId), file);
   // After a crash during verification every byte is here. Asking for the last again restarts it.
-  return { uploadedBytes: Math.min(stats?.size ?? 0, file.sizeBytes - 1), uploadedAt: null };
+  return { uploadedBytes: Math.min(longest?.sizeBytes ?? 0, file.sizeBytes - 1), uploadedAt: null };
 }
 
 /** Unfinished uploads count too, or an account could fill the volume by finishing none. */
-async function checkRoomForFile(
-  { db, mediaDirectory, storageLimitBytes }: UploadServices,
+function checkRoomForFile(
+  { db, storageLimitBytes }: UploadServices,
   file: StoredMediaFile,
+  partialFiles: PartialFile[],
 ): Promise<void> {
-  const partialBytes = (await listPartialFiles(mediaDirectory, file.userId))
+  const partialBytes = partialFiles
     .filter(({ fileId }) => fileId !== file.id)
     .reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-  await checkStorageLimit(db, storageLimitBytes, file.userId, partialBytes + file.sizeBytes);
+  return checkStorageLimit(db, storageLimitBytes, file.userId, partialBytes + file.sizeBytes);
 }
 
-/**
- * Writes each piece at its own position as it arrives, and returns the position after the last.
- * A file's content is fixed, so requests that overlap write the same bytes and need no lock.
- */
-async function writeChunk(partial: FileHandle, sizeBytes: number, chunk: Chunk): Promise<number> {
-  const { size: uploadedBytes } = await partial.stat();
-  if (chunk.offset > uploadedBytes) {
-    const message = `chunk offset ${chunk.offset} exceeds uploadedBytes ${uploadedBytes}`;
-    throw new HttpError('upload_offset_mismatch', message);
+/** Most files arrive in one request, and are then hashed on the way and written only once. */
+async function receiveFirstChunk(
+  services: UploadServices,
+  file: StoredMediaFile,
+  chunk: Chunk,
+): Promise<string | null> {
+  const privatePath = createPrivatePath(services.mediaDirectory, file);
+  const hash = createHash('sha256');
+  const target = await open(privatePath, 'wx');
+  try {
+    if ((await writeChunk(target, file.sizeBytes, chunk, hash)) < file.sizeBytes) return null;
+    await target.sync();
+  } finally {
+    await target.close();
   }
+  return completeUpload(services, file, privatePath, hash.digest('hex'));
+}
 
-  let position = chunk.offset;
-  for await (const bytes of chunk.body) {
-    if (position + bytes.length > sizeBytes) {
-      const message = `chunk at offset ${chunk.offset} ends beyond sizeBytes ${sizeBytes}`;
-      throw new HttpError('invalid_request', message);
+/** Continues after `longest`, in the partial file that all requests share. */
+async function receiveLaterChunk(
+  services: UploadServices,
+  file: StoredMediaFile,
+  chunk: Chunk,
+  longest: PartialFile,
+): Promise<string | null> {
+  const sharedPath = getSharedPath(services.mediaDirectory, file);
+  const privatePath = createPrivatePath(services.mediaDirectory, file);
+  const shared = await open(sharedPath, constants.O_RDWR | constants.O_CREAT);
+  try {
+    if (longest.filePath !== sharedPath) {
+      const body = createReadStream(longest.filePath);
+      await ignoreMissingPath(writeChunk(shared, file.sizeBytes, { offset: 0, body }));
     }
-    const { bytesWritten } = await partial.write(bytes, 0, bytes.length, position);
-    if (bytesWritten < bytes.length) {
-      const message = `wrote ${bytesWritten} of ${bytes.length} bytes: the media volume is full`;
-      throw new HttpError('service_unavailable', message);
-    }
-    position += bytesWritten;
+    if ((await writeChunk(shared, file.sizeBytes, chunk)) < file.sizeBytes) return null;
+    // A request in any process may still be writing to the shared file, so a copy is verified.
+    return await completeUpload(
+      services,
+      file,
+      privatePath,
+      await copyAndHash(shared, privatePath),
+    );
+  } finally {
+    await shared.close();
+    await rm(privatePath, { force: true });
   }
-  return position;
 }
 
 /** Stores one chunk, and completes the upload if the chunk ends the file. */
@@ -70,24 +94,15 @@ export async function receiveChunk(
   file: StoredMediaFile,
   chunk: Chunk,
 ): Promise<UploadStatus> {
-  if (file.uploadedAt) return getUploadStatus(services.mediaDirectory, file);
-  await checkRoomForFile(services, file);
+  const { mediaDirectory } = services;
+  if (file.uploadedAt) return getUploadStatus(mediaDirectory, file);
+  const partialFiles = await listPartialFiles(mediaDirectory, file.userId);
+  await checkRoomForFile(services, file, partialFiles);
 
-  const partialPath = getPartialPath(services.mediaDirectory, file);
-  await createDirectoryDurably(path.dirname(partialPath));
-  const partial = await open(partialPath, constants.O_RDWR | constants.O_CREAT);
-  try {
-    const endPosition = await writeChunk(partial, file.sizeBytes, chunk);
-    if (endPosition < file.sizeBytes) return await getUploadStatus(services.mediaDirectory, file);
-
-    const uploadedAt = await completeUpload(services, file, partial);
-    await rm(partialPath, { force: true });
-    return { uploadedBytes: file.sizeBytes, uploadedAt };
-  } catch (error) {
-    const isCorrupt = error instanceof HttpError && error.code === 'upload_checksum_mismatch';
-    if (isCorrupt) await rm(partialPath, { force: true });
-    throw error;
-  } finally {
-    await partial.close();
-  }
+  await createDirectoryDurably(path.dirname(getSharedPath(mediaDirectory, file)));
+  const longest = findLongestPartialFile(partialFiles, file);
+  const uploadedAt = longest
+    ? await receiveLaterChunk(services, file, chunk, longest)
+    : await receiveFirstChunk(services, file, chunk);
+  return getUploadStatus(mediaDirectory, { ...file, uploadedAt });
 }

@@ -74,7 +74,7 @@ describe('a full disk', () => {
     const handle = await open(import.meta.filename);
     await handle.close();
     const error = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-    vi.spyOn(Object.getPrototypeOf(handle), 'write').mockRejectedValueOnce(error);
+    vi.spyOn(Object.getPrototypeOf(handle), 'writev').mockRejectedValueOnce(error);
   }
 
   async function uploadToFullDisk() {
