@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   createHttpTranscriber,
+  createOrderedId,
   systemClock,
   type Billing,
   type BillingAccount,
@@ -38,7 +39,7 @@ export function createNodeServices(options: NodeServiceOptions): CoreServices {
     fetch: network.fetch,
     connectivity: network.connectivity,
     clock,
-    createId: randomUUID,
+    createId: () => createOrderedId(Date.now(), randomUUID()),
     reportError: (error) => console.error(error),
     secureStorage: createMemorySecureStorage(),
     accountStorage: createNodeAccountStorage(dataDirectory),

@@ -3,6 +3,7 @@ export * from './annotation';
 export type { ApiClient } from './api/apiClient';
 export * from './api/apiError';
 export * from './capture';
+export { createOrderedId } from './database/createOrderedId';
 export type { Store } from './database/store';
 export * from './entries';
 export * from './languages/languages';

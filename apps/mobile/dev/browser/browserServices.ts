@@ -1,4 +1,4 @@
-import { createHttpTranscriber, systemClock, type Recorder } from '@sitelog/core';
+import { createHttpTranscriber, createOrderedId, systemClock, type Recorder } from '@sitelog/core';
 
 import type { Services } from '../../src/services';
 import { LEGAL_URLS } from '../devUrls';
@@ -19,7 +19,7 @@ import { createPhotoPicker } from './photoPicker';
 import { createAccountStorage } from './storage/accountStorage';
 
 function createId(): string {
-  return crypto.randomUUID();
+  return createOrderedId(Date.now(), crypto.randomUUID());
 }
 
 /** `console.error` would cover the app with Metro's error overlay. */

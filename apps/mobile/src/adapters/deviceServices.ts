@@ -1,4 +1,9 @@
-import { createHttpTranscriber, systemClock, type ReportError } from '@sitelog/core';
+import {
+  createHttpTranscriber,
+  createOrderedId,
+  systemClock,
+  type ReportError,
+} from '@sitelog/core';
 import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -41,7 +46,7 @@ async function createServices({ t }: i18n, settings: DeviceSettings): Promise<Se
     ...settings,
     fetch,
     clock: systemClock,
-    createId: randomUUID,
+    createId: () => createOrderedId(Date.now(), randomUUID()),
     reportError,
     connectivity: await startConnectivity(reportError),
     secureStorage,

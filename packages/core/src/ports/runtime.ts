@@ -6,7 +6,7 @@ export interface Clock {
   schedule(callback: () => void, delayMs: number): () => void;
 }
 
-/** Returns a random lower-case UUID from a cryptographically secure generator. */
+/** Returns a new id from `createOrderedId`. Its last group is from a secure random generator. */
 export type CreateId = () => string;
 
 /** Receives an error from background work, which has no caller to throw to. */

@@ -36,9 +36,9 @@ export interface PreparationDependencies {
 
 const reportDetailsSchema = reportSchema.omit({ entryIds: true, fileIds: true });
 
-/** Only the first and last groups of a UUID are wholly random. */
+/** Only the last group of an id is wholly random. */
 function createAudioLinkToken(createId: CreateId): string {
-  return [createId(), createId()].map((id) => id.slice(0, 8) + id.slice(-8)).join('');
+  return Array.from({ length: 4 }, () => createId().slice(-8)).join('');
 }
 
 /** Crews on a day without work were on site, but their hours were not worked. */

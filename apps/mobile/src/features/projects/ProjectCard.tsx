@@ -80,7 +80,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
               onLongPress={isOpen ? undefined : openMenu}
             >
               <View style={styles.cover}>
-                {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(0, 6), 16)} />}
+                {coverFileIds.length === 0 && <DrawnCover variant={parseInt(id.slice(-6), 16)} />}
                 {coverFileIds.map((fileId, index) => (
                   <StoredImage
                     key={fileId}
