@@ -6,6 +6,8 @@ CREATE TABLE "users" (
 	"default_transcript_lang" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"latest_version" bigint DEFAULT 0 NOT NULL,
+	"latest_applied_at_us" bigint DEFAULT 0 NOT NULL,
+	"latest_push_id" uuid,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -55,20 +57,20 @@ CREATE TABLE "storage_usage" (
 	"used_bytes" bigint NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "applied_mutations" (
+CREATE TABLE "applied_updates" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"applied_at_us" bigint NOT NULL,
-	"updated_row_id" uuid,
-	"updated_fields" text[],
-	CONSTRAINT "applied_mutations_user_id_id_pk" PRIMARY KEY("user_id","id")
+	"row_id" uuid NOT NULL,
+	"fields" text[] NOT NULL,
+	CONSTRAINT "applied_updates_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "audio_clips" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"entry_id" uuid NOT NULL,
 	"position" smallint NOT NULL,
@@ -82,7 +84,7 @@ CREATE TABLE "company_profiles" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"name" text,
 	"logo" text,
 	CONSTRAINT "company_profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
@@ -92,7 +94,7 @@ CREATE TABLE "entries" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"title" text,
 	"category" text,
@@ -123,7 +125,7 @@ CREATE TABLE "media_files" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"entry_id" uuid,
 	"report_id" uuid,
@@ -136,16 +138,11 @@ CREATE TABLE "media_files" (
 	CONSTRAINT "media_files_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "mutation_clocks" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
-	"latest_applied_at_us" bigint NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "photos" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"entry_id" uuid NOT NULL,
 	"position" smallint NOT NULL,
@@ -167,7 +164,7 @@ CREATE TABLE "projects" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"name" text NOT NULL,
 	"client" text,
 	"site_label" text,
@@ -182,7 +179,7 @@ CREATE TABLE "reports" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"inspector_name" text NOT NULL,
@@ -202,7 +199,7 @@ CREATE TABLE "support_requests" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"message" text NOT NULL,
 	"priority" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -227,7 +224,7 @@ CREATE TABLE "transcript_edits" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"entry_id" uuid NOT NULL,
 	"revision" integer NOT NULL,
@@ -240,7 +237,7 @@ CREATE TABLE "transcripts" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"entry_id" uuid NOT NULL,
 	"text" text NOT NULL,
@@ -256,7 +253,7 @@ CREATE TABLE "crews" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -272,7 +269,7 @@ CREATE TABLE "day_sheets" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"weather" text,
@@ -287,7 +284,7 @@ CREATE TABLE "equipment" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -302,7 +299,7 @@ CREATE TABLE "sign_offs" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
-	"json_bytes" integer NOT NULL,
+	"value_bytes" integer NOT NULL,
 	"project_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"revision" integer NOT NULL,
@@ -339,23 +336,8 @@ ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_refresh_token_hash_s
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "audio_clips" ADD CONSTRAINT "audio_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "company_profiles" ADD CONSTRAINT "company_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "mutation_clocks" ADD CONSTRAINT "mutation_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "projects" ADD CONSTRAINT "projects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "support_requests" ADD CONSTRAINT "support_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_updates" ADD CONSTRAINT "applied_updates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "transcript_edits" ADD CONSTRAINT "transcript_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "transcripts" ADD CONSTRAINT "transcripts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "crews" ADD CONSTRAINT "crews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "day_sheets" ADD CONSTRAINT "day_sheets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "equipment" ADD CONSTRAINT "equipment_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "sign_offs" ADD CONSTRAINT "sign_offs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcription_jobs" ADD CONSTRAINT "transcription_jobs_file" FOREIGN KEY ("user_id","file_id") REFERENCES "public"."media_files"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcription_usage" ADD CONSTRAINT "transcription_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audio_links_user" ON "audio_links" USING btree ("user_id");--> statement-breakpoint
@@ -363,27 +345,26 @@ CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("refresh_
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_entitled_until" ON "subscriptions" USING btree ("entitled_until");--> statement-breakpoint
-CREATE INDEX "applied_mutations_time" ON "applied_mutations" USING brin ("applied_at_us");--> statement-breakpoint
-CREATE INDEX "applied_mutations_row" ON "applied_mutations" USING btree ("updated_row_id") WHERE "applied_mutations"."updated_row_id" is not null;--> statement-breakpoint
-CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "applied_updates_row" ON "applied_updates" USING btree ("row_id");--> statement-breakpoint
+CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version") WHERE "audio_clips"."version" is not null;--> statement-breakpoint
 CREATE INDEX "audio_clips_entry" ON "audio_clips" USING btree ("entry_id");--> statement-breakpoint
-CREATE INDEX "company_profiles_version" ON "company_profiles" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "entries_version" ON "entries" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "media_files_version" ON "media_files" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "company_profiles_version" ON "company_profiles" USING btree ("user_id","version") WHERE "company_profiles"."version" is not null;--> statement-breakpoint
+CREATE INDEX "entries_version" ON "entries" USING btree ("user_id","version") WHERE "entries"."version" is not null;--> statement-breakpoint
+CREATE INDEX "media_files_version" ON "media_files" USING btree ("user_id","version") WHERE "media_files"."version" is not null;--> statement-breakpoint
 CREATE INDEX "media_files_entry" ON "media_files" USING btree ("entry_id");--> statement-breakpoint
-CREATE INDEX "photos_version" ON "photos" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "photos_version" ON "photos" USING btree ("user_id","version") WHERE "photos"."version" is not null;--> statement-breakpoint
 CREATE INDEX "photos_entry" ON "photos" USING btree ("entry_id");--> statement-breakpoint
-CREATE INDEX "projects_version" ON "projects" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "reports_version" ON "reports" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "support_requests_version" ON "support_requests" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "projects_version" ON "projects" USING btree ("user_id","version") WHERE "projects"."version" is not null;--> statement-breakpoint
+CREATE INDEX "reports_version" ON "reports" USING btree ("user_id","version") WHERE "reports"."version" is not null;--> statement-breakpoint
+CREATE INDEX "support_requests_version" ON "support_requests" USING btree ("user_id","version") WHERE "support_requests"."version" is not null;--> statement-breakpoint
 CREATE INDEX "tombstones_version" ON "tombstones" USING btree ("user_id","version") WHERE "tombstones"."version" is not null;--> statement-breakpoint
-CREATE INDEX "transcript_edits_version" ON "transcript_edits" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transcript_edits_version" ON "transcript_edits" USING btree ("user_id","version") WHERE "transcript_edits"."version" is not null;--> statement-breakpoint
 CREATE INDEX "transcript_edits_entry" ON "transcript_edits" USING btree ("entry_id");--> statement-breakpoint
-CREATE INDEX "transcripts_version" ON "transcripts" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transcripts_version" ON "transcripts" USING btree ("user_id","version") WHERE "transcripts"."version" is not null;--> statement-breakpoint
 CREATE INDEX "transcripts_entry" ON "transcripts" USING btree ("entry_id");--> statement-breakpoint
-CREATE INDEX "crews_version" ON "crews" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "day_sheets_version" ON "day_sheets" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "equipment_version" ON "equipment" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "sign_offs_version" ON "sign_offs" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "crews_version" ON "crews" USING btree ("user_id","version") WHERE "crews"."version" is not null;--> statement-breakpoint
+CREATE INDEX "day_sheets_version" ON "day_sheets" USING btree ("user_id","version") WHERE "day_sheets"."version" is not null;--> statement-breakpoint
+CREATE INDEX "equipment_version" ON "equipment" USING btree ("user_id","version") WHERE "equipment"."version" is not null;--> statement-breakpoint
+CREATE INDEX "sign_offs_version" ON "sign_offs" USING btree ("user_id","version") WHERE "sign_offs"."version" is not null;--> statement-breakpoint
 CREATE INDEX "transcription_jobs_unfinished" ON "transcription_jobs" USING btree ("user_id") WHERE "transcription_jobs"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "transcription_usage_user" ON "transcription_usage" USING btree ("user_id","created_at");

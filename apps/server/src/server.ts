@@ -1,3 +1,4 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import { createSignInLimiter } from './auth/signInLimiter';
@@ -36,7 +37,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const context: ServerContext = { ...options, db, jobQueue, signInLimiter };
 
   await runWithSchemaLock(databaseUrl, async () => {
-    await migrate(db, { migrationsFolder: options.migrationsDirectory });
+    await migrate(drizzle(db.$client), { migrationsFolder: options.migrationsDirectory });
     await jobQueue.start();
     await createQueues(context);
   });

@@ -16,6 +16,7 @@ export const ERROR_STATUSES = {
   account_deleted: 401,
 
   epoch_changed: 409,
+  push_out_of_order: 409,
 
   file_not_registered: 404,
   file_not_uploaded: 404,

@@ -10,7 +10,7 @@ export function normalizeText(text: string): string {
 }
 
 function normalizeLine(text: string): string {
-  return normalizeText(text).replace(/\s+/g, ' ');
+  return normalizeText(text).replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 export function createTextSchema(maxLength: number): z.ZodString {

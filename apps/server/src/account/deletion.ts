@@ -1,11 +1,13 @@
 import { rm } from 'node:fs/promises';
 
+import { TABLE_NAMES } from '@sitelog/protocol';
 import { eq, sql } from 'drizzle-orm';
 
 import { recordAccountDeletion } from '../backup/accountLog';
 import type { ServerContext } from '../context';
 import { getJobDatabase, PERSISTENT_RETRY_OPTIONS, startJobWorker } from '../jobs/jobQueue';
 import { getUserDirectory } from '../media/mediaFiles';
+import { SYNCED_TABLES } from '../sync/tables';
 import { users } from './schema';
 
 export const PURGE_QUEUE = 'account-purge';
@@ -26,7 +28,12 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await db.transaction(async (transaction) => {
+    // This waits for the user's row lock, so no push can add rows after the loop below.
     await transaction.delete(users).where(eq(users.id, userId));
+    for (const tableName of TABLE_NAMES) {
+      const table = SYNCED_TABLES[tableName];
+      await transaction.delete(table).where(eq(table.userId, userId));
+    }
     await jobQueue.send(PURGE_QUEUE, { userId } satisfies PurgeJob, {
       ...PERSISTENT_RETRY_OPTIONS,
       startAfter: PURGE_DELAY_SEC,

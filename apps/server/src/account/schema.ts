@@ -12,4 +12,8 @@ export const users = pgTable('users', {
   createdAt: isoTimestamp().notNull(),
   /** The last version given to any of this user's rows. It changes only under this row's lock. */
   latestVersion: bigint({ mode: 'number' }).notNull().default(0),
+  /** The highest `appliedAtUs` so far. It keeps the order when processes' clocks disagree. */
+  latestAppliedAtUs: bigint({ mode: 'number' }).notNull().default(0),
+  /** The id of the latest push, or null when that had a rejection. */
+  latestPushId: uuid(),
 });

@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -9,8 +10,15 @@ const SCHEMA_LOCK_KEY = 1;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Transaction = Omit<NodePgDatabase, 'transaction'> & { $client: pg.PoolClient };
+
+export type Database = Omit<NodePgDatabase, 'transaction'> & {
+  $client: pg.Pool;
+  transaction<Result>(
+    runStatements: (transaction: Transaction) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result>;
+};
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -22,18 +30,19 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
 
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
   // Drizzle never releases a pooled connection whose BEGIN fails, so each restart of PostgreSQL
   // could shrink the pool for good.
-  db.transaction = async (runStatements, config) => {
+  const transaction: Database['transaction'] = async (runStatements, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
+      // Every statement on `clientDb` is in the transaction, and its `$client` can run COPY.
+      const clientDb = drizzle(client, DRIZZLE_OPTIONS);
+      return await clientDb.transaction(() => runStatements(clientDb), config);
     } finally {
       client.release();
     }
   };
-  return db;
+  return Object.assign(drizzle(pool, DRIZZLE_OPTIONS), { transaction });
 }
 
 /** Opens one connection outside the pool, or throws a `StartupError` that says what to do. */

@@ -5,7 +5,6 @@ import { subDays } from 'date-fns';
 
 import type { ServerContext } from '../context';
 import { startJobWorker } from '../jobs/jobQueue';
-import { deleteOldIdempotencyRecords } from '../sync/idempotencyRecords';
 import { listDirectory } from './disk';
 import { FILE_REMOVAL_QUEUE, removeDeletedFiles, type FileRemovalJob } from './fileRemoval';
 import { removePartialFiles } from './partialFiles';
@@ -14,14 +13,11 @@ const CLEANUP_QUEUE = 'clean-up-sync';
 const CLEANUP_CRON = '20 3 * * *';
 const PARTIAL_FILE_RETENTION_DAYS = 7;
 
-/** Removes abandoned uploads and old idempotency records. */
+/** Removes abandoned uploads. */
 export async function runCleanup({
-  db,
   mediaDirectory,
   getTime,
-}: Pick<ServerContext, 'db' | 'mediaDirectory' | 'getTime'>): Promise<void> {
-  await deleteOldIdempotencyRecords(db, getTime());
-
+}: Pick<ServerContext, 'mediaDirectory' | 'getTime'>): Promise<void> {
   const cutoff = subDays(getTime(), PARTIAL_FILE_RETENTION_DAYS);
   for (const userId of await listDirectory(path.join(mediaDirectory, 'users'))) {
     if (!idSchema.safeParse(userId).success) continue;

@@ -7,8 +7,8 @@ import { listParentKeys, type SyncedRow } from './tables';
 
 /** Rejects a change to a row that is deleted or below a deleted row. The project is named first. */
 function checkNotDeleted(batch: Batch, tableName: TableName, row: SyncedRow): Rejection | null {
-  const projectId = row.projectId ?? batch.tombstones[tableName].get(row.id)?.projectId;
-  const keys = [...listParentKeys({ ...row, projectId }), { tableName, id: row.id }];
+  const tombstone = batch.tombstones[tableName].get(row.id);
+  const keys = [...listParentKeys(tombstone ?? row), { tableName, id: row.id }];
   const deletedKey = keys.find((key) => batch.tombstones[key.tableName].has(key.id));
   if (!deletedKey) return null;
 
@@ -44,6 +44,8 @@ function createRow(
   tableName: TableName,
   row: SyncedRow,
 ): Rejection | null {
+  // The row was created before, and has been deleted since.
+  if (batch.tombstones[tableName].has(row.id)) return null;
   const rejection = checkNotDeleted(batch, tableName, row) ?? checkParents(batch, row);
   if (rejection) return rejection;
   if (batch.rows[tableName].has(row.id)) return null;
@@ -57,6 +59,7 @@ function updateRow(batch: Batch, tableName: TableName, mutation: Mutation): Reje
   const rejection = checkNotDeleted(batch, tableName, row ?? { id: mutation.rowId });
   if (rejection) return rejection;
   if (!row) return rejectMissingRow(tableName, mutation.rowId);
+  batch.updatedIds[tableName].add(row.id);
   return storeRow(batch, tableName, { ...row, ...mutation.values });
 }
 

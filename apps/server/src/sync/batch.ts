@@ -7,18 +7,11 @@ import {
   type TableName,
   type User,
 } from '@sitelog/protocol';
-import { and, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../database/database';
+import { lookUpRows } from './lookUpRows';
 import { tombstones } from './schema';
-import {
-  listParentKeys,
-  matchIds,
-  selectRows,
-  SYNCED_TABLES,
-  type RowKey,
-  type SyncedRow,
-} from './tables';
+import { listParentKeys, SYNCED_TABLES, type ParentIds, type SyncedRow } from './tables';
 
 export interface DeletedRow {
   tableName: ParentTableName;
@@ -32,6 +25,8 @@ export interface Batch {
   rows: Record<TableName, Map<string, SyncedRow>>;
   tombstones: Record<TableName, Map<string, { projectId: string | null }>>;
   changedRows: Record<TableName, Map<string, SyncedRow>>;
+  /** The ids of the `changedRows` that may replace a stored row. */
+  updatedIds: Record<TableName, Set<string>>;
   deletedRows: DeletedRow[];
   userChanges: MutationValues<'updateUser'>;
 }
@@ -46,27 +41,27 @@ export function getNewRow(mutation: Mutation): SyncedRow {
   return { id: mutation.rowId, ...mutation.values };
 }
 
-function listTouchedKeys(mutation: Mutation): RowKey[] {
-  const { table: tableName, operation } = MUTATIONS[mutation.name];
-  if (tableName === 'users') return [];
-  const parentKeys = operation === 'create' ? listParentKeys(getNewRow(mutation)) : [];
-  return [{ tableName, id: mutation.rowId }, ...parentKeys];
+/** Returns the ids of the rows that `mutations` change, and of the parents of those they create. */
+function collectTouchedIds(mutations: Mutation[]): Record<TableName, Set<string>> {
+  const touchedIds = mapTables(() => new Set<string>());
+  for (const mutation of mutations) {
+    const { table: tableName, operation } = MUTATIONS[mutation.name];
+    if (tableName === 'users') continue;
+    touchedIds[tableName].add(mutation.rowId);
+    if (operation !== 'create') continue;
+    for (const key of listParentKeys(mutation.values as ParentIds))
+      touchedIds[key.tableName].add(key.id);
+  }
+  return touchedIds;
 }
 
-async function loadTombstones(
-  transaction: Transaction,
-  batch: Batch,
-  ids: string[],
-): Promise<void> {
-  if (ids.length === 0) return;
-  const rows = await transaction
-    .select()
-    .from(tombstones)
-    .where(and(eq(tombstones.userId, batch.user.id), matchIds(tombstones.id, ids)));
-  for (const row of rows) batch.tombstones[row.tableName].set(row.id, row);
+function addTombstones(batch: Batch, rows: unknown[]): void {
+  for (const row of rows as (typeof tombstones.$inferSelect)[]) {
+    batch.tombstones[row.tableName].set(row.id, row);
+  }
 }
 
-/** Reads every row and tombstone that `mutations` refer to, with one query for each table. */
+/** Reads every row and tombstone that `mutations` refer to. */
 export async function loadBatch(
   transaction: Transaction,
   user: User,
@@ -77,28 +72,31 @@ export async function loadBatch(
     rows: mapTables(() => new Map()),
     tombstones: mapTables(() => new Map()),
     changedRows: mapTables(() => new Map()),
+    updatedIds: mapTables(() => new Set()),
     deletedRows: [],
     userChanges: {},
   };
-  const touchedIds = mapTables(() => new Set<string>());
-  for (const key of mutations.flatMap(listTouchedKeys)) touchedIds[key.tableName].add(key.id);
+  const touchedIds = collectTouchedIds(mutations);
 
-  const absentIds: string[] = [];
-  for (const tableName of TABLE_NAMES) {
-    const ids = touchedIds[tableName];
-    if (ids.size === 0) continue;
-    const condition = matchIds(SYNCED_TABLES[tableName].id, ids);
-    for (const row of await selectRows(transaction, tableName, user.id, condition)) {
-      batch.rows[tableName].set(row.id, row);
-    }
-    absentIds.push(...[...ids].filter((id) => !batch.rows[tableName].has(id)));
+  const tableNames = TABLE_NAMES.filter((tableName) => touchedIds[tableName].size > 0);
+  const lookups = tableNames.map((name) => ({
+    table: SYNCED_TABLES[name],
+    ids: [...touchedIds[name]],
+  }));
+  const [tombstoneRows = [], ...tableRows] = await lookUpRows(transaction, user.id, [
+    { table: tombstones, ids: lookups.flatMap(({ ids }) => ids) },
+    ...lookups,
+  ]);
+  addTombstones(batch, tombstoneRows);
+  for (const [index, tableName] of tableNames.entries()) {
+    for (const row of tableRows[index] as SyncedRow[]) batch.rows[tableName].set(row.id, row);
   }
 
-  await loadTombstones(transaction, batch, absentIds);
   // A deleted row's project may have been deleted too, and then that is the reason to give.
   const projectIds = Object.values(batch.tombstones)
     .flatMap((tableTombstones) => [...tableTombstones.values()])
     .flatMap(({ projectId }) => projectId ?? []);
-  await loadTombstones(transaction, batch, projectIds);
+  const projectLookup = { table: tombstones, ids: projectIds };
+  addTombstones(batch, (await lookUpRows(transaction, user.id, [projectLookup])).flat());
   return batch;
 }

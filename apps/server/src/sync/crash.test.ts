@@ -56,7 +56,7 @@ it('keeps acknowledged rows, and none of the batch in progress, after SIGKILL', 
   const [acknowledged, interrupted] = [buildEntry(project), buildEntry(project)];
   await applyMutations(remoteAccount, [project, acknowledged]);
 
-  await killBeforeWrite('applied_mutations', () => applyMutations(remoteAccount, [interrupted]));
+  await killBeforeWrite('users', () => applyMutations(remoteAccount, [interrupted]));
 
   expect(await pullEntryIds()).toEqual([acknowledged.rowId]);
   await applyMutations(account, [interrupted]);

@@ -69,7 +69,17 @@ it('keeps an entry deleted when its creation arrives after its deletion', async 
   const lateEntry = buildEntry(project);
   await applyMutations(account, [buildMutation('deleteEntry', lateEntry.rowId)]);
 
-  expect(await pushMutations(account, [lateEntry])).toEqual(['row_deleted']);
+  await applyMutations(account, [lateEntry]);
+
+  expect((await pullRows(account)).entries).toMatchObject([{ id: entry.rowId }]);
+});
+
+it('acknowledges repeated creations after their project was deleted', async () => {
+  await applyMutations(account, [deleteProject]);
+
+  const outcomes = await pushMutations(account, [project, entry, transcript]);
+
+  expect(outcomes).toEqual(['applied', 'applied', 'applied']);
 });
 
 const CHANGES = [

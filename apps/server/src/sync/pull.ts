@@ -45,7 +45,7 @@ async function findPageEnd(
     (table) => sql`(select min(version) from ${table} where ${isAfterCursor})`,
   );
   const rowSizes = tables.map(
-    (table) => sql`select version, json_bytes from ${table}
+    (table) => sql`select version, value_bytes from ${table}
       where ${isAfterCursor} and version <= (select last_version from page)`,
   );
   const versionCount = Math.min(limit, MAX_PAGE_ROW_COUNT);
@@ -54,7 +54,7 @@ async function findPageEnd(
     with page as (
       select least(${sql.join(firstVersions, sql`, `)}) + ${versionCount - 1} as last_version
     ), totals as (
-      select version, sum(json_bytes) over (order by version) as page_bytes
+      select version, sum(value_bytes) over (order by version) as page_bytes
       from (${sql.join(rowSizes, sql` union all `)}) as row_sizes
     )
     select coalesce(min(version), (select last_version from page)) as version

@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import { users } from '../account/schema';
 import type { ServerContext } from '../context';
+import { HttpError } from '../http/httpError';
 import { queueFileRemoval } from '../media/fileRemoval';
 import { applyMutation } from './applyMutation';
 import { loadBatch } from './batch';
@@ -22,35 +23,40 @@ import type { RuleContext, RuleServices } from './rules/createRule';
 import { lockUserState } from './userState';
 import { writeRows } from './writeRows';
 
+const MICROSECONDS_PER_MS = 1000;
+
 const compiledMutationSchema = z.compile(mutationSchema);
+
+/** Why a mutation was rejected, or its `appliedAtUs`. */
+type Outcome = Rejection | number;
 
 function parseMutations(inputs: PushRequest['mutations']): {
   mutations: PushedMutation[];
-  rejections: Map<string, Rejection>;
+  outcomes: Map<string, Outcome>;
 } {
   const mutations: PushedMutation[] = [];
-  const rejections = new Map<string, Rejection>();
+  const outcomes = new Map<string, Outcome>();
   const seenIds = new Set<string>();
   for (const input of inputs) {
     if (seenIds.has(input.id)) continue;
     seenIds.add(input.id);
     const { data, error } = compiledMutationSchema.safeParse(input);
-    if (error) rejections.set(input.id, new Rejection('invalid_mutation', z.prettifyError(error)));
+    if (error) outcomes.set(input.id, new Rejection('invalid_mutation', z.prettifyError(error)));
     else mutations.push(Object.assign(data, { appliedAtUs: input.appliedAtUs }));
   }
-  return { mutations, rejections };
+  return { mutations, outcomes };
 }
 
+/** Returns the account's latest version. */
 async function writeBatch(
   { transaction, batch, jobQueue }: RuleContext,
   previousVersion: number,
-): Promise<void> {
+): Promise<number> {
   const userId = batch.user.id;
   let latestVersion = previousVersion;
   for (const tableName of TABLE_NAMES) {
-    const rows = [...batch.changedRows[tableName].values()];
-    await writeRows(transaction, tableName, userId, rows, latestVersion);
-    latestVersion += rows.length;
+    await writeRows(transaction, batch, tableName, latestVersion + 1);
+    latestVersion += batch.changedRows[tableName].size;
   }
   // Deletions come last, so that they also remove rows that this batch created.
   if (batch.deletedRows.length > 0) {
@@ -59,13 +65,16 @@ async function writeBatch(
     await queueFileRemoval(transaction, jobQueue, { userId, deletedRows, photoFilePaths });
     latestVersion += batch.deletedRows.length;
   }
-  await transaction
-    .update(users)
-    .set({ ...batch.userChanges, latestVersion })
-    .where(eq(users.id, userId));
+  return latestVersion;
 }
 
-function toResult(id: string, outcome: Rejection | number | undefined): MutationResult {
+function checkPushOrder({ previousPushId }: PushRequest, latestPushId: string | null): void {
+  if (previousPushId === undefined || previousPushId === latestPushId) return;
+  const message = `previousPushId ${previousPushId} differs from latestPushId ${latestPushId}`;
+  throw new HttpError('push_out_of_order', message);
+}
+
+function toResult(id: string, outcome: Outcome | undefined): MutationResult {
   if (outcome === undefined) throw new Error(`mutation ${id} was neither applied nor rejected`);
   return outcome instanceof Rejection
     ? { id, status: 'rejected', code: outcome.code, message: outcome.message }
@@ -78,35 +87,48 @@ export async function pushMutations(
   userId: string,
   request: PushRequest,
 ): Promise<PushResponse> {
-  const { mutations, rejections } = parseMutations(request.mutations);
+  const { mutations, outcomes } = parseMutations(request.mutations);
 
   return services.db.transaction(async (transaction) => {
-    const { user, epoch, latestVersion } = await lockUserState(transaction, userId);
+    const { user, epoch, ...state } = await lockUserState(transaction, userId);
     checkEpoch(request.epoch, epoch);
+    checkPushOrder(request, state.latestPushId);
     const time = services.getTime();
     const receivedAt = time.toISOString();
 
-    const records = await loadIdempotencyRecords(transaction, userId, mutations, time);
+    const records = await loadIdempotencyRecords(transaction, userId, mutations);
     const newMutations = mutations.filter(({ id }) => records.getAppliedAtUs(id) === undefined);
     const batch = await loadBatch(transaction, user, newMutations);
     const hasReplays = newMutations.some((mutation) => mutation.appliedAtUs !== undefined);
     const context = { ...services, transaction, batch, receivedAt, hasReplays };
     const rules = await loadCreateRules(context, newMutations);
 
+    let latestAppliedAtUs = Math.max(state.latestAppliedAtUs, time.getTime() * MICROSECONDS_PER_MS);
     for (const mutation of newMutations) {
       const rejection = applyMutation(batch, rules, records.omitSupersededFields(mutation));
-      if (rejection) rejections.set(mutation.id, rejection);
-      else records.addRecord(mutation);
+      if (rejection) {
+        outcomes.set(mutation.id, rejection);
+        continue;
+      }
+      latestAppliedAtUs += 1;
+      const appliedAtUs = mutation.appliedAtUs ?? latestAppliedAtUs;
+      outcomes.set(mutation.id, appliedAtUs);
+      records.addRecord(mutation, appliedAtUs);
     }
 
-    if (newMutations.some(({ id }) => !rejections.has(id))) {
-      await writeBatch(context, latestVersion);
-      await records.saveRecords();
-      for (const rule of Object.values(rules)) await rule.finish?.();
-    }
+    const latestVersion = await writeBatch(context, state.latestVersion);
+    await records.saveRecords();
+    for (const rule of Object.values(rules)) await rule.finish?.();
+
     const results = request.mutations.map(({ id }) =>
-      toResult(id, rejections.get(id) ?? records.getAppliedAtUs(id)),
+      toResult(id, outcomes.get(id) ?? records.getAppliedAtUs(id)),
     );
+    const isAppliedInFull = results.every(({ status }) => status === 'applied');
+    const latestPushId = isAppliedInFull ? (request.pushId ?? null) : null;
+    await transaction
+      .update(users)
+      .set({ ...batch.userChanges, latestVersion, latestAppliedAtUs, latestPushId })
+      .where(eq(users.id, userId));
     return { epoch, receivedAt, results };
   });
 }

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -18,10 +19,15 @@ export const keyColumns = {
 };
 
 export const rowColumns = {
-  ...keyColumns,
+  /**
+   * Has no foreign key, which PostgreSQL would check for each row of a push. Every writer holds the
+   * user's row lock, and `deleteAccount` removes these rows.
+   */
+  userId: uuid().notNull(),
+  id: uuid().notNull(),
   version: bigint({ mode: 'number' }).notNull(),
-  /** The size of the row as JSON, which bounds a pull page without reading its rows. */
-  jsonBytes: integer().notNull(),
+  /** The size of the row's values as text, which bounds a pull page without reading its rows. */
+  valueBytes: integer().notNull(),
 };
 
 export const entryChildColumns = {
@@ -38,7 +44,9 @@ export function createRowIndexes(
 ): PgTableExtraConfigValue[] {
   return [
     primaryKey({ columns: [table.userId, table.id] }),
-    index(`${tableName}_version`).on(table.userId, table.version),
+    // The condition keeps this index to queries by version. With statistics from before an account
+    // grew, PostgreSQL would use it to look for ids, and read all of the account's rows.
+    index(`${tableName}_version`).on(table.userId, table.version).where(isNotNull(table.version)),
   ];
 }
 

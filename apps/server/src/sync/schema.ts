@@ -25,7 +25,6 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { users } from '../account/schema';
 import { isoTimestamp } from '../database/columns';
 import {
   createEntryChildIndexes,
@@ -213,30 +212,21 @@ export const tombstones = pgTable(
   ],
 );
 
-/** The idempotency records: a mutation whose id is here is acknowledged and not applied again. */
-export const appliedMutations = pgTable(
-  'applied_mutations',
+/** The idempotency records: an update whose id is here is acknowledged and not applied again. */
+export const appliedUpdates = pgTable(
+  'applied_updates',
   {
     ...keyColumns,
     appliedAtUs: bigint({ mode: 'number' }).notNull(),
-    /** What an update wrote, which an older update must not overwrite when it is replayed. */
-    updatedRowId: uuid(),
-    updatedFields: text().array(),
+    /** What the update wrote, which an older update must not overwrite when it is replayed. */
+    rowId: uuid().notNull(),
+    fields: text().array().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index('applied_mutations_time').using('brin', table.appliedAtUs),
-    index('applied_mutations_row').on(table.updatedRowId).where(isNotNull(table.updatedRowId)),
+    index('applied_updates_row').on(table.rowId),
   ],
 );
-
-/** The highest `appliedAtUs` of each user. It keeps the order when processes' clocks disagree. */
-export const mutationClocks = pgTable('mutation_clocks', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  latestAppliedAtUs: bigint({ mode: 'number' }).notNull(),
-});
 
 /** Holds one row. A restore replaces its epoch, which tells phones to send their changes again. */
 export const syncEpoch = pgTable('sync_epoch', {

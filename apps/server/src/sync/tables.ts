@@ -5,17 +5,17 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from '../database/database';
 import * as schema from './schema';
 
-type SyncedTable = PgTable & Record<'userId' | 'id' | 'version' | 'jsonBytes', PgColumn>;
+type SyncedTable = PgTable & Record<'userId' | 'id' | 'version' | 'valueBytes', PgColumn>;
 
 /** Fails to compile until `schema.ts` exports a table under each of the protocol's names. */
 export const SYNCED_TABLES: Record<TableName, SyncedTable> = schema;
 
-type ParentIds = Partial<Record<(typeof PARENT_FIELDS)[ParentTableName], string | null>>;
+export type ParentIds = Partial<Record<(typeof PARENT_FIELDS)[ParentTableName], string | null>>;
 
 /** A row of any synced table, with the protocol's fields. */
 export type SyncedRow = { id: string } & ParentIds;
 
-export interface RowKey {
+interface RowKey {
   tableName: TableName;
   id: string;
 }
@@ -37,7 +37,13 @@ export function matchIds(column: PgColumn, ids: Iterable<string>): SQL {
   return sql`${column} = any(${sql.param([...ids])}::uuid[])`;
 }
 
-/** Returns the user's rows that meet `condition`, without the columns that only the server has. */
+/** Returns the table's columns without those that only the server has. */
+export function getProtocolColumns(tableName: TableName): Record<string, PgColumn> {
+  const { userId, version, valueBytes, ...columns } = getTableColumns(SYNCED_TABLES[tableName]);
+  return columns;
+}
+
+/** Returns the user's rows that meet `condition`. */
 export async function selectRows(
   db: Database | Transaction,
   tableName: TableName,
@@ -45,9 +51,8 @@ export async function selectRows(
   condition: SQL | undefined,
 ): Promise<SyncedRow[]> {
   const table = SYNCED_TABLES[tableName];
-  const { userId, version, jsonBytes, ...protocolColumns } = getTableColumns(table);
   const rows = await db
-    .select(protocolColumns)
+    .select(getProtocolColumns(tableName))
     .from(table)
     .where(and(eq(table.userId, ownerId), condition));
   // The union of all tables has no column types, but every table has the columns of `SyncedRow`.

@@ -12,6 +12,11 @@ export interface UserState {
   epoch: string;
 }
 
+interface LockedUserState extends UserState {
+  latestAppliedAtUs: number;
+  latestPushId: string | null;
+}
+
 const userStateColumns = {
   user: {
     id: users.id,
@@ -25,7 +30,7 @@ const userStateColumns = {
   epoch: currentEpoch,
 };
 
-function requireState([state]: UserState[], userId: string): UserState {
+function requireState<State>([state]: State[], userId: string): State {
   if (!state) throw new HttpError('account_deleted', `user ${userId} was deleted`);
   return state;
 }
@@ -39,7 +44,12 @@ export async function getUserState(db: Database | Transaction, userId: string): 
  * Takes the lock that every writer of the user's synced rows holds until it commits. Versions
  * therefore become visible in order, and a pull cursor never skips one.
  */
-export async function lockUserState(transaction: Transaction, userId: string): Promise<UserState> {
-  const query = transaction.select(userStateColumns).from(users).where(eq(users.id, userId));
+export async function lockUserState(
+  transaction: Transaction,
+  userId: string,
+): Promise<LockedUserState> {
+  const { latestAppliedAtUs, latestPushId } = users;
+  const columns = { ...userStateColumns, latestAppliedAtUs, latestPushId };
+  const query = transaction.select(columns).from(users).where(eq(users.id, userId));
   return requireState(await query.for('no key update'), userId);
 }

@@ -1,4 +1,4 @@
-import { MUTATIONS, type PushResponse } from '@sitelog/protocol';
+import { MUTATIONS, type PushRequest, type PushResponse } from '@sitelog/protocol';
 import { asc, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
@@ -23,15 +23,10 @@ const ENVELOPE_BYTES = 40;
 type Rejections = [sequence: number, code: RejectedMutation['code']][];
 
 export interface Batch {
+  /** Null until the first answer from the server. */
+  epoch: string | null;
   mutations: QueuedMutation[];
   sizeBytes: number;
-  /** The body of the request, encoded early so that it can follow the previous answer at once. */
-  jsonText: string;
-}
-
-export async function encodeRequest(db: Database, mutations: object[]): Promise<string> {
-  const { epoch } = await selectPosition(db);
-  return JSON.stringify({ epoch: epoch ?? undefined, mutations });
 }
 
 /** Returns the oldest mutations outside `excluded` within both limits, and at least one if any. */
@@ -54,16 +49,23 @@ export async function selectBatch(
     .orderBy(asc(outbox.sequence))
     .limit(maxCount);
 
-  const batch: Omit<Batch, 'jsonText'> = { mutations: [], sizeBytes: 0 };
+  const { epoch } = await selectPosition(db);
+  const batch: Batch = { epoch, mutations: [], sizeBytes: 0 };
   for (const row of rows) {
     if (batch.mutations.length > 0 && batch.sizeBytes + row.sizeBytes > maxBytes) break;
     batch.mutations.push(row);
     batch.sizeBytes += row.sizeBytes;
   }
-  const mutations = batch.mutations.map(({ mutation, appliedAtUs }) =>
-    appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
-  );
-  return { ...batch, jsonText: await encodeRequest(db, mutations) };
+  return batch;
+}
+
+export function buildPushRequest({ epoch, mutations }: Batch): PushRequest {
+  return {
+    epoch: epoch ?? undefined,
+    mutations: mutations.map(({ mutation, appliedAtUs }) =>
+      appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
+    ),
+  };
 }
 
 /**

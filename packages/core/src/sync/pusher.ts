@@ -2,6 +2,7 @@ import {
   MAX_PUSH_BYTES,
   MAX_PUSH_MUTATION_COUNT,
   pushResponseSchema,
+  type PushRequest,
   type PushResponse,
 } from '@sitelog/protocol';
 
@@ -12,7 +13,7 @@ import type { Store } from '../database/store';
 import type { Clock, CreateId } from '../ports';
 import { rejectMutations } from './mutationLog';
 import {
-  encodeRequest,
+  buildPushRequest,
   findBlockedMutations,
   selectBatch,
   storePushResponse,
@@ -32,9 +33,12 @@ export interface PusherDependencies {
   createId: CreateId;
 }
 
-interface AnsweredBatch {
+/** A batch on its way to the server. */
+interface Push {
+  id: string;
   batch: Batch;
-  response: PushResponse;
+  /** Never rejects, because it can fail while an earlier push is being awaited. */
+  outcome: Promise<{ response: PushResponse } | { error: unknown }>;
 }
 
 /** Returns whether the server itself failed in a way that a mutation in the batch can cause. */
@@ -51,8 +55,8 @@ export function createPusher(
   const sizer = createTransferSizer(clock, MAX_BATCH_BYTES);
   let failureCount = 0;
 
-  function sendRequest(jsonText: string): Promise<PushResponse> {
-    return requestJson(api, { method: 'POST', path: '/sync/push', jsonText }, pushResponseSchema);
+  function sendRequest(json: PushRequest): Promise<PushResponse> {
+    return requestJson(api, { method: 'POST', path: '/sync/push', json }, pushResponseSchema);
   }
 
   /** Returns the next batch to send, after setting aside what waits for a rejected mutation. */
@@ -66,58 +70,63 @@ export function createPusher(
     }
   }
 
-  async function sendBatch(batch: Batch): Promise<AnsweredBatch> {
-    const response = await sizer.measureTransfer(batch.sizeBytes, () =>
-      sendRequest(batch.jsonText),
-    );
-    return { batch, response };
+  function startPush(batch: Batch, previousPushId?: string): Push {
+    const id = createId();
+    const request = { ...buildPushRequest(batch), pushId: id, previousPushId };
+    const outcome = sizer
+      .measureTransfer(batch.sizeBytes, () => sendRequest(request))
+      .then(
+        (response) => ({ response }),
+        (error: unknown) => ({ error }),
+      );
+    return { id, batch, outcome };
   }
 
-  async function storeAnswer({ batch, response }: AnsweredBatch): Promise<void> {
-    await store.write(({ db }) => storePushResponse(db, batch, response));
+  async function finishPush(push: Push): Promise<void> {
+    const outcome = await push.outcome;
+    if ('error' in outcome) throw outcome.error;
+    await store.write(({ db }) => storePushResponse(db, push.batch, outcome.response));
     onBatchStored();
   }
 
-  /** Returns the batch that can follow `sentBatch` if the server applies all of that, or null. */
-  function selectNextBatch(sentBatch: Batch): Promise<Batch | null> {
-    return store.read(async (db) => {
-      // Every request after the first names the epoch, which the first one's answer brings.
-      if ((await selectPosition(db)).epoch === null) return null;
+  /** Sends the batch that can follow `push` if the server applies all of that, if there is one. */
+  async function startNextPush(push: Push): Promise<Push | null> {
+    // Every request after the first names the epoch, which the first one's answer brings.
+    if (push.batch.epoch === null) return null;
+    const batch = await store.read(async (db) => {
       const maxBytes = sizer.getSizeBytes();
-      const batch = await selectBatch(db, MAX_PUSH_MUTATION_COUNT, maxBytes, sentBatch.mutations);
-      if (batch.mutations.length === 0) return null;
-      return (await findBlockedMutations(db, batch)).length === 0 ? batch : null;
+      const next = await selectBatch(db, MAX_PUSH_MUTATION_COUNT, maxBytes, push.batch.mutations);
+      const canFollow =
+        next.mutations.length > 0 && (await findBlockedMutations(db, next)).length === 0;
+      return canFollow ? next : null;
     });
+    return batch && startPush(batch, push.id);
   }
 
   /**
-   * Pushes from `firstBatch` up to the first rejection, which can block later mutations. While the
-   * server applies a batch, the phone stores the previous answer and reads the next batch.
+   * Pushes from `firstBatch` on, with two requests in flight. It ends early when the server refuses
+   * the second, because the first had a rejection or was overtaken.
    */
   async function pushBatches(firstBatch: Batch): Promise<void> {
-    let batch = firstBatch;
-    let previous: AnsweredBatch | undefined;
-    for (;;) {
-      const [sent, stored, next] = await Promise.allSettled([
-        sendBatch(batch),
-        previous && storeAnswer(previous),
-        selectNextBatch(batch),
-      ]);
-      if (stored.status === 'rejected') throw stored.reason;
-      if (next.status === 'rejected') throw next.reason;
-      if (sent.status === 'rejected') throw sent.reason;
-      failureCount = 0;
-
-      const hasRejection = sent.value.response.results.some(({ status }) => status === 'rejected');
-      if (hasRejection || !next.value) return storeAnswer(sent.value);
-      [previous, batch] = [sent.value, next.value];
+    let push: Push | null = startPush(firstBatch);
+    let nextPush: Push | null = null;
+    try {
+      while (push) {
+        nextPush = await startNextPush(push);
+        await finishPush(push);
+        failureCount = 0;
+        push = nextPush;
+      }
+    } catch (error) {
+      await Promise.all([push?.outcome, nextPush?.outcome]);
+      if (getErrorCode(error) !== 'push_out_of_order') throw error;
     }
   }
 
   /** Returns false when the server fails on the batch. */
   async function tryPushBatch(batch: Batch): Promise<boolean> {
     try {
-      await storeAnswer(await sendBatch(batch));
+      await finishPush(startPush(batch));
       return true;
     } catch (error) {
       if (!isBatchFailure(error)) throw error;
@@ -128,7 +137,8 @@ export function createPusher(
   /** Sends a write that changes nothing. It rejects during an outage, also one of writes only. */
   async function probeServer(): Promise<void> {
     const mutation = { id: createId(), name: 'updateUser', rowId: userId, values: {} };
-    await sendRequest(await store.read((db) => encodeRequest(db, [mutation])));
+    const { epoch } = await store.read(selectPosition);
+    await sendRequest({ epoch: epoch ?? undefined, mutations: [mutation] });
   }
 
   /** Pushes the mutations before the one that fails the oldest `count`, and rejects that one. */

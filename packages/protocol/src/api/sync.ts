@@ -26,6 +26,13 @@ const mutationEnvelopeSchema = z.looseObject({
 
 export const pushRequestSchema = z.object({
   epoch: knownEpochSchema,
+  /** A new id for each request, which the next one can name as `previousPushId`. */
+  pushId: idSchema.optional(),
+  /**
+   * Lets a phone send a batch before the one ahead of it is answered. Unless that push is the
+   * account's latest and was applied in full, the server answers with `push_out_of_order`.
+   */
+  previousPushId: idSchema.optional(),
   /** Each is validated alone with `mutationSchema`, so an invalid one does not fail the batch. */
   mutations: z.array(mutationEnvelopeSchema).max(MAX_PUSH_MUTATION_COUNT),
 });

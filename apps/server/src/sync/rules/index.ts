@@ -38,7 +38,8 @@ export async function loadCreateRules(
   const newRows = mapTables((): SyncedRow[] => []);
   for (const mutation of mutations) {
     const definition = MUTATIONS[mutation.name];
-    if (definition.operation === 'create') newRows[definition.table].push(getNewRow(mutation));
+    if (definition.operation === 'create' && definition.table in RULE_LOADERS)
+      newRows[definition.table].push(getNewRow(mutation));
   }
 
   // An update can make an entry a defect, so every push needs this rule. Loading it makes no query.

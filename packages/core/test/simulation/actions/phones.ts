@@ -1,5 +1,7 @@
+import { MAX_PUSH_MUTATION_COUNT } from '@sitelog/protocol';
 import fc from 'fast-check';
 
+import { applyChange } from '../../../src/sync/applyChange';
 import { FAULTS } from '../network';
 import { defineAction } from './action';
 
@@ -31,6 +33,15 @@ export const phoneActions = [
   defineAction('deliverDelayedRequests', 1, {}, async ({ delayedRequests }) => {
     for (const sendRequest of delayedRequests.splice(0)) await sendRequest();
   }),
+
+  /** Makes the phone's earlier and later changes travel in two requests that overlap. */
+  defineAction('fillBatch', 2, {}, (_world, phone) =>
+    phone.store.write(async (transaction) => {
+      const change = { name: 'updateUser', rowId: phone.account.userId, values: {} };
+      for (let count = 0; count < MAX_PUSH_MUTATION_COUNT; count++)
+        await applyChange(transaction, change);
+    }),
+  ),
 
   defineAction('restartApp', 2, {}, (_world, phone) => phone.restart()),
 
