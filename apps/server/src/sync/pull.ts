@@ -4,6 +4,7 @@ import {
   type PullQuery,
   type PullResponse,
   type RowsByTable,
+  type TableName,
   type Tombstone,
 } from '@sitelog/protocol';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
@@ -30,36 +31,46 @@ function checkQuery(query: PullQuery, { epoch, latestVersion }: UserState): void
   }
 }
 
-/**
- * Returns the version at which the page ends, which may lie beyond the latest. The page spans
- * a fixed range of versions from the first change, so PostgreSQL reads few rows with any plan.
- */
+/** Returns the lowest version above `cursor` in each table that has one. */
+async function selectFirstVersions(
+  transaction: Transaction,
+  userId: string,
+  cursor: number,
+): Promise<{ name: TableName | 'tombstones'; version: number }[]> {
+  const names = [...TABLE_NAMES, 'tombstones' as const];
+  const minimums = names.map(
+    (name) => sql`(
+      select min(version) from ${name === 'tombstones' ? tombstones : SYNCED_TABLES[name]} where user_id = ${userId} and version > ${cursor})`,
+  );
+  const { rows } = await transaction.execute<{ versions: (number | null)[] }>(
+    sql`select json_build_array(${sql.join(minimums, sql`, `)}) as versions`,
+  );
+  return names.flatMap((name, index) => {
+    const version = rows[0]?.versions[index];
+    return version ? [{ name, version }] : [];
+  });
+}
+
+/** Returns the version of the row that fills the page, or `lastVersion` when all rows fit. */
 async function findPageEnd(
   transaction: Transaction,
   userId: string,
-  { cursor, limit = MAX_PAGE_ROW_COUNT }: PullQuery,
+  tableNames: TableName[],
+  cursor: number,
+  lastVersion: number,
 ): Promise<number> {
-  const tables = TABLE_NAMES.map((name) => SYNCED_TABLES[name]);
-  const isAfterCursor = sql`user_id = ${userId} and version > ${cursor}`;
-  const firstVersions = [...tables, tombstones].map(
-    (table) => sql`(select min(version) from ${table} where ${isAfterCursor})`,
+  if (tableNames.length === 0) return lastVersion;
+  const rowSizes = tableNames.map(
+    (name) => sql`select version, value_bytes from ${SYNCED_TABLES[name]}
+      where user_id = ${userId} and version > ${cursor} and version <= ${lastVersion}`,
   );
-  const rowSizes = tables.map(
-    (table) => sql`select version, value_bytes from ${table}
-      where ${isAfterCursor} and version <= (select last_version from page)`,
-  );
-  const versionCount = Math.min(limit, MAX_PAGE_ROW_COUNT);
-
   const { rows } = await transaction.execute<{ version: string | null }>(sql`
-    with page as (
-      select least(${sql.join(firstVersions, sql`, `)}) + ${versionCount - 1} as last_version
-    ), totals as (
+    with totals as (
       select version, sum(value_bytes) over (order by version) as page_bytes
       from (${sql.join(rowSizes, sql` union all `)}) as row_sizes
     )
-    select coalesce(min(version), (select last_version from page)) as version
-    from totals where page_bytes >= ${MAX_PAGE_BYTES}`);
-  return Number(rows[0]?.version ?? Infinity);
+    select min(version) as version from totals where page_bytes >= ${MAX_PAGE_BYTES}`);
+  return Number(rows[0]?.version ?? lastVersion);
 }
 
 function createResponse(
@@ -79,11 +90,21 @@ async function readPage(
 ): Promise<PullResponse> {
   const state = await getUserState(transaction, userId);
   checkQuery(query, state);
-  const pageEnd = Math.min(await findPageEnd(transaction, userId, query), state.latestVersion);
-  const matchPage = (version: PgColumn): SQL => between(version, query.cursor + 1, pageEnd);
+  // The page spans a fixed range of versions from the first change, so PostgreSQL reads few rows
+  // with any plan.
+  const { cursor, limit = MAX_PAGE_ROW_COUNT } = query;
+  const firstVersions = await selectFirstVersions(transaction, userId, cursor);
+  const firstVersion = Math.min(...firstVersions.map(({ version }) => version));
+  const versionCount = Math.min(limit, MAX_PAGE_ROW_COUNT);
+  const lastVersion = Math.min(firstVersion + versionCount - 1, state.latestVersion);
+  const tableNames = firstVersions.flatMap(({ name, version }) =>
+    name !== 'tombstones' && version <= lastVersion ? [name] : [],
+  );
+  const pageEnd = await findPageEnd(transaction, userId, tableNames, cursor, lastVersion);
+  const matchPage = (version: PgColumn): SQL => between(version, cursor + 1, pageEnd);
 
   const rows = mapTables((): SyncedRow[] => []);
-  for (const name of TABLE_NAMES) {
+  for (const name of tableNames) {
     rows[name] = await selectRows(
       transaction,
       name,
