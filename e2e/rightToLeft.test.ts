@@ -21,3 +21,16 @@ it('archives a swiped project in a right-to-left layout', async () => {
   await page.getByText('Canal Wharf').waitFor({ state: 'hidden' });
   expect(await page.getByRole('button', { name: /^Archived/ }).count()).toBe(1);
 });
+
+it('mirrors the layout when Arabic is chosen in Settings', async () => {
+  const phone = await browser.openPhone();
+  await phone.signIn();
+  await phone.open('/settings');
+  await phone.press('Interface language');
+
+  await phone.page.getByRole('radio', { name: /العربية/ }).click();
+
+  await phone.page.locator('html[dir=rtl]').waitFor();
+  const backButton = await phone.page.getByRole('button', { name: 'رجوع' }).boundingBox();
+  expect(backButton.x).toBeGreaterThan(phone.page.viewportSize().width / 2);
+});

@@ -59,6 +59,8 @@
 }
 
 .pdf-view {
+  /* A right-to-left canvas would draw each glyph to the left of its position. */
+  direction: ltr;
   flex: 1 1 0;
   align-self: stretch;
   overflow-y: auto;

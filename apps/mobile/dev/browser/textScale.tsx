@@ -6,11 +6,11 @@ import { SystemTextContext } from '../../src/ui/systemText';
 import type { DevControls } from './devControls';
 
 /** react-native-web ignores `maxFontSizeMultiplier`. */
-function ScaledText({ maxFontSizeMultiplier = Infinity, style, ...props }: TextProps): ReactNode {
+function ScaledText({ maxFontSizeMultiplier, style, ...props }: TextProps): ReactNode {
   const { fontScale = 1 } = use(SystemTextContext);
-  const isCapped = fontScale > maxFontSizeMultiplier;
-  const cappedStyle: object = { textSizeAdjust: `${maxFontSizeMultiplier * 100}%` };
-  return <Text style={[style, isCapped && cappedStyle]} {...props} />;
+  const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
+  const cappedStyle: object = { textSizeAdjust: `${scale * 100}%` };
+  return <Text style={[style, scale < fontScale && cappedStyle]} {...props} />;
 }
 
 interface TextScaleRootProps {
