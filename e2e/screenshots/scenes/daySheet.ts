@@ -119,7 +119,7 @@ export const scenes: Scenes = {
     await capture('day-sheet-note-replaced');
 
     await phone.press('Previous day');
-    await phone.waitForText('Remove them all');
+    await scrollTo(phone, 'Remove them all');
     await capture('day-sheet-no-work-with-crews');
     await scrollTo(phone, 'Hours on site without work');
   },

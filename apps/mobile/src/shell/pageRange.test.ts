@@ -8,31 +8,50 @@ function createReader(letters) {
   };
 }
 
-const loadPages = (letters) => readPageRange([], { first: 0, last: 9 }, createReader(letters));
-const joinPages = (pages) => pages.map((page) => page.items.join('')).join(' ');
+/** Returns all pages of `letters`, as a commit leaves them. */
+async function loadStalePages(letters) {
+  const empty = { pages: [], staleCount: 0 };
+  const { pages } = await readPageRange(empty, { first: 0, last: 9 }, createReader(letters));
+  return { pages, staleCount: pages.length };
+}
+
+const joinPages = ({ pages }) => pages.map((page) => page.items.join('')).join(' ');
 
 it('stops at the end of the list', async () => {
-  expect(joinPages(await loadPages('abcde'))).toBe('ab cd e');
+  expect(joinPages(await loadStalePages('abcde'))).toBe('ab cd e');
 });
 
 it('keeps the pages before the range, and continues from their cursor', async () => {
-  const loadedPages = await loadPages('bdfh');
+  const loaded = await loadStalePages('bdfh');
 
-  const pages = await readPageRange(loadedPages, { first: 1, last: 1 }, createReader('abdefh'));
+  const result = await readPageRange(loaded, { first: 1, last: 1 }, createReader('abdefh'));
 
-  expect(joinPages(pages)).toBe('bd ef');
+  expect(joinPages(result)).toBe('bd ef');
 });
 
-it('drops the pages after the range', async () => {
-  const loadedPages = await loadPages('bcdef');
+it('drops the pages after one that it reads again', async () => {
+  const loaded = await loadStalePages('bcdef');
 
-  const pages = await readPageRange(loadedPages, { first: 0, last: 0 }, createReader('abcdef'));
+  const result = await readPageRange(loaded, { first: 0, last: 0 }, createReader('abcdef'));
 
-  expect(joinPages(pages)).toBe('ab');
+  expect(joinPages(result)).toBe('ab');
+});
+
+it('does not read a current page again', async () => {
+  const readPage = jest.fn(createReader('abcdef'));
+  const loaded = await readPageRange(
+    await loadStalePages('abcdef'),
+    { first: 1, last: 1 },
+    readPage,
+  );
+
+  await readPageRange(loaded, { first: 1, last: 2 }, readPage);
+
+  expect(readPage.mock.calls).toEqual([['b'], ['d']]);
 });
 
 it('maps an item past the loaded ones to the next page', async () => {
-  const pages = (await loadPages('abcdef')).slice(0, 2);
+  const pages = (await loadStalePages('abcdef')).pages.slice(0, 2);
 
   expect(toPageRange(pages, { first: -3, last: 40 })).toEqual({ first: 0, last: 2 });
 });

@@ -3,6 +3,12 @@ export interface Page<Item, Cursor> {
   nextCursor: Cursor | null;
 }
 
+export interface LoadedPages<Item, Cursor> {
+  pages: Page<Item, Cursor>[];
+  /** The number of leading pages that were read before the last commit. */
+  staleCount: number;
+}
+
 /** Both ends are included. */
 export interface IndexRange {
   first: number;
@@ -27,17 +33,18 @@ export function toPageRange(pages: Page<unknown, unknown>[], itemRange: IndexRan
 }
 
 /**
- * Reads the pages in `range`. Earlier pages stay as they are, because they hold the scroll position.
- * Later ones are dropped, because their cursors may have moved.
+ * Makes the pages in `range` current. Earlier pages stay as they are, because they hold the scroll
+ * position. Pages after one that is read again are dropped, because their cursors may have moved.
  */
 export async function readPageRange<Item, Cursor>(
-  loadedPages: Page<Item, Cursor>[],
+  loaded: LoadedPages<Item, Cursor>,
   range: IndexRange,
   readPage: (cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
-): Promise<Page<Item, Cursor>[]> {
-  const pages = loadedPages.slice(0, range.first);
+): Promise<LoadedPages<Item, Cursor>> {
+  const hasStalePage = range.first < loaded.staleCount;
+  const pages = hasStalePage ? loaded.pages.slice(0, range.first) : [...loaded.pages];
   while (pages.length <= range.last && pages.at(-1)?.nextCursor !== null) {
     pages.push(await readPage(pages.at(-1)?.nextCursor ?? null));
   }
-  return pages;
+  return { pages, staleCount: Math.min(loaded.staleCount, range.first) };
 }

@@ -2,10 +2,16 @@ import type { FlashListProps } from '@shopify/flash-list';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
 
-import { readPageRange, toPageRange, type IndexRange, type Page } from './pageRange';
+import {
+  readPageRange,
+  toPageRange,
+  type IndexRange,
+  type LoadedPages,
+  type Page,
+} from './pageRange';
 
-/** The items on each side of the visible ones that are kept current: about two screens. */
-const MARGIN_ITEM_COUNT = 12;
+/** The items on each side of the visible ones that are kept current, to stay ahead of a fling. */
+const MARGIN_ITEM_COUNT = 20;
 const FIRST_PAGE: IndexRange = { first: 0, last: 0 };
 
 /** By default FlashList reports nothing during a fast scroll. */
@@ -28,19 +34,18 @@ export function usePagedList<Item, Cursor>(
   readPage: (cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ): PagedList<Item> {
   const rangeRef = useRef(FIRST_PAGE);
-  const {
-    data: pages,
-    isPlaceholderData,
-    refetch,
-  } = useQuery({
+  const { data, isPlaceholderData, refetch } = useQuery({
     queryKey,
     queryFn({ client }) {
-      const loadedPages = client.getQueryData<Page<Item, Cursor>[]>(queryKey);
-      if (!loadedPages) rangeRef.current = FIRST_PAGE;
-      return readPageRange(loadedPages ?? [], rangeRef.current, readPage);
+      const state = client.getQueryState<LoadedPages<Item, Cursor>>(queryKey);
+      if (!state?.data) rangeRef.current = FIRST_PAGE;
+      const { pages, staleCount } = state?.data ?? { pages: [], staleCount: 0 };
+      const loaded = { pages, staleCount: state?.isInvalidated ? pages.length : staleCount };
+      return readPageRange(loaded, rangeRef.current, readPage);
     },
     placeholderData: keepPreviousData,
   });
+  const pages = data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 
   function updateRange(visibleIndexes: number[]): void {
