@@ -12,7 +12,9 @@ import {
 } from '../database/schema';
 import type { Transaction } from '../database/store';
 import type { Day } from '../daySheet/days';
+import { selectEntryView } from '../entries/entryViews';
 import { registerFile } from '../media/storedFiles';
+import { queueJob } from '../transcription/transcriptionJobs';
 import { applyChange } from './applyChange';
 import { copyDay } from './copyDay';
 import { listDates, listOwnerIds, type ProblemGroup } from './problemGroups';
@@ -107,14 +109,44 @@ function replaceIds<Row extends object>(row: Row, newIds: Map<unknown, string>):
   return { ...row, ...Object.fromEntries(fields) };
 }
 
-/** Creates `content` again in `projectId`. `newIds` maps each file to its copy on disk. */
+/** Gives the copy of an entry the original's unfinished photos and transcription. */
+async function transferLocalWork(
+  transaction: Transaction,
+  entryId: string,
+  newIds: Map<unknown, string>,
+): Promise<void> {
+  const { db } = transaction;
+  const newOwner = replaceIds({ entryId }, newIds);
+  await db.update(photoDrafts).set(newOwner).where(eq(photoDrafts.entryId, entryId));
+
+  const job = await db
+    .select()
+    .from(transcriptionJobs)
+    .where(eq(transcriptionJobs.entryId, entryId))
+    .get();
+  if (job) {
+    await db.insert(transcriptionJobs).values(replaceIds(job, newIds));
+    return;
+  }
+  // Another phone's job ends with the original.
+  const copy = await selectEntryView(db, newOwner.entryId);
+  const status = copy?.transcript?.status;
+  if (copy && copy.clips.length > 0 && (status === 'pending' || status === 'processing')) {
+    await queueJob(transaction, copy.id, copy, []);
+  }
+}
+
+/**
+ * Creates `content` again in `projectId`, with this phone's unfinished work on it. `newIds` maps
+ * each file to its copy on disk.
+ */
 export async function writeCopies(
   transaction: Transaction,
   content: Content,
   projectId: string,
   newIds: Map<unknown, string>,
 ): Promise<void> {
-  const { db, createId } = transaction;
+  const { createId } = transaction;
   for (const { row } of content.rows) newIds.set(row.id, createId());
 
   for (const { name, row } of content.rows) {
@@ -135,12 +167,5 @@ export async function writeCopies(
     await registerFile(transaction, copy, { projectId, entryId, reportId, photoId });
   }
   for (const day of content.days) await copyDay(transaction, day, projectId, newIds);
-  const isMoved = inList(transcriptionJobs.entryId, content.entryIds);
-  for (const job of await db.select().from(transcriptionJobs).where(isMoved)) {
-    await db.insert(transcriptionJobs).values(replaceIds(job, newIds));
-  }
-  for (const entryId of content.entryIds) {
-    const isOwnDraft = eq(photoDrafts.entryId, entryId);
-    await db.update(photoDrafts).set(replaceIds({ entryId }, newIds)).where(isOwnDraft);
-  }
+  for (const entryId of content.entryIds) await transferLocalWork(transaction, entryId, newIds);
 }

@@ -1,50 +1,94 @@
+import { getFileName } from '@sitelog/protocol';
+import { and, eq, isNull } from 'drizzle-orm';
+
 import { ApiError } from '../api/apiError';
 import type { Database } from '../database/database';
+import { localFiles, outbox, photoDrafts, rejectedMutations } from '../database/schema';
 import type { Store } from '../database/store';
 import type { MediaDownloader } from '../media/mediaDownloader';
+import { isFileIntact } from '../media/uploadFile';
 import type { FileStore } from '../ports';
 import { EMPTY_SCOPE, selectContent, type ContentScope } from './copyContent';
 import { moveContent } from './moveContent';
-import { selectPosition } from './syncPosition';
+import type { SyncEngine } from './syncEngine';
 
-/** Part of the entry is only on the server, and a move would lose it. */
+/** This phone cannot be sure to have all of the entry, and a move would lose the rest. */
 export class IncompleteEntryError extends Error {
   override readonly name = 'IncompleteEntryError';
 }
 
-/** A pull that has stopped half-way may not have delivered every row of the entry. */
-async function selectMissingFileIds(db: Database, scope: ContentScope): Promise<string[]> {
-  const { cursor, latestVersion, hasCompletedPull } = await selectPosition(db);
-  if (!hasCompletedPull || cursor < latestVersion) {
-    throw new IncompleteEntryError(`the pull is at cursor ${cursor} of ${latestVersion}`);
+interface MoveDependencies {
+  store: Store;
+  files: FileStore;
+  media: Pick<MediaDownloader, 'ensureLocalFile'>;
+  sync: Pick<SyncEngine, 'syncRows' | 'status'>;
+}
+
+async function isCreationUnsent(db: Database, entryId: string): Promise<boolean> {
+  for (const table of [outbox, rejectedMutations]) {
+    const isUnsent = and(eq(table.rowId, entryId), isNull(table.appliedAtUs));
+    const rows = await db.select({ mutation: table.mutation }).from(table).where(isUnsent);
+    if (rows.some(({ mutation }) => mutation.name === 'createEntry')) return true;
   }
-  return (await selectContent(db, scope)).missingFileIds;
+  return false;
+}
+
+/** Deleting the original also deletes whatever another phone has added to it. */
+async function pullEntry({ store, sync }: MoveDependencies, entryId: string): Promise<void> {
+  if (await store.read((db) => isCreationUnsent(db, entryId))) return;
+  await sync.syncRows();
+  const { activity } = sync.status.getState();
+  if (activity !== 'idle') throw new IncompleteEntryError(`sync activity is ${activity}, not idle`);
+}
+
+/** Downloads the files that this phone lacks, and those whose copy here is damaged. */
+async function downloadFiles(
+  { store, files, media }: MoveDependencies,
+  scope: ContentScope,
+): Promise<void> {
+  const content = await store.read((db) => selectContent(db, scope));
+  const fileIds = [...content.missingFileIds];
+  for (const file of content.files) {
+    if (file.uploadedAt === null || (await isFileIntact(files, getFileName(file), file))) continue;
+    await store.write(({ db }) => db.delete(localFiles).where(eq(localFiles.id, file.id)));
+    fileIds.push(file.id);
+  }
+  try {
+    await Promise.all(fileIds.map((fileId) => media.ensureLocalFile(fileId)));
+  } catch (cause) {
+    if (!(cause instanceof ApiError)) throw cause;
+    throw new IncompleteEntryError(`not all of files ${fileIds.join()} can be downloaded`, {
+      cause,
+    });
+  }
 }
 
 /**
- * Moves a saved entry to the project `projectId`, and returns its new id. It downloads the entry's
- * files first, and rejects with `IncompleteEntryError` when that is not possible now.
+ * Moves a saved entry to the project `projectId`, and returns its new id. An entry that the server
+ * has is brought up to date first. If that fails, it rejects with `IncompleteEntryError`.
  */
 export async function moveEntry(
-  account: { store: Store; files: FileStore; media: Pick<MediaDownloader, 'ensureLocalFile'> },
+  dependencies: MoveDependencies,
   entryId: string,
   projectId: string,
 ): Promise<string> {
   const scope = { ...EMPTY_SCOPE, entryIds: [entryId] };
-  const fileIds = await account.store.read((db) => selectMissingFileIds(db, scope));
-  try {
-    await Promise.all(fileIds.map((fileId) => account.media.ensureLocalFile(fileId)));
-  } catch (cause) {
-    if (!(cause instanceof ApiError)) throw cause;
-    throw new IncompleteEntryError(`a file of entry ${entryId} cannot be downloaded`, { cause });
-  }
+  await pullEntry(dependencies, entryId);
+  await downloadFiles(dependencies, scope);
 
   async function selectCompleteScope(db: Database): Promise<ContentScope> {
-    const [missingId] = await selectMissingFileIds(db, scope);
+    const [missingId] = (await selectContent(db, scope)).missingFileIds;
     if (missingId) throw new IncompleteEntryError(`file ${missingId} is not on this phone`);
+    const isImporting = and(
+      eq(photoDrafts.entryId, entryId),
+      eq(photoDrafts.isAwaitingPhoto, true),
+    );
+    if ((await db.$count(photoDrafts, isImporting)) > 0) {
+      throw new IncompleteEntryError(`photos are still being added to entry ${entryId}`);
+    }
     return scope;
   }
-  const newId = (await moveContent(account, selectCompleteScope, projectId)).get(entryId);
-  if (newId === undefined) throw new Error(`entries has no row ${entryId}`);
+  const newId = (await moveContent(dependencies, selectCompleteScope, projectId)).get(entryId);
+  if (newId === undefined) throw new IncompleteEntryError(`entry ${entryId} has been deleted`);
   return newId;
 }

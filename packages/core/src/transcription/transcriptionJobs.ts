@@ -14,7 +14,7 @@ export interface ClipText {
   text: string;
 }
 
-async function queueJob(
+export async function queueJob(
   { db, createId }: Transaction,
   entryId: string,
   { spokenLang, transcriptLang }: LanguagePair,

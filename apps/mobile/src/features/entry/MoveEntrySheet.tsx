@@ -26,6 +26,11 @@ function MoveEntryDialog({
 }: EntryOverlayProps & { target: Target }): ReactNode {
   const { t } = useTranslation();
   const moveEntry = useMoveEntryMutation(entry.id);
+  const paragraphs = [
+    t(entry.category === 'defect' ? 'entry.move.defectMessage' : 'entry.move.message'),
+    entry.repairedDefect !== null && t('entry.move.repairNote'),
+    entry.receivedAt !== null && t('entry.move.uploadNote'),
+  ];
 
   function closeUnlessMoving(): void {
     if (!moveEntry.isPending) onClose();
@@ -34,7 +39,7 @@ function MoveEntryDialog({
   return (
     <ConfirmDialog
       title={t('entry.move.title', { name: target.name })}
-      message={t(entry.category === 'defect' ? 'entry.move.defectMessage' : 'entry.move.message')}
+      message={paragraphs.filter(Boolean).join('\n\n')}
       confirmLabel={t('entry.move.confirm')}
       isLoading={moveEntry.isPending}
       onConfirm={() => moveEntry.mutate(target)}

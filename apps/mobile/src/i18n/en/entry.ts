@@ -18,7 +18,9 @@ export const entry = {
     defectMessage:
       'It keeps its recorded time and gets a new defect number. The server stamps a new time of receipt, and audio links in earlier reports stop working.',
     confirm: 'Move entry',
-    incomplete: 'Not all of this entry is on this phone yet. Try again when you have a signal.',
+    repairNote: 'Its defect stays here, without the link to this repair.',
+    uploadNote: 'Its files are on this phone only until they have uploaded again.',
+    incomplete: 'This entry can’t be moved yet. Try again when you have a signal.',
     toast: 'Moved to {{name}}',
     noTargetsTitle: 'No other project',
     noTargetsMessage: 'Create a project first, then come back here.',
