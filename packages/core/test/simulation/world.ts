@@ -1,10 +1,12 @@
 import { cp, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { TABLE_NAMES } from '@sitelog/protocol';
 import { createBackup, restoreBackup } from '@sitelog/server/test/backup';
 import { sql } from 'drizzle-orm';
 
 import { createSession } from '../../../../apps/server/src/auth/sessions';
+import { SYNCED_TABLES } from '../../../../apps/server/src/sync/tables';
 import { saveSession } from '../../src/account/session';
 import { createIdleTranscriber, startTestPhone } from '../testPhone';
 import { createModel } from './model';
@@ -90,6 +92,8 @@ export async function createWorld(server, plan) {
       await world.repairServer();
       await db.execute(sql`delete from sessions`);
       await db.execute(sql`delete from users`);
+      // Synced rows have no foreign key to their user.
+      for (const table of TABLE_NAMES) await db.delete(SYNCED_TABLES[table]);
       for (const directory of [backupDirectory, mediaDirectory]) {
         await rm(directory, { recursive: true, force: true });
       }
