@@ -22,7 +22,7 @@ export function IconLabel({
   return (
     <View style={styles.row}>
       <InlineIcon icon={icon} size={variant === 'caption' ? 14 : 17} color={color} />
-      <Text variant={variant} color={color} numberOfLines={2} style={styles.label}>
+      <Text variant={variant} color={color} numberOfLines={4} style={styles.label}>
         {label}
       </Text>
     </View>

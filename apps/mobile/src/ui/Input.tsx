@@ -1,8 +1,8 @@
 import { use, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type TextInput, type TextInputProps } from 'react-native';
 
 import { isRightToLeft } from './layoutDirection';
-import { MaxFontScaleContext } from './systemText';
+import { MaxFontScaleContext, SystemTextContext } from './systemText';
 import { createStyles, useColors, useIsDark } from './theme';
 import { TYPOGRAPHY } from './tokens';
 
@@ -14,12 +14,13 @@ interface InputProps extends TextInputProps {
 
 /** The base of every text input, with the theme's type and colours and no frame. */
 export function Input({ label, style, ...props }: InputProps): ReactNode {
+  const { TextInput: NativeInput } = use(SystemTextContext);
   const styles = useStyles();
   const colors = useColors();
   const maxFontScale = use(MaxFontScaleContext);
   const isDark = useIsDark();
   return (
-    <TextInput
+    <NativeInput
       aria-label={label}
       placeholderTextColor={colors.placeholder}
       maxFontSizeMultiplier={maxFontScale}

@@ -1,14 +1,21 @@
-import { createContext, use, type ComponentType } from 'react';
-import { Text, useWindowDimensions, type TextProps } from 'react-native';
+import { createContext, use, type ComponentType, type Ref } from 'react';
+import {
+  Text,
+  TextInput,
+  useWindowDimensions,
+  type TextInputProps,
+  type TextProps,
+} from 'react-native';
 
 interface SystemText {
   Text: ComponentType<TextProps>;
+  TextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   /** Replaces the window's `fontScale`. */
   fontScale?: number;
 }
 
 /** The platform's scalable text. An entry point whose platform has none provides a stand-in. */
-export const SystemTextContext = createContext<SystemText>({ Text });
+export const SystemTextContext = createContext<SystemText>({ Text, TextInput });
 
 /**
  * Limits the text size of a subtree, such as a bar that does not scroll. The default is a limit
