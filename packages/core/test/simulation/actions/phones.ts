@@ -37,7 +37,8 @@ export const phoneActions = [
   /** Makes the phone's earlier and later changes travel in two requests that overlap. */
   defineAction('fillBatch', 2, {}, (_world, phone) =>
     phone.store.write(async (transaction) => {
-      const change = { name: 'updateUser', rowId: phone.account.userId, values: {} };
+      const values = { defaultSpokenLang: 'en' };
+      const change = { name: 'updateUser', rowId: phone.account.userId, values };
       for (let count = 0; count < MAX_PUSH_MUTATION_COUNT; count++)
         await applyChange(transaction, change);
     }),
