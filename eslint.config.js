@@ -9,6 +9,11 @@ const DEV_IMPORTS = { regex: '(^|/)(dev|test)(/|$)', message: 'src must not impo
 const NODE_IMPORTS = { regex: '^node:', message: 'Node modules do not exist on a phone.' };
 const REACT_IMPORTS = { regex: '^(react|expo)', message: 'This package is independent of React.' };
 const SQL_IMPORTS = { regex: '^drizzle-orm', message: 'Queries belong in @sitelog/core.' };
+const MODAL_IMPORT = {
+  regex: '^react-native$',
+  importNames: ['Modal'],
+  message: 'Use ModalWindow: nested view controllers freeze iOS.',
+};
 
 /** Restricts `files` to the listed workspaces and forbids the imports that match `patterns`. */
 function restrictImports(files, allowedWorkspaces, patterns) {
@@ -107,8 +112,9 @@ export default defineConfig(
   restrictImports(
     ['apps/mobile/index.ts', 'apps/mobile/src/**'],
     ['core', 'protocol'],
-    [NODE_IMPORTS, SQL_IMPORTS],
+    [NODE_IMPORTS, SQL_IMPORTS, MODAL_IMPORT],
   ),
+  restrictImports(['apps/mobile/src/ui/ModalWindow.tsx'], [], [NODE_IMPORTS, SQL_IMPORTS]),
   {
     files: PHONE_FILES,
     ignores: TEST_FILES,
