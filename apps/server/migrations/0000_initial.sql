@@ -57,13 +57,13 @@ CREATE TABLE "storage_usage" (
 	"used_bytes" bigint NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "applied_updates" (
+CREATE TABLE "applied_mutations" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"applied_at_us" bigint NOT NULL,
 	"row_id" uuid NOT NULL,
 	"fields" text[] NOT NULL,
-	CONSTRAINT "applied_updates_user_id_id_pk" PRIMARY KEY("user_id","id")
+	CONSTRAINT "applied_mutations_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "audio_clips" (
@@ -336,7 +336,7 @@ ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_refresh_token_hash_s
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "applied_updates" ADD CONSTRAINT "applied_updates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcription_jobs" ADD CONSTRAINT "transcription_jobs_file" FOREIGN KEY ("user_id","file_id") REFERENCES "public"."media_files"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transcription_usage" ADD CONSTRAINT "transcription_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -345,7 +345,7 @@ CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("refresh_
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_entitled_until" ON "subscriptions" USING btree ("entitled_until");--> statement-breakpoint
-CREATE INDEX "applied_updates_row" ON "applied_updates" USING btree ("row_id");--> statement-breakpoint
+CREATE INDEX "applied_mutations_row" ON "applied_mutations" USING btree ("row_id");--> statement-breakpoint
 CREATE INDEX "audio_clips_version" ON "audio_clips" USING btree ("user_id","version") WHERE "audio_clips"."version" is not null;--> statement-breakpoint
 CREATE INDEX "audio_clips_entry" ON "audio_clips" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "company_profiles_version" ON "company_profiles" USING btree ("user_id","version") WHERE "company_profiles"."version" is not null;--> statement-breakpoint

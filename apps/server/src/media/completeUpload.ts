@@ -10,7 +10,7 @@ import type { Transaction } from '../database/database';
 import { HttpError } from '../http/httpError';
 import { mediaFiles } from '../sync/schema';
 import { lockUserState } from '../sync/userState';
-import { createDirectoryDurably, moveFileDurably } from './disk';
+import { createDirectoryDurably, moveFileDurably, readBlocks } from './disk';
 import { findMediaFile, type StoredMediaFile } from './mediaFiles';
 import { removePartialFiles } from './partialFiles';
 import { addStorageUsage, checkStorageLimit } from './storageUsage';
@@ -20,25 +20,17 @@ export type UploadServices = Pick<
   'db' | 'getTime' | 'mediaDirectory' | 'storageLimitBytes'
 >;
 
-const COPY_BUFFER_BYTES = 512 * 1024;
-
 /** Copies `source` to a flushed file, and returns the SHA-256 of exactly the bytes copied. */
 export async function copyAndHash(source: FileHandle, targetPath: string): Promise<string> {
   const hash = createHash('sha256');
-  const buffer = Buffer.allocUnsafe(COPY_BUFFER_BYTES);
-
-  async function* readBlocks(): AsyncGenerator<Buffer> {
-    for (let position = 0; ;) {
-      const { bytesRead } = await source.read({ buffer, position });
-      if (bytesRead === 0) return;
-      position += bytesRead;
-      const block = buffer.subarray(0, bytesRead);
+  async function* hashBlocks(): AsyncGenerator<Buffer> {
+    for await (const block of readBlocks(source)) {
       hash.update(block);
       yield block;
     }
   }
 
-  await writeFile(targetPath, readBlocks(), { flush: true });
+  await writeFile(targetPath, hashBlocks(), { flush: true });
   return hash.digest('hex');
 }
 

@@ -1,6 +1,8 @@
-import { mkdir, open, readdir, rename, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, stat, type FileHandle } from 'node:fs/promises';
 import type { Stats } from 'node:fs';
 import path from 'node:path';
+
+const BLOCK_BYTES = 512 * 1024;
 
 /** Resolves to undefined when `operation` fails because its path does not exist. */
 export async function ignoreMissingPath<Result>(
@@ -21,6 +23,19 @@ export function findFileStats(filePath: string): Promise<Stats | undefined> {
 /** Returns no names for a directory that does not exist. */
 export async function listDirectory(directory: string): Promise<string[]> {
   return (await ignoreMissingPath(readdir(directory))) ?? [];
+}
+
+/** Reads `source` from its start and leaves it open, which `createReadStream` cannot. */
+export async function* readBlocks(source: FileHandle): AsyncGenerator<Buffer> {
+  for (let position = 0; ;) {
+    const { bytesRead, buffer } = await source.read({
+      buffer: Buffer.allocUnsafe(BLOCK_BYTES),
+      position,
+    });
+    if (bytesRead === 0) return;
+    position += bytesRead;
+    yield buffer.subarray(0, bytesRead);
+  }
 }
 
 async function flushDirectory(directory: string): Promise<void> {

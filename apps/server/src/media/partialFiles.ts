@@ -30,10 +30,10 @@ export function createPrivatePath(mediaDirectory: string, file: StoredMediaFile)
 
 export function findLongestPartialFile(
   partialFiles: PartialFile[],
-  file: StoredMediaFile,
+  fileId: string,
 ): PartialFile | undefined {
   return partialFiles
-    .filter(({ fileId }) => fileId === file.id)
+    .filter((file) => file.fileId === fileId)
     .sort((first, second) => second.sizeBytes - first.sizeBytes)[0];
 }
 

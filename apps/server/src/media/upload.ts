@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
-import { constants, createReadStream } from 'node:fs';
-import { open, rm } from 'node:fs/promises';
+import { constants } from 'node:fs';
+import { open, rm, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { UploadStatus } from '@sitelog/protocol';
 
 import { HttpError } from '../http/httpError';
 import { copyAndHash, completeUpload, type UploadServices } from './completeUpload';
-import { createDirectoryDurably, ignoreMissingPath } from './disk';
+import { createDirectoryDurably, ignoreMissingPath, readBlocks } from './disk';
 import type { StoredMediaFile } from './mediaFiles';
 import {
   createPrivatePath,
@@ -24,7 +24,10 @@ export async function getUploadStatus(
   file: StoredMediaFile,
 ): Promise<UploadStatus> {
   if (file.uploadedAt) return { uploadedBytes: file.sizeBytes, uploadedAt: file.uploadedAt };
-  const longest = findLongestPartialFile(await listPartialFiles(mediaDirectory, file.userId), file);
+  const longest = findLongestPartialFile(
+    await listPartialFiles(mediaDirectory, file.userId),
+    file.id,
+  );
   // After a crash during verification every byte is here. Asking for the last again restarts it.
   return { uploadedBytes: Math.min(longest?.sizeBytes ?? 0, file.sizeBytes - 1), uploadedAt: null };
 }
@@ -35,9 +38,10 @@ function checkRoomForFile(
   file: StoredMediaFile,
   partialFiles: PartialFile[],
 ): Promise<void> {
-  const partialBytes = partialFiles
-    .filter(({ fileId }) => fileId !== file.id)
-    .reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  const otherIds = new Set(partialFiles.map(({ fileId }) => fileId).filter((id) => id !== file.id));
+  const partialBytes = [...otherIds]
+    .map((id) => findLongestPartialFile(partialFiles, id)?.sizeBytes ?? 0)
+    .reduce((total, sizeBytes) => total + sizeBytes, 0);
   return checkStorageLimit(db, storageLimitBytes, file.userId, partialBytes + file.sizeBytes);
 }
 
@@ -59,6 +63,21 @@ async function receiveFirstChunk(
   return completeUpload(services, file, privatePath, hash.digest('hex'));
 }
 
+/** Does nothing when another request has just published or removed `source`. */
+async function copyPartialFile(
+  source: PartialFile,
+  target: FileHandle,
+  sizeBytes: number,
+): Promise<void> {
+  const handle = await ignoreMissingPath(open(source.filePath));
+  if (!handle) return;
+  try {
+    await writeChunk(target, sizeBytes, { offset: 0, body: readBlocks(handle) });
+  } finally {
+    await handle.close();
+  }
+}
+
 /** Continues after `longest`, in the partial file that all requests share. */
 async function receiveLaterChunk(
   services: UploadServices,
@@ -70,10 +89,7 @@ async function receiveLaterChunk(
   const privatePath = createPrivatePath(services.mediaDirectory, file);
   const shared = await open(sharedPath, constants.O_RDWR | constants.O_CREAT);
   try {
-    if (longest.filePath !== sharedPath) {
-      const body = createReadStream(longest.filePath);
-      await ignoreMissingPath(writeChunk(shared, file.sizeBytes, { offset: 0, body }));
-    }
+    if (longest.filePath !== sharedPath) await copyPartialFile(longest, shared, file.sizeBytes);
     if ((await writeChunk(shared, file.sizeBytes, chunk)) < file.sizeBytes) return null;
     // A request in any process may still be writing to the shared file, so a copy is verified.
     return await completeUpload(
@@ -100,7 +116,7 @@ export async function receiveChunk(
   await checkRoomForFile(services, file, partialFiles);
 
   await createDirectoryDurably(path.dirname(getSharedPath(mediaDirectory, file)));
-  const longest = findLongestPartialFile(partialFiles, file);
+  const longest = findLongestPartialFile(partialFiles, file.id);
   const uploadedAt = longest
     ? await receiveLaterChunk(services, file, chunk, longest)
     : await receiveFirstChunk(services, file, chunk);

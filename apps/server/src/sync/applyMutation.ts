@@ -3,10 +3,11 @@ import { MUTATIONS, type Mutation, type ParentTableName, type TableName } from '
 import { getNewRow, type Batch } from './batch';
 import { Rejection } from './rejection';
 import type { CreateRules } from './rules';
-import { listParentKeys, type SyncedRow } from './tables';
+import { DERIVED_ID_TABLE_NAMES, listParentKeys, type SyncedRow } from './tables';
 
 /** Rejects a change to a row that is deleted or below a deleted row. The project is named first. */
 function checkNotDeleted(batch: Batch, tableName: TableName, row: SyncedRow): Rejection | null {
+  // An update names no parent, so only the tombstone of a deleted row still knows its project.
   const tombstone = batch.tombstones[tableName].get(row.id);
   const keys = [...listParentKeys(tombstone ?? row), { tableName, id: row.id }];
   const deletedKey = keys.find((key) => batch.tombstones[key.tableName].has(key.id));
@@ -44,8 +45,9 @@ function createRow(
   tableName: TableName,
   row: SyncedRow,
 ): Rejection | null {
-  // The row was created before, and has been deleted since.
-  if (batch.tombstones[tableName].has(row.id)) return null;
+  // This mutation created the row before, and it has been deleted since.
+  if (batch.tombstones[tableName].has(row.id) && !DERIVED_ID_TABLE_NAMES.has(tableName))
+    return null;
   const rejection = checkNotDeleted(batch, tableName, row) ?? checkParents(batch, row);
   if (rejection) return rejection;
   if (batch.rows[tableName].has(row.id)) return null;

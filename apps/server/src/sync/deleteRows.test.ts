@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import {
+  buildCrew,
   buildEntry,
   buildMediaFile,
   buildMutation,
@@ -80,6 +81,18 @@ it('acknowledges repeated creations after their project was deleted', async () =
   const outcomes = await pushMutations(account, [project, entry, transcript]);
 
   expect(outcomes).toEqual(['applied', 'applied', 'applied']);
+});
+
+it("rejects another phone's creation of a deleted row with a derived id", async () => {
+  const crew = buildCrew(project);
+  await applyMutations(account, [crew, deleteProject]);
+
+  const outcomes = await pushMutations(account, [
+    crew,
+    buildMutation(crew.name, crew.rowId, crew.values),
+  ]);
+
+  expect(outcomes).toEqual(['applied', 'project_deleted']);
 });
 
 const CHANGES = [

@@ -1,5 +1,5 @@
-// Only updates have records. A repeated create finds its row or that row's tombstone, and a repeated
-// delete finds the tombstone, so neither can take effect twice.
+// Most mutations need no record. A repeated create finds its row or that row's tombstone, and a
+// repeated delete finds the tombstone, so neither can take effect twice.
 
 import { MUTATIONS, type Mutation } from '@sitelog/protocol';
 import { and, eq, getTableColumns } from 'drizzle-orm';
@@ -7,17 +7,17 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { copyLines, createLineEncoder } from '../database/copyRows';
 import type { Transaction } from '../database/database';
 import { lookUpRows } from './lookUpRows';
-import { appliedUpdates } from './schema';
-import { matchIds } from './tables';
+import { appliedMutations } from './schema';
+import { DERIVED_ID_TABLE_NAMES, matchIds } from './tables';
 
 /** `appliedAtUs` is set when a phone replays the mutation after a restore. */
 export type PushedMutation = Mutation & { appliedAtUs?: number };
 
-type IdempotencyRecord = typeof appliedUpdates.$inferSelect;
+type IdempotencyRecord = typeof appliedMutations.$inferSelect;
 
 /** The records that one push reads and adds. */
 interface IdempotencyRecords {
-  /** Returns undefined unless `mutationId` is that of an update that has been applied. */
+  /** Returns undefined unless `mutationId` has a record. */
   getAppliedAtUs(mutationId: string): number | undefined;
   /** Removes from a replayed update each field that a later update has written. */
   omitSupersededFields(mutation: PushedMutation): Mutation;
@@ -29,23 +29,29 @@ function isUpdate(mutation: Mutation): boolean {
   return MUTATIONS[mutation.name].operation === 'update';
 }
 
-/** Reads the records of `updates`, and those of all updates to the rows that they replay. */
+function needsRecord(mutation: Mutation): boolean {
+  return isUpdate(mutation) || DERIVED_ID_TABLE_NAMES.has(MUTATIONS[mutation.name].table);
+}
+
+/** Reads the records of `mutations`, and those of all updates to the rows that they replay. */
 async function selectRecords(
   transaction: Transaction,
   userId: string,
-  updates: PushedMutation[],
+  mutations: PushedMutation[],
 ): Promise<IdempotencyRecord[]> {
-  const lookup = { table: appliedUpdates, ids: updates.map(({ id }) => id) };
+  const lookup = { table: appliedMutations, ids: mutations.map(({ id }) => id) };
   const records = (await lookUpRows(transaction, userId, [lookup])).flat() as IdempotencyRecord[];
 
-  const replayedRowIds = updates
+  const replayedRowIds = mutations
     .filter(({ appliedAtUs }) => appliedAtUs !== undefined)
     .map(({ rowId }) => rowId);
   if (replayedRowIds.length === 0) return records;
   const rowRecords = await transaction
     .select()
-    .from(appliedUpdates)
-    .where(and(eq(appliedUpdates.userId, userId), matchIds(appliedUpdates.rowId, replayedRowIds)));
+    .from(appliedMutations)
+    .where(
+      and(eq(appliedMutations.userId, userId), matchIds(appliedMutations.rowId, replayedRowIds)),
+    );
   return [...records, ...rowRecords];
 }
 
@@ -54,7 +60,7 @@ export async function loadIdempotencyRecords(
   userId: string,
   mutations: PushedMutation[],
 ): Promise<IdempotencyRecords> {
-  const storedRecords = await selectRecords(transaction, userId, mutations.filter(isUpdate));
+  const storedRecords = await selectRecords(transaction, userId, mutations.filter(needsRecord));
   const records = new Map(storedRecords.map((record) => [record.id, record]));
   const newRecords: IdempotencyRecord[] = [];
 
@@ -75,18 +81,19 @@ export async function loadIdempotencyRecords(
     },
 
     addRecord(mutation, appliedAtUs) {
-      if (!isUpdate(mutation)) return;
+      if (!needsRecord(mutation)) return;
       const { id, rowId, values } = mutation;
-      const record = { userId, id, appliedAtUs, rowId, fields: Object.keys(values) };
+      const fields = isUpdate(mutation) ? Object.keys(values) : [];
+      const record = { userId, id, appliedAtUs, rowId, fields };
       records.set(id, record);
       newRecords.push(record);
     },
 
     async saveRecords() {
       if (newRecords.length === 0) return;
-      const columns = Object.values(getTableColumns(appliedUpdates));
+      const columns = Object.values(getTableColumns(appliedMutations));
       const lines = newRecords.map(createLineEncoder(columns));
-      await copyLines(transaction, appliedUpdates, columns, lines);
+      await copyLines(transaction, appliedMutations, columns, lines);
     },
   };
 }

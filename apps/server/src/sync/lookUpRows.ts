@@ -26,7 +26,7 @@ function buildQuery(userId: string, { table, ids }: Lookup): SQL {
     ) as stored)`;
 }
 
-/** Returns the user's rows for each of `lookups`, with one query. Times are in ISO 8601. */
+/** Returns the user's rows for each of `lookups`, with one query. Times end in `+00:00`, not `Z`. */
 export async function lookUpRows(
   transaction: Transaction,
   userId: string,

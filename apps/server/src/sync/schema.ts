@@ -212,19 +212,19 @@ export const tombstones = pgTable(
   ],
 );
 
-/** The idempotency records: an update whose id is here is acknowledged and not applied again. */
-export const appliedUpdates = pgTable(
-  'applied_updates',
+/** The idempotency records: a mutation whose id is here is acknowledged and not applied again. */
+export const appliedMutations = pgTable(
+  'applied_mutations',
   {
     ...keyColumns,
     appliedAtUs: bigint({ mode: 'number' }).notNull(),
-    /** What the update wrote, which an older update must not overwrite when it is replayed. */
+    /** What an update wrote, which an older update must not overwrite when it is replayed. */
     rowId: uuid().notNull(),
     fields: text().array().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index('applied_updates_row').on(table.rowId),
+    index('applied_mutations_row').on(table.rowId),
   ],
 );
 

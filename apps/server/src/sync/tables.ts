@@ -10,6 +10,13 @@ type SyncedTable = PgTable & Record<'userId' | 'id' | 'version' | 'valueBytes', 
 /** Fails to compile until `schema.ts` exports a table under each of the protocol's names. */
 export const SYNCED_TABLES: Record<TableName, SyncedTable> = schema;
 
+/** Several phones can create the same row here, so its tombstone does not show which one did. */
+export const DERIVED_ID_TABLE_NAMES = new Set<string>([
+  'daySheets',
+  'crews',
+  'equipment',
+] satisfies TableName[]);
+
 export type ParentIds = Partial<Record<(typeof PARENT_FIELDS)[ParentTableName], string | null>>;
 
 /** A row of any synced table, with the protocol's fields. */

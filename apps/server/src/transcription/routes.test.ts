@@ -10,7 +10,7 @@ import { buildMutation } from '../../test/mutations';
 import { applyMutations } from '../../test/syncClient';
 import { startTestServer, useTestServer } from '../../test/testServer';
 import { createManualRecognizer, createTestClip, startTestWorker } from '../../test/transcription';
-import { users } from '../account/schema';
+import { deleteAccount } from '../account/deletion';
 import { enqueueJob } from './jobs';
 import { transcriptionJobs, transcriptionUsage } from './schema';
 
@@ -160,7 +160,7 @@ describe('stored text', () => {
     const { account, clip } = await setUpClip();
     await clip.transcribe();
 
-    await server.context.db.delete(users).where(eq(users.id, account.user.id));
+    await deleteAccount(server.context, account.user.id);
 
     expect(await countJobs(account)).toBe(0);
   });

@@ -7,7 +7,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { fakeRecognizer } from '../../dev/fakeSpeechEngines';
 import { useTestServer } from '../../test/testServer';
 import { createManualRecognizer, createTestClip, startTestWorker } from '../../test/transcription';
-import { users } from '../account/schema';
+import { deleteAccount } from '../account/deletion';
 import { MAX_RESTART_COUNT } from './worker';
 
 const WORKER_FILE = fileURLToPath(
@@ -153,7 +153,7 @@ it('runs its job again after losing the connection that holds its lock', async (
 it('skips the job of a deleted account', async () => {
   const [deletedClip] = await enqueueClips(['deleted']);
   const clips = await enqueueClips(['kept']);
-  await server.context.db.delete(users).where(eq(users.id, deletedClip.jobKey.userId));
+  await deleteAccount(server.context, deletedClip.jobKey.userId);
   const recognize = vi.fn(fakeRecognizer.recognize);
 
   await startTestWorker(server, { recognizers: [{ ...fakeRecognizer, recognize }] });

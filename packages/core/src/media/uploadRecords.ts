@@ -98,12 +98,16 @@ export async function recordUploadFailure(
     .select({ id: mediaFiles.id })
     .from(mediaFiles)
     .where(and(isNull(mediaFiles.uploadedAt), gte(mediaFiles.sizeBytes, file.sizeBytes)));
-  const isAffected =
-    errorCode === 'storage_limit_exceeded'
-      ? inArray(uploads.fileId, largerFileIds)
-      : eq(uploads.fileId, file.id);
-  await db
-    .update(uploads)
-    .set({ errorCode, failureCount: sql`${uploads.failureCount} + 1` })
-    .where(and(isAffected, isNull(uploads.errorCode)));
+  const isQueued = isNull(uploads.errorCode);
+  if (errorCode === 'storage_limit_exceeded') {
+    await db
+      .update(uploads)
+      .set({ errorCode })
+      .where(and(isQueued, inArray(uploads.fileId, largerFileIds)));
+  } else {
+    await db
+      .update(uploads)
+      .set({ errorCode, failureCount: sql`${uploads.failureCount} + 1` })
+      .where(and(isQueued, eq(uploads.fileId, file.id)));
+  }
 }

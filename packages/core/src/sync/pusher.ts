@@ -39,6 +39,7 @@ interface Push {
   batch: Batch;
   /** Never rejects, because it can fail while an earlier push is being awaited. */
   outcome: Promise<{ response: PushResponse } | { error: unknown }>;
+  hasFailed(): boolean;
 }
 
 /** Returns whether the server itself failed in a way that a mutation in the batch can cause. */
@@ -73,20 +74,26 @@ export function createPusher(
   function startPush(batch: Batch, previousPushId?: string): Push {
     const id = createId();
     const request = { ...buildPushRequest(batch), pushId: id, previousPushId };
+    let hasFailed = false;
     const outcome = sizer
       .measureTransfer(batch.sizeBytes, () => sendRequest(request))
       .then(
         (response) => ({ response }),
-        (error: unknown) => ({ error }),
+        (error: unknown) => {
+          hasFailed = true;
+          return { error };
+        },
       );
-    return { id, batch, outcome };
+    return { id, batch, outcome, hasFailed: () => hasFailed };
   }
 
-  async function finishPush(push: Push): Promise<void> {
+  /** Stores the answer, and returns whether the server applied every mutation. */
+  async function finishPush(push: Push): Promise<boolean> {
     const outcome = await push.outcome;
     if ('error' in outcome) throw outcome.error;
     await store.write(({ db }) => storePushResponse(db, push.batch, outcome.response));
     onBatchStored();
+    return outcome.response.results.every(({ status }) => status === 'applied');
   }
 
   /** Sends the batch that can follow `push` if the server applies all of that, if there is one. */
@@ -100,12 +107,12 @@ export function createPusher(
         next.mutations.length > 0 && (await findBlockedMutations(db, next)).length === 0;
       return canFollow ? next : null;
     });
-    return batch && startPush(batch, push.id);
+    return batch && !push.hasFailed() ? startPush(batch, push.id) : null;
   }
 
   /**
-   * Pushes from `firstBatch` on, with two requests in flight. It ends early when the server refuses
-   * the second, because the first had a rejection or was overtaken.
+   * Pushes from `firstBatch` on, with two requests in flight. It ends early when the first has a
+   * rejection or is overtaken, because the server then refuses the second.
    */
   async function pushBatches(firstBatch: Batch): Promise<void> {
     let push: Push | null = startPush(firstBatch);
@@ -113,13 +120,14 @@ export function createPusher(
     try {
       while (push) {
         nextPush = await startNextPush(push);
-        await finishPush(push);
+        const isAppliedInFull = await finishPush(push);
         failureCount = 0;
-        push = nextPush;
+        push = isAppliedInFull ? nextPush : null;
       }
     } catch (error) {
-      await Promise.all([push?.outcome, nextPush?.outcome]);
       if (getErrorCode(error) !== 'push_out_of_order') throw error;
+    } finally {
+      await Promise.all([push?.outcome, nextPush?.outcome]);
     }
   }
 
