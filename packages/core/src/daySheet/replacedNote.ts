@@ -3,6 +3,7 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { acknowledgedMutations, outbox, rejectedMutations } from '../database/schema';
 import type { Store } from '../database/store';
+import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
 import { getDaySheetId, selectDaySheet } from './daySheetViews';
 
@@ -37,5 +38,13 @@ export function getReplacedNote(store: Store, day: Day): Promise<string | null> 
     if (ownNote === null) return null;
     const { note } = await selectDaySheet(db, day);
     return note?.includes(ownNote) ? null : ownNote;
+  });
+}
+
+/** Gives up the replaced note, by writing the current one as this phone's own. */
+export function keepCurrentNote(store: Store, day: Day): Promise<void> {
+  return store.write(async (transaction) => {
+    const { id: rowId, note } = await selectDaySheet(transaction.db, day);
+    await applyChange(transaction, { name: 'updateDaySheet', rowId, values: { note } });
   });
 }

@@ -52,7 +52,7 @@ function DaySheet({ project, ...page }: DayContentProps): ReactNode {
         {sheet.isNoWorkDay && hasResources && <IdleResourcesNotice day={day} />}
         {showsResources && <CrewSection day={day} sheet={sheet} copySource={copySource} />}
         {showsResources && <EquipmentSection day={day} sheet={sheet} />}
-        <NoteSection day={day} sheet={sheet} />
+        <NoteSection {...page} />
       </ScreenBody>
       <BottomBar>
         <Button

@@ -260,7 +260,10 @@ it('removes all crews and equipment of a day without work after a confirmation',
   );
 });
 
-it('adds back a note that another phone replaced', async () => {
+it.each([
+  ['Add it back', 'Road closed\n\nCrane off hire'],
+  ['Keep only the new note', 'Road closed'],
+])('settles a note that another phone replaced with “%s”', async (buttonName, expectedNote) => {
   const writeNote = ({ store }, day, note) => updateDaySheet(store, day, { note });
   const app = await openDaySheet({
     seedDays: (account, { monday }) => writeNote(account, monday, 'Crane off hire'),
@@ -269,8 +272,8 @@ it('adds back a note that another phone replaced', async () => {
   await changeOnOtherPhone(app.email, (account) => writeNote(account, app.data, 'Road closed'));
   app.setAirplaneMode(false);
 
-  await pressControl('Add it back');
+  await pressControl(buttonName);
 
   await waitFor(() => expect(screen.queryByText('Add it back')).toBeNull());
-  expect((await app.getSheet()).note).toBe('Road closed\n\nCrane off hire');
+  expect((await app.getSheet()).note).toBe(expectedNote);
 });

@@ -9,6 +9,7 @@ import {
   getDaySummary,
   getReplacedNote,
   getSignOffView,
+  keepCurrentNote,
   pickChangedFields,
   removeDayResources,
   updateCrew,
@@ -88,6 +89,11 @@ export function useUpdateDayTextMutation(
     mutationFn: (text) => updateDaySheet(store, day, { [field]: text }),
     meta: { showsOwnError: true },
   });
+}
+
+export function useKeepCurrentNoteMutation(day: Day): UseMutationResult<void, Error, void> {
+  const { store } = useAccount();
+  return useMutation({ mutationFn: () => keepCurrentNote(store, day) });
 }
 
 export function useCopyLastDayMutation(day: Day): UseMutationResult<void, Error, void> {

@@ -88,5 +88,7 @@ export const daySheet = {
     placeholder: 'Anything that the entries don’t cover',
     replaced: 'Another phone replaced your note, which said:',
     addBack: 'Add it back',
+    keepCurrent: 'Keep only the new note',
+    replacedHint: 'Saving discards your replaced note. To keep it, add it back first.',
   },
 } as const;
