@@ -61,7 +61,12 @@ export const MUTATIONS = {
     operation: 'update',
     values: entrySchema.pick({ lat: true, lng: true, accuracyM: true, locationStatus: true }),
   },
-  deleteEntry: { table: 'entries', operation: 'delete', values: noValuesSchema },
+  deleteEntry: {
+    table: 'entries',
+    operation: 'delete',
+    /** A move gives its pull cursor, so that it cannot delete a change that its copy lacks. */
+    values: z.object({ copiedAtVersion: z.int().nonnegative().optional() }),
+  },
   createAudioClip: {
     table: 'audioClips',
     operation: 'create',

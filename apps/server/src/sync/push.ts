@@ -14,6 +14,7 @@ import { HttpError } from '../http/httpError';
 import { queueFileRemoval } from '../media/fileRemoval';
 import { applyMutation } from './applyMutation';
 import { loadBatch } from './batch';
+import { checkConditionalDeletions } from './conditionalDeletions';
 import { deleteRows } from './deleteRows';
 import { checkEpoch } from './epoch';
 import { loadIdempotencyRecords, type PushedMutation } from './idempotencyRecords';
@@ -102,10 +103,13 @@ export async function pushMutations(
     const hasReplays = newMutations.some((mutation) => mutation.appliedAtUs !== undefined);
     const context = { ...services, transaction, batch, receivedAt, hasReplays };
     const rules = await loadCreateRules(context, newMutations);
+    const conflicts = await checkConditionalDeletions(transaction, userId, newMutations);
 
     let latestAppliedAtUs = Math.max(state.latestAppliedAtUs, time.getTime() * MICROSECONDS_PER_MS);
     for (const mutation of newMutations) {
-      const rejection = applyMutation(batch, rules, records.omitSupersededFields(mutation));
+      const rejection =
+        conflicts.get(mutation.id) ??
+        applyMutation(batch, rules, records.omitSupersededFields(mutation));
       if (rejection) {
         outcomes.set(mutation.id, rejection);
         continue;

@@ -2,7 +2,7 @@ import { getFileName, MAX_UPLOAD_CHUNK_BYTES, type MediaFile } from '@sitelog/pr
 
 import type { Database } from '../database/database';
 import { projects } from '../database/schema';
-import type { Store } from '../database/store';
+import type { Store, Transaction } from '../database/store';
 import { queueFileDeletions } from '../media/fileDeletions';
 import type { FileStore } from '../ports';
 import { selectContent, writeCopies, type ContentScope } from './copyContent';
@@ -41,6 +41,8 @@ export async function moveContent(
   { store, files }: { store: Store; files: FileStore },
   selectScope: (db: Database) => Promise<ContentScope>,
   projectId: string,
+  deleteEntries = (transaction: Transaction, entryIds: string[]): Promise<void> =>
+    deleteRows(transaction, 'entries', entryIds),
 ): Promise<Map<unknown, string>> {
   const copies = await store.write(async ({ db, createId }) => {
     const content = await selectContent(db, await selectScope(db));
@@ -62,7 +64,7 @@ export async function moveContent(
       }
       const newIds = new Map(copies.map(({ file, id }) => [file.id, id]));
       await writeCopies(transaction, content, projectId, newIds);
-      await deleteRows(transaction, 'entries', content.entryIds);
+      await deleteEntries(transaction, content.entryIds);
       await deleteRows(transaction, 'reports', content.reportIds);
       await deleteRows(transaction, 'photos', content.photoIds);
       for (const day of content.days) await deleteDays(transaction.db, day.projectId, [day.date]);

@@ -3,7 +3,13 @@ import { expect, it } from 'vitest';
 
 import { IncompleteEntryError, moveEntry } from '.';
 import { createTestEntry, createTestProject } from '../../test/factories';
-import { createPhonePair, listEntryRows, readMediaFile, syncInTurn } from '../../test/syncFixtures';
+import {
+  createNetworkError,
+  createPhonePair,
+  listEntryRows,
+  readMediaFile,
+  syncInTurn,
+} from '../../test/syncFixtures';
 import { transcriptionJobs } from '../database/schema';
 import { getEntry, updateEntryDetails } from '../entries';
 import { editTranscript } from '../transcription';
@@ -50,6 +56,31 @@ it("includes another phone's change that has not been pulled yet", async () => {
   const newId = await move(phone);
 
   expect((await getEntry(phone.store, newId)).transcript.text).toBe('Gap of 350 mm');
+});
+
+it('keeps the original when another phone changes it before the move is pushed', async () => {
+  const { phone, otherPhone, entryId, move } = await setUpMove();
+  phone.interceptRequests(({ path }) =>
+    path === '/sync/push' ? Promise.reject(createNetworkError()) : undefined,
+  );
+  await move(phone);
+  await editTranscript(otherPhone.store, entryId, 'Gap of 350 mm');
+  await otherPhone.syncNow();
+
+  phone.interceptRequests(null);
+  await syncInTurn(phone, phone);
+
+  expect((await getEntry(phone.store, entryId)).transcript.text).toBe('Gap of 350 mm');
+});
+
+it("does not take this phone's own earlier edit for a conflict", async () => {
+  const { phone, otherPhone, entryId, targetId, move } = await setUpMove();
+  await editTranscript(phone.store, entryId, 'Gap of 350 mm');
+
+  await move(phone);
+  await syncInTurn(phone, otherPhone);
+
+  expect(await listEntryRows(otherPhone)).toMatchObject([{ projectId: targetId }]);
 });
 
 it('refuses to move a synced entry without a signal', async () => {

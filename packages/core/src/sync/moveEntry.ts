@@ -4,13 +4,15 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { ApiError } from '../api/apiError';
 import type { Database } from '../database/database';
 import { localFiles, outbox, photoDrafts, rejectedMutations } from '../database/schema';
-import type { Store } from '../database/store';
+import type { Store, Transaction } from '../database/store';
 import type { MediaDownloader } from '../media/mediaDownloader';
 import { isFileIntact } from '../media/uploadFile';
 import type { FileStore } from '../ports';
+import { applyChange } from './applyChange';
 import { EMPTY_SCOPE, selectContent, type ContentScope } from './copyContent';
 import { moveContent } from './moveContent';
 import type { SyncEngine } from './syncEngine';
+import { selectPosition } from './syncPosition';
 
 /** This phone cannot be sure to have all of the entry, and a move would lose the rest. */
 export class IncompleteEntryError extends Error {
@@ -33,7 +35,7 @@ async function isCreationUnsent(db: Database, entryId: string): Promise<boolean>
   return false;
 }
 
-/** Deleting the original also deletes whatever another phone has added to it. */
+/** The copy must include whatever another phone has added. */
 async function pullEntry({ store, sync }: MoveDependencies, entryId: string): Promise<void> {
   if (await store.read((db) => isCreationUnsent(db, entryId))) return;
   await sync.syncRows();
@@ -63,6 +65,16 @@ async function downloadFiles(
   }
 }
 
+/** The server keeps an original that another phone changes before this deletion arrives. */
+async function deleteOriginals(transaction: Transaction, entryIds: string[]): Promise<void> {
+  const { cursor } = await selectPosition(transaction.db);
+  for (const rowId of entryIds) {
+    const isUnsent = await isCreationUnsent(transaction.db, rowId);
+    const values = isUnsent ? {} : { copiedAtVersion: cursor };
+    await applyChange(transaction, { name: 'deleteEntry', rowId, values });
+  }
+}
+
 /**
  * Moves a saved entry to the project `projectId`, and returns its new id. An entry that the server
  * has is brought up to date first. If that fails, it rejects with `IncompleteEntryError`.
@@ -88,7 +100,8 @@ export async function moveEntry(
     }
     return scope;
   }
-  const newId = (await moveContent(dependencies, selectCompleteScope, projectId)).get(entryId);
+  const newIds = await moveContent(dependencies, selectCompleteScope, projectId, deleteOriginals);
+  const newId = newIds.get(entryId);
   if (newId === undefined) throw new IncompleteEntryError(`entry ${entryId} has been deleted`);
   return newId;
 }

@@ -123,6 +123,12 @@ export async function storePushResponse(
       acknowledgements.push([queued.sequence, result.appliedAtUs]);
       continue;
     }
+    if (result.code === 'row_changed') {
+      // The moved entry's original stays beside its copy, and a pull from zero brings it back.
+      obsoleteSequences.push(queued.sequence);
+      await updatePosition(db, { cursor: 0 });
+      continue;
+    }
     const isRowDeleted = result.code === 'row_deleted' || result.code === 'project_deleted';
     if (isRowDeleted && !isUnsyncedContent(queued)) obsoleteSequences.push(queued.sequence);
     else rejections.push([queued.sequence, result.code]);

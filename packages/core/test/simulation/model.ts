@@ -37,6 +37,7 @@ export function createModel() {
     dayRows,
     reports: new Map(),
     movedReports: [],
+    keptOriginalIds: new Set(),
     /** The files of reports and photos, by id. */
     addedFiles: new Map(),
     companyProfile: { name: null },

@@ -34,6 +34,7 @@ async function observeResponse(model, request, response, isDelivered) {
     const { results } = await response.clone().json();
     for (const [index, mutation] of JSON.parse(request.body).mutations.entries()) {
       if (results[index].status === 'applied') model.recordAppliedMutation(mutation, isDelivered);
+      if (results[index].code === 'row_changed') model.keptOriginalIds.add(mutation.rowId);
     }
   } else if (request.method === 'PUT' && (await response.clone().json()).uploadedAt) {
     model.confirmedFileIds.add(request.path.match(/([\w-]+)\.\w+\?/)[1]);

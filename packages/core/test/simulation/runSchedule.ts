@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
 
 import {
+  deleteEntry,
   discardRejection,
+  getEntry,
   keepRejectedPhoto,
   listRejections,
   moveRejection,
@@ -84,6 +86,19 @@ async function applyRemedies(world) {
   return moves;
 }
 
+/** The server keeps the original of a move that crossed another phone's edit. A user deletes it. */
+async function deleteKeptOriginals(world) {
+  for (const entryId of world.model.keptOriginalIds) {
+    for (const phone of world.phones) {
+      if (!(await getEntry(phone.store, entryId))) continue;
+      world.model.recordDeletion(phone, entryId);
+      await deleteEntry(phone.store, entryId);
+      await syncUntilStable(world);
+      break;
+    }
+  }
+}
+
 /** Every phone starts with one project and one entry, so that short schedules have conflicts. */
 async function seedDiary(world) {
   const [phone] = world.phones;
@@ -112,6 +127,7 @@ export async function runSchedule(server, plan, actions) {
     }
     // The fault is still there, so this proves that a mutation that always fails blocks no other.
     await syncUntilStable(world);
+    await deleteKeptOriginals(world);
     for (const phone of world.phones) {
       await checkUnsyncedContentIsKept(world, phone);
       await checkUnsyncedDaysAreKept(world, phone);

@@ -52,6 +52,8 @@ export const rejectionCodeSchema = z.enum([
   'project_deleted',
   /** The row or one of its parents is not on the server. It may arrive later. */
   'row_missing',
+  /** The entry that a move would delete has changed since `copiedAtVersion`, so it stays. */
+  'row_changed',
 ]);
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 

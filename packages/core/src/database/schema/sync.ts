@@ -25,7 +25,7 @@ export const rejectedMutations = sqliteTable(
     sequence: integer().primaryKey(),
     ...mutationColumns,
     /** `server_failed` marks a mutation that makes the server fail the whole request. */
-    code: text().$type<RejectionCode | 'server_failed'>().notNull(),
+    code: text().$type<Exclude<RejectionCode, 'row_changed'> | 'server_failed'>().notNull(),
     /** The pull cursor at the time of the rejection. */
     pullCursor: integer().notNull(),
   },
