@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import { ApiError } from '../api/apiError';
 import type { Database } from '../database/database';
-import { localFiles, outbox, photoDrafts, rejectedMutations } from '../database/schema';
+import { entries, localFiles, outbox, photoDrafts, rejectedMutations } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import type { MediaDownloader } from '../media/mediaDownloader';
 import { isFileIntact } from '../media/uploadFile';
@@ -89,6 +89,9 @@ export async function moveEntry(
   await downloadFiles(dependencies, scope);
 
   async function selectCompleteScope(db: Database): Promise<ContentScope> {
+    if ((await db.$count(entries, eq(entries.id, entryId))) === 0) {
+      throw new IncompleteEntryError(`entry ${entryId} has been deleted`);
+    }
     const [missingId] = (await selectContent(db, scope)).missingFileIds;
     if (missingId) throw new IncompleteEntryError(`file ${missingId} is not on this phone`);
     const isImporting = and(
@@ -102,6 +105,6 @@ export async function moveEntry(
   }
   const newIds = await moveContent(dependencies, selectCompleteScope, projectId, deleteOriginals);
   const newId = newIds.get(entryId);
-  if (newId === undefined) throw new IncompleteEntryError(`entry ${entryId} has been deleted`);
+  if (newId === undefined) throw new Error(`entry ${entryId} has no copy`);
   return newId;
 }

@@ -1,4 +1,9 @@
-import { MUTATIONS, type PushRequest, type PushResponse } from '@sitelog/protocol';
+import {
+  MAX_PUSH_MUTATION_COUNT,
+  MUTATIONS,
+  type PushRequest,
+  type PushResponse,
+} from '@sitelog/protocol';
 import { asc, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
@@ -103,6 +108,19 @@ export async function findBlockedMutations(db: Database, batch: Batch): Promise<
     blockers.push({ ...queued, code: blocker.code });
   }
   return blocked;
+}
+
+/** Returns the batch that can follow `sentBatches` if the server applies all of them, or null. */
+export async function selectFollowingBatch(
+  db: Database,
+  sentBatches: Batch[],
+  maxBytes: number,
+): Promise<Batch | null> {
+  const sentMutations = sentBatches.flatMap(({ mutations }) => mutations);
+  const batch = await selectBatch(db, MAX_PUSH_MUTATION_COUNT, maxBytes, sentMutations);
+  // Every request after the first names the epoch, which the first one's answer brings.
+  if (batch.epoch === null || batch.mutations.length === 0) return null;
+  return (await findBlockedMutations(db, batch)).length === 0 ? batch : null;
 }
 
 /** Takes each answered mutation out of the outbox. */

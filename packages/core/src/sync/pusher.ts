@@ -16,11 +16,13 @@ import {
   buildPushRequest,
   findBlockedMutations,
   selectBatch,
+  selectFollowingBatch,
   storePushResponse,
   type Batch,
 } from './pushBatch';
 import { selectPosition } from './syncPosition';
 
+const MAX_IN_FLIGHT_COUNT = 2;
 const FAILURE_COUNT_BEFORE_BISECTION = 3;
 /** Leaves room for the request's own fields. */
 const MAX_BATCH_BYTES = MAX_PUSH_BYTES - 1000;
@@ -39,6 +41,7 @@ interface Push {
   batch: Batch;
   /** Never rejects, because it can fail while an earlier push is being awaited. */
   outcome: Promise<{ response: PushResponse } | { error: unknown }>;
+  /** True once the request has failed or one of its mutations has been rejected. */
   hasFailed(): boolean;
 }
 
@@ -78,7 +81,10 @@ export function createPusher(
     const outcome = sizer
       .measureTransfer(batch.sizeBytes, () => sendRequest(request))
       .then(
-        (response) => ({ response }),
+        (response) => {
+          hasFailed = response.results.some(({ status }) => status === 'rejected');
+          return { response };
+        },
         (error: unknown) => {
           hasFailed = true;
           return { error };
@@ -87,47 +93,44 @@ export function createPusher(
     return { id, batch, outcome, hasFailed: () => hasFailed };
   }
 
-  /** Stores the answer, and returns whether the server applied every mutation. */
-  async function finishPush(push: Push): Promise<boolean> {
+  async function finishPush(push: Push): Promise<void> {
     const outcome = await push.outcome;
     if ('error' in outcome) throw outcome.error;
     await store.write(({ db }) => storePushResponse(db, push.batch, outcome.response));
     onBatchStored();
-    return outcome.response.results.every(({ status }) => status === 'applied');
-  }
-
-  /** Sends the batch that can follow `push` if the server applies all of that, if there is one. */
-  async function startNextPush(push: Push): Promise<Push | null> {
-    // Every request after the first names the epoch, which the first one's answer brings.
-    if (push.batch.epoch === null) return null;
-    const batch = await store.read(async (db) => {
-      const maxBytes = sizer.getSizeBytes();
-      const next = await selectBatch(db, MAX_PUSH_MUTATION_COUNT, maxBytes, push.batch.mutations);
-      const canFollow =
-        next.mutations.length > 0 && (await findBlockedMutations(db, next)).length === 0;
-      return canFollow ? next : null;
-    });
-    return batch && !push.hasFailed() ? startPush(batch, push.id) : null;
   }
 
   /**
-   * Pushes from `firstBatch` on, with two requests in flight. It ends early when the first has a
-   * rejection or is overtaken, because the server then refuses the second.
+   * Pushes from `firstBatch` on, with two requests in flight. When the older is answered, the next
+   * leaves before that answer is stored. It ends early when a push has a rejection or is overtaken,
+   * because the server then refuses the one after it.
    */
   async function pushBatches(firstBatch: Batch): Promise<void> {
-    let push: Push | null = startPush(firstBatch);
-    let nextPush: Push | null = null;
+    const pushes = [startPush(firstBatch)];
     try {
-      while (push) {
-        nextPush = await startNextPush(push);
-        const isAppliedInFull = await finishPush(push);
+      for (let [oldest] = pushes; oldest; [oldest] = pushes) {
+        const batch = await store.read((db) =>
+          selectFollowingBatch(
+            db,
+            pushes.map((push) => push.batch),
+            sizer.getSizeBytes(),
+          ),
+        );
+        const isWindowFull = pushes.length === MAX_IN_FLIGHT_COUNT;
+        if (isWindowFull) await oldest.outcome;
+
+        const canFollow = batch !== null && !pushes.some((push) => push.hasFailed());
+        if (canFollow) pushes.push(startPush(batch, pushes.at(-1)?.id));
+        if (canFollow && !isWindowFull) continue;
+        await finishPush(oldest);
+        pushes.shift();
         failureCount = 0;
-        push = isAppliedInFull ? nextPush : null;
+        if (oldest.hasFailed()) return;
       }
     } catch (error) {
       if (getErrorCode(error) !== 'push_out_of_order') throw error;
     } finally {
-      await Promise.all([push?.outcome, nextPush?.outcome]);
+      await Promise.all(pushes.map((push) => push.outcome));
     }
   }
 
