@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { writeFile, type FileHandle } from 'node:fs/promises';
-import path from 'node:path';
 
 import { and, eq } from 'drizzle-orm';
 
@@ -10,7 +9,7 @@ import type { Transaction } from '../database/database';
 import { HttpError } from '../http/httpError';
 import { mediaFiles } from '../sync/schema';
 import { lockUserState } from '../sync/userState';
-import { createDirectoryDurably, moveFileDurably, readBlocks } from './disk';
+import { moveFileDurably, readBlocks } from './disk';
 import { findMediaFile, type StoredMediaFile } from './mediaFiles';
 import { removePartialFiles } from './partialFiles';
 import { addStorageUsage, checkStorageLimit } from './storageUsage';
@@ -62,7 +61,6 @@ function publishFile(
     if (file.uploadedAt) return file.uploadedAt;
     await checkStorageLimit(transaction, storageLimitBytes, userId, file.sizeBytes);
 
-    await createDirectoryDurably(path.dirname(file.diskPath));
     await moveFileDurably(verifiedPath, file.diskPath);
     const uploadedAt = getTime().toISOString();
     await setUploadedAt(transaction, file, uploadedAt, latestVersion + 1);

@@ -115,7 +115,10 @@ export async function receiveChunk(
   const partialFiles = await listPartialFiles(mediaDirectory, file.userId);
   await checkRoomForFile(services, file, partialFiles);
 
-  await createDirectoryDurably(path.dirname(getSharedPath(mediaDirectory, file)));
+  // The final directory is created here, so that its flush does not hold the user's lock.
+  for (const filePath of [getSharedPath(mediaDirectory, file), file.diskPath]) {
+    await createDirectoryDurably(path.dirname(filePath));
+  }
   const longest = findLongestPartialFile(partialFiles, file.id);
   const uploadedAt = longest
     ? await receiveLaterChunk(services, file, chunk, longest)
