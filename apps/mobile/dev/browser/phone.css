@@ -164,3 +164,9 @@
 html[dir='rtl'] [style*='text-align: left'] {
   text-align: right !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, a list mounts every loaded row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
