@@ -43,7 +43,7 @@ const LIST_LAYOUT_PROBLEMS = String.raw`(() => {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     if (node.parentElement.closest('svg, textarea')) continue;
-    if (!node.parentElement.checkVisibility({ opacityProperty: true })) continue;
+    if (!node.parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
     const kind = findProblem(node);
     if (kind) problems.add(kind + ': ' + node.data.slice(0, 60));
   }
