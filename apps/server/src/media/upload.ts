@@ -5,7 +5,6 @@ import path from 'node:path';
 
 import type { UploadStatus } from '@sitelog/protocol';
 
-import { HttpError } from '../http/httpError';
 import { copyAndHash, completeUpload, type UploadServices } from './completeUpload';
 import { createDirectoryDurably, ignoreMissingPath, readBlocks } from './disk';
 import type { StoredMediaFile } from './mediaFiles';

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { execaNode } from 'execa';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
