@@ -8,6 +8,7 @@ import { Input } from './Input';
 import { Text } from './Text';
 import { SPACING, TYPOGRAPHY } from './tokens';
 import { useAlertAnnouncement } from './useAnnouncement';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface TextFieldProps extends TextInputProps {
   ref?: Ref<{ focus(): void }>;
@@ -22,6 +23,8 @@ export function TextField({ ref, label, error, style, ...inputProps }: TextField
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
   useAlertAnnouncement(error);
+  // One line of large text cannot hold an example, and the label already names the field.
+  const hidesPlaceholder = useIsCompactWidth() && !inputProps.multiline;
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.field}>
@@ -32,6 +35,7 @@ export function TextField({ ref, label, error, style, ...inputProps }: TextField
         ref={inputRef}
         label={label}
         {...inputProps}
+        placeholder={hidesPlaceholder ? undefined : inputProps.placeholder}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);
