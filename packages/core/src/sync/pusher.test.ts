@@ -123,7 +123,7 @@ describe('an outbox of several batches', () => {
     expect(phone.requests.filter(({ body }) => body?.includes('一'))).toHaveLength(1);
   });
 
-  it('holds back a later batch that depends on a rejected mutation', async () => {
+  it('does not apply a later batch that depends on a rejected mutation', async () => {
     const { phone, entryId } = await createOfflinePhone();
     await updateEntryTitle(phone.store, entryId, 'Rejected');
     await editTranscript(phone.store, entryId, createLongText('x'));
