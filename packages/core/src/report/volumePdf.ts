@@ -2,6 +2,7 @@ import { ParseSpeeds, PDFDocument, rgb, StandardFonts, type PDFPage } from '@can
 
 import type { PageLayout } from '../ports';
 import type { ReportLabels } from './labels/reportLabels';
+import { serializePdf } from './serializePdf';
 
 const FOOTER_HEIGHT_PT = 16;
 const FOOTER_BOTTOM_PT = 22;
@@ -77,8 +78,7 @@ export async function createVolumePdf(
       if (!footerPage) throw new Error('the printer returned a PDF without pages');
       for (const page of pages) pdf.addPage(page);
       await stampFooters(pdf, pages, footerPage, layout, metadata.direction);
-      // Object streams would be compressed in JavaScript, to save little beside the photos.
-      return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
+      return serializePdf(pdf);
     },
   };
 }
