@@ -11,11 +11,13 @@ import { selectSignOffViews } from '../signOff/signOffViews';
 import { ReportGenerationError } from './reportError';
 import { listOutlineEntries, type OutlineEntry } from './reportOutline';
 import type { Chunk } from './reportPlan';
+import type { Html } from './template/html';
 import type { DayContent, NumberedEntry, ReportContent } from './template/reportContent';
 
-export async function readPhotoSource(files: FileStore, fileId: string): Promise<string> {
+/** Base 64 has no character that needs escaping. */
+export async function readPhotoSource(files: FileStore, fileId: string): Promise<Html> {
   const base64 = await files.readBase64(getFileName({ id: fileId, extension: 'jpg' }));
-  return `data:image/jpeg;base64,${base64}`;
+  return { markup: `data:image/jpeg;base64,${base64}` };
 }
 
 /** Rejects when an entry no longer matches the outline from which the cover's figures come. */

@@ -76,7 +76,7 @@ function renderOmissions(content: ReportContent): Html[] {
 export function renderCover(
   content: ReportContent,
   volume: VolumeContent,
-  photoSource: string | null,
+  photoSource: Html | null,
 ): Html {
   const { report, project, locale } = content;
   const texts = [

@@ -9,17 +9,21 @@ export interface Html {
 
 export type HtmlValue = Html | string | number | false | null | HtmlValue[];
 
+/** `join` would copy the photos' megabytes again at each level of nesting. */
+function concatenate(parts: string[]): string {
+  return parts.reduce((text, part) => text + part, '');
+}
+
 function toMarkup(value: HtmlValue): string {
   if (value === null || value === false) return '';
-  if (Array.isArray(value)) return value.map(toMarkup).join('');
+  if (Array.isArray(value)) return concatenate(value.map(toMarkup));
   return typeof value === 'object' ? value.markup : escapeHtml(String(value));
 }
 
 /** A template tag that escapes every string, so that a user's text always prints as text. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  return {
-    markup: literals.map((literal, index) => literal + toMarkup(values[index] ?? null)).join(''),
-  };
+  const parts = literals.map((literal, index) => literal + toMarkup(values[index] ?? null));
+  return { markup: concatenate(parts) };
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -43,7 +43,7 @@ function formatPhotoFacts(
   ]);
 }
 
-function renderImage({ labels }: ReportLocale, photo: Photo, source: string | undefined): Html {
+function renderImage({ labels }: ReportLocale, photo: Photo, source: Html | undefined): Html {
   if (!source) return html`<p class="photo-unavailable note">${labels.photoUnavailable}</p>`;
   const widthPercent = 100 * Math.min(1, getAspectRatio(photo) / getCellAspectRatio(photo));
   return html`<img style="width: ${widthPercent}%" src="${source}" />`;

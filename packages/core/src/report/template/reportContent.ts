@@ -5,6 +5,7 @@ import type { EntryView } from '../../entries';
 import type { SignOffView } from '../../signOff';
 import type { ReportLocale } from '../reportLocale';
 import type { OutlineDay, OutlineEntry } from '../reportOutline';
+import type { Html } from './html';
 
 /** What every part of the template can print, apart from the entries of the current chunk. */
 export interface ReportContent {
@@ -34,7 +35,7 @@ export interface VolumeContent {
 }
 
 /** Data URIs by file id. Neither print engine can load a local file. */
-export type PhotoSources = Map<string, string>;
+export type PhotoSources = Map<string, Html>;
 
 export type NumberedEntry = EntryView & Pick<OutlineEntry, 'entryNumber'>;
 
