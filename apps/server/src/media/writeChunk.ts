@@ -5,12 +5,14 @@ import { pipeline } from 'node:stream/promises';
 import { callbackify } from 'node:util';
 
 import { HttpError } from '../http/httpError';
+import { releaseBuffers } from './releaseBuffers';
 
 /** Lets an upload keep arriving during a disk write, so that the next write is a larger one. */
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 export interface Chunk {
   offset: number;
+  /** Each buffer is emptied once it has been written. */
   body: AsyncIterable<Buffer>;
 }
 
@@ -27,6 +29,7 @@ function createFileWriter(target: FileHandle, startPosition: number): Writable {
       throw new HttpError('service_unavailable', message);
     }
     position += bytesWritten;
+    releaseBuffers(buffers);
   }
 
   return new Writable({ highWaterMark: WRITE_BUFFER_BYTES, writev: callbackify(writePieces) });
