@@ -44,6 +44,14 @@ function checkRoomForFile(
   return checkStorageLimit(db, storageLimitBytes, file.userId, partialBytes + file.sizeBytes);
 }
 
+/**
+ * Runs when a chunk starts. Later, its flush would hold the user's lock, or it could recreate the
+ * directory of an entry that was deleted during the upload.
+ */
+function createFileDirectory(file: StoredMediaFile): Promise<void> {
+  return createDirectoryDurably(path.dirname(file.diskPath));
+}
+
 /** Most files arrive in one request, and are then hashed on the way and written only once. */
 async function receiveFirstChunk(
   services: UploadServices,
@@ -54,7 +62,11 @@ async function receiveFirstChunk(
   const hash = createHash('sha256');
   const target = await open(privatePath, 'wx');
   try {
-    if ((await writeChunk(target, file.sizeBytes, chunk, hash)) < file.sizeBytes) return null;
+    const [uploadedBytes] = await Promise.all([
+      writeChunk(target, file.sizeBytes, chunk, hash),
+      createFileDirectory(file),
+    ]);
+    if (uploadedBytes < file.sizeBytes) return null;
     await target.sync();
   } finally {
     await target.close();
@@ -86,17 +98,14 @@ async function receiveLaterChunk(
 ): Promise<string | null> {
   const sharedPath = getSharedPath(services.mediaDirectory, file);
   const privatePath = createPrivatePath(services.mediaDirectory, file);
+  await createFileDirectory(file);
   const shared = await open(sharedPath, constants.O_RDWR | constants.O_CREAT);
   try {
     if (longest.filePath !== sharedPath) await copyPartialFile(longest, shared, file.sizeBytes);
     if ((await writeChunk(shared, file.sizeBytes, chunk)) < file.sizeBytes) return null;
     // A request in any process may still be writing to the shared file, so a copy is verified.
-    return await completeUpload(
-      services,
-      file,
-      privatePath,
-      await copyAndHash(shared, privatePath),
-    );
+    const sha256 = await copyAndHash(shared, privatePath);
+    return await completeUpload(services, file, privatePath, sha256);
   } finally {
     await shared.close();
     await rm(privatePath, { force: true });
@@ -114,10 +123,7 @@ export async function receiveChunk(
   const partialFiles = await listPartialFiles(mediaDirectory, file.userId);
   await checkRoomForFile(services, file, partialFiles);
 
-  // The final directory is created here, so that its flush does not hold the user's lock.
-  for (const filePath of [getSharedPath(mediaDirectory, file), file.diskPath]) {
-    await createDirectoryDurably(path.dirname(filePath));
-  }
+  await createDirectoryDurably(path.dirname(getSharedPath(mediaDirectory, file)));
   const longest = findLongestPartialFile(partialFiles, file.id);
   const uploadedAt = longest
     ? await receiveLaterChunk(services, file, chunk, longest)
