@@ -1,10 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { addDays, addHours } from 'date-fns';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { GetTime } from '../clock';
 import type { Database, Transaction } from '../database/database';
+import { prepareQuery } from '../database/prepareQuery';
 import type { App } from '../http/app';
 import { HttpError } from '../http/httpError';
 import { sessions, sessionTokens } from './schema';
@@ -96,6 +97,19 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
   await db.delete(sessions).where(eq(sessions.refreshTokenHash, hashToken(refreshToken)));
 }
 
+const getSessionQuery = prepareQuery((db) =>
+  db
+    .select({ userId: sessions.userId })
+    .from(sessionTokens)
+    .innerJoin(sessions, eq(sessions.refreshTokenHash, sessionTokens.refreshTokenHash))
+    .where(
+      and(
+        eq(sessionTokens.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessionTokens.expiresAt, sql.placeholder('time')),
+      ),
+    ),
+);
+
 /** Makes every route of `app` refuse a request without a valid session, before reading its body. */
 export function requireSession(app: App, db: Database, getTime: GetTime): void {
   app.decorateRequest('userId', '');
@@ -104,16 +118,10 @@ export function requireSession(app: App, db: Database, getTime: GetTime): void {
   });
   app.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const [session] = await db
-      .select({ userId: sessions.userId })
-      .from(sessionTokens)
-      .innerJoin(sessions, eq(sessions.refreshTokenHash, sessionTokens.refreshTokenHash))
-      .where(
-        and(
-          eq(sessionTokens.tokenHash, hashToken(token)),
-          gt(sessionTokens.expiresAt, getTime().toISOString()),
-        ),
-      );
+    const [session] = await getSessionQuery(db).execute({
+      tokenHash: hashToken(token),
+      time: getTime().toISOString(),
+    });
     if (!session) throw new HttpError('session_expired', 'the session token is not valid');
     if (session.userId === null) throw createAccountDeletedError();
     request.userId = session.userId;

@@ -30,13 +30,17 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
 
+  // A connection keeps its instance, and with it the queries that `prepareQuery` has built.
+  const clientDbs = new WeakMap<pg.PoolClient, NodePgDatabase & Transaction>();
+
   // Drizzle never releases a pooled connection whose BEGIN fails, so each restart of PostgreSQL
   // could shrink the pool for good.
   const transaction: Database['transaction'] = async (runStatements, config) => {
     const client = await pool.connect();
     try {
       // Every statement on `clientDb` is in the transaction, and its `$client` can run COPY.
-      const clientDb = drizzle(client, DRIZZLE_OPTIONS);
+      const clientDb = clientDbs.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      clientDbs.set(client, clientDb);
       return await clientDb.transaction(() => runStatements(clientDb), config);
     } finally {
       client.release();

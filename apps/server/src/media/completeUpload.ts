@@ -1,16 +1,17 @@
 import { createHash } from 'node:crypto';
 import { writeFile, type FileHandle } from 'node:fs/promises';
 
-import { and, eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { users } from '../account/schema';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
+import { prepareQuery } from '../database/prepareQuery';
 import { HttpError } from '../http/httpError';
 import { mediaFiles } from '../sync/schema';
 import { lockUserState } from '../sync/userState';
 import { moveFileDurably, readBlocks } from './disk';
-import { findMediaFile, type StoredMediaFile } from './mediaFiles';
+import { findMediaFile, isMediaFile, type StoredMediaFile } from './mediaFiles';
 import { removePartialFiles } from './partialFiles';
 import { addStorageUsage, checkStorageLimit } from './storageUsage';
 
@@ -33,6 +34,17 @@ export async function copyAndHash(source: FileHandle, targetPath: string): Promi
   return hash.digest('hex');
 }
 
+const getUploadedAtQuery = prepareQuery((db) => {
+  const version = sql`${sql.placeholder('version')}`;
+  const isUser = eq(users.id, sql.placeholder('userId'));
+  const userUpdate = db.update(users).set({ latestVersion: version }).where(isUser);
+  return db
+    .with(db.$with('user_update').as(userUpdate))
+    .update(mediaFiles)
+    .set({ uploadedAt: sql`${sql.placeholder('uploadedAt')}`, version })
+    .where(isMediaFile);
+});
+
 /** Sets or clears `uploadedAt` under a new version, so that every phone pulls the change. */
 export async function setUploadedAt(
   transaction: Transaction,
@@ -40,12 +52,9 @@ export async function setUploadedAt(
   uploadedAt: string | null,
   version: number,
 ): Promise<void> {
-  await transaction
-    .update(mediaFiles)
-    .set({ uploadedAt, version })
-    .where(and(eq(mediaFiles.userId, file.userId), eq(mediaFiles.id, file.id)));
-  await transaction.update(users).set({ latestVersion: version }).where(eq(users.id, file.userId));
-  await addStorageUsage(transaction, file.userId, uploadedAt ? file.sizeBytes : -file.sizeBytes);
+  const { userId, id: fileId, sizeBytes } = file;
+  await getUploadedAtQuery(transaction).execute({ userId, fileId, uploadedAt, version });
+  await addStorageUsage(transaction, userId, uploadedAt ? sizeBytes : -sizeBytes);
 }
 
 /** Holds the user's lock, so that no file appears after its entry's deletion has committed. */

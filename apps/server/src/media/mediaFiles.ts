@@ -1,9 +1,10 @@
 import path from 'node:path';
 
 import { getRemotePath, type MediaFile } from '@sitelog/protocol';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database';
+import { prepareQuery } from '../database/prepareQuery';
 import { mediaFiles } from '../sync/schema';
 import { findFileStats } from './disk';
 
@@ -17,6 +18,14 @@ function getDiskPath(mediaDirectory: string, userId: string, file: MediaFile): s
   return path.join(mediaDirectory, getRemotePath(userId, file));
 }
 
+/** Takes the placeholders `userId` and `fileId`. */
+export const isMediaFile = and(
+  eq(mediaFiles.userId, sql.placeholder('userId')),
+  eq(mediaFiles.id, sql.placeholder('fileId')),
+);
+
+const getFileQuery = prepareQuery((db) => db.select().from(mediaFiles).where(isMediaFile));
+
 /** Returns undefined when the file's row has not been pushed, or its owner has been deleted. */
 export async function findMediaFile(
   db: Database | Transaction,
@@ -24,10 +33,7 @@ export async function findMediaFile(
   userId: string,
   fileId: string,
 ): Promise<StoredMediaFile | undefined> {
-  const [file] = await db
-    .select()
-    .from(mediaFiles)
-    .where(and(eq(mediaFiles.userId, userId), eq(mediaFiles.id, fileId)));
+  const [file] = await getFileQuery(db).execute({ userId, fileId });
   return file && { ...file, diskPath: getDiskPath(mediaDirectory, userId, file) };
 }
 

@@ -1,8 +1,9 @@
 import type { User } from '@sitelog/protocol';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { users } from '../account/schema';
 import type { Database, Transaction } from '../database/database';
+import { prepareQuery } from '../database/prepareQuery';
 import { HttpError } from '../http/httpError';
 import { currentEpoch } from './epoch';
 
@@ -30,14 +31,23 @@ const userStateColumns = {
   epoch: currentEpoch,
 };
 
+const isUser = eq(users.id, sql.placeholder('userId'));
+
+const getStateQuery = prepareQuery((db) => db.select(userStateColumns).from(users).where(isUser));
+
+const getLockQuery = prepareQuery((db) => {
+  const { latestAppliedAtUs, latestPushId } = users;
+  const columns = { ...userStateColumns, latestAppliedAtUs, latestPushId };
+  return db.select(columns).from(users).where(isUser).for('no key update');
+});
+
 function requireState<State>([state]: State[], userId: string): State {
   if (!state) throw new HttpError('account_deleted', `user ${userId} was deleted`);
   return state;
 }
 
 export async function getUserState(db: Database | Transaction, userId: string): Promise<UserState> {
-  const query = db.select(userStateColumns).from(users).where(eq(users.id, userId));
-  return requireState(await query, userId);
+  return requireState(await getStateQuery(db).execute({ userId }), userId);
 }
 
 /**
@@ -48,8 +58,5 @@ export async function lockUserState(
   transaction: Transaction,
   userId: string,
 ): Promise<LockedUserState> {
-  const { latestAppliedAtUs, latestPushId } = users;
-  const columns = { ...userStateColumns, latestAppliedAtUs, latestPushId };
-  const query = transaction.select(columns).from(users).where(eq(users.id, userId));
-  return requireState(await query.for('no key update'), userId);
+  return requireState(await getLockQuery(transaction).execute({ userId }), userId);
 }
