@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+/** FlashList's Jest set-up gives every row this height, in a window of nine rows. */
+const ROW_HEIGHT = 100;
+
 /** Presses the last enabled match, which is the topmost when a sheet or dialog is open. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
@@ -9,6 +12,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Scrolls the list that contains `element` until the row at `rowIndex` is at the top. */
+export function scrollToRow(element, rowIndex: number) {
+  const contentOffset = { x: 0, y: rowIndex * ROW_HEIGHT };
+  fireEvent.scroll(element, { nativeEvent: { contentOffset } });
 }
 
 /** React Native's mock of `AppState` emits no events. */

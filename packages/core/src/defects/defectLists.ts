@@ -26,9 +26,11 @@ const LISTS = {
 
 export type DefectList = keyof typeof LISTS;
 
+export type DefectCursor = Pick<Entry, 'defectClosedAt' | 'defectDueDate' | 'recordedAt' | 'id'>;
+
 export interface DefectPage {
   defects: EntryView[];
-  nextOffset: number | null;
+  nextCursor: DefectCursor | null;
 }
 
 function isInList(projectId: string, list: DefectList): SQL | undefined {
@@ -72,21 +74,60 @@ export function countDefects(store: Store, projectId: string): Promise<Record<De
   }));
 }
 
-/** Open defects come in the order of `selectOpenDefects`, and closed ones the latest first. */
+async function selectOpenPage(
+  db: Database,
+  projectId: string,
+  cursor: DefectCursor | null,
+): Promise<EntryView[]> {
+  const { defectDueDate, recordedAt, id } = entries;
+  const selectRange = (range: SQL | undefined, limit: number): Promise<EntryView[]> =>
+    selectEntryViews(db, {
+      where: and(isInList(projectId, 'open'), range),
+      orderBy: LISTS.open.orderBy,
+      limit,
+    });
+
+  // Null is first in the index and last in the list, so undated defects are a range of their own.
+  if (cursor?.defectDueDate === null) {
+    const isAfterCursor = sql`(${recordedAt}, ${id}) > (${cursor.recordedAt}, ${cursor.id})`;
+    return selectRange(and(isNull(defectDueDate), isAfterCursor), PAGE_DEFECT_COUNT);
+  }
+  const datedRange = cursor
+    ? sql`(${defectDueDate}, ${recordedAt}, ${id})
+        > (${cursor.defectDueDate}, ${cursor.recordedAt}, ${cursor.id})`
+    : isNotNull(defectDueDate);
+  const dated = await selectRange(datedRange, PAGE_DEFECT_COUNT);
+  if (dated.length === PAGE_DEFECT_COUNT) return dated;
+  const undated = await selectRange(isNull(defectDueDate), PAGE_DEFECT_COUNT - dated.length);
+  return [...dated, ...undated];
+}
+
+function selectClosedPage(
+  db: Database,
+  projectId: string,
+  cursor: DefectCursor | null,
+): Promise<EntryView[]> {
+  const isAfterCursor = cursor
+    ? sql`(${entries.defectClosedAt}, ${entries.id}) < (${cursor.defectClosedAt}, ${cursor.id})`
+    : undefined;
+  return selectEntryViews(db, {
+    where: and(isInList(projectId, 'closed'), isAfterCursor),
+    orderBy: LISTS.closed.orderBy,
+    limit: PAGE_DEFECT_COUNT,
+  });
+}
+
+/**
+ * Returns the defects that follow `cursor`. Open ones come in the order of `selectOpenDefects`, and
+ * closed ones the latest first.
+ */
 export async function getDefectPage(
   store: Store,
   projectId: string,
   list: DefectList,
-  offset: number,
+  cursor: DefectCursor | null,
 ): Promise<DefectPage> {
-  const defects = await store.read((db) =>
-    selectEntryViews(db, {
-      where: isInList(projectId, list),
-      orderBy: LISTS[list].orderBy,
-      limit: PAGE_DEFECT_COUNT,
-      offset,
-    }),
-  );
-  const isFull = defects.length === PAGE_DEFECT_COUNT;
-  return { defects, nextOffset: isFull ? offset + PAGE_DEFECT_COUNT : null };
+  const selectPage = list === 'open' ? selectOpenPage : selectClosedPage;
+  const defects = await store.read((db) => selectPage(db, projectId, cursor));
+  return { defects, nextCursor: defects[PAGE_DEFECT_COUNT - 1] ?? null };
 }

@@ -63,7 +63,7 @@ describe('the defect lists', () => {
     const earlierId = await createDefect({ defectClosedAt: CLOSED_AT });
     const laterId = await createDefect({ defectClosedAt: '2027-01-09T08:00:00.000Z' });
 
-    const { defects } = await getDefectPage(store, projectId, 'closed', 0);
+    const { defects } = await getDefectPage(store, projectId, 'closed', null);
 
     expect(defects.map((defect) => defect.id)).toEqual([laterId, earlierId]);
   });
@@ -72,13 +72,13 @@ describe('the defect lists', () => {
     const { store, projectId, createDefect } = await setUpProject();
     const defectIds = await Promise.all(Array.from({ length: 41 }, () => createDefect()));
 
-    const firstPage = await getDefectPage(store, projectId, 'open', 0);
-    const lastPage = await getDefectPage(store, projectId, 'open', firstPage.nextOffset);
+    const firstPage = await getDefectPage(store, projectId, 'open', null);
+    const lastPage = await getDefectPage(store, projectId, 'open', firstPage.nextCursor);
 
     expect([...firstPage.defects, ...lastPage.defects].map(({ id }) => id)).toEqual(
       defectIds.sort(),
     );
-    expect(lastPage.nextOffset).toBeNull();
+    expect(lastPage.nextCursor).toBeNull();
   });
 });
 

@@ -31,20 +31,18 @@ export interface EntrySelection {
   orderBy: SQL[];
   /** At most a few hundred, because the ids become query parameters. */
   limit: number;
-  offset?: number;
 }
 
 export async function selectEntryViews(
   db: Database,
-  { where, orderBy, limit, offset = 0 }: EntrySelection,
+  { where, orderBy, limit }: EntrySelection,
 ): Promise<EntryView[]> {
   const entryRows = await db
     .select({ ...getTableColumns(entries), syncState: entrySyncState })
     .from(entries)
     .where(where)
     .orderBy(...orderBy)
-    .limit(limit)
-    .offset(offset);
+    .limit(limit);
   const entryIds = entryRows.map((entry) => entry.id);
 
   const clipGroups = groupByEntry(

@@ -1,10 +1,9 @@
-import type { DefectList } from '@sitelog/core';
+import type { DefectList, EntryView } from '@sitelog/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingScreen } from '../../shell/LoadingScreen';
-import { loadNextPage } from '../../shell/loadNextPage';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,10 +15,15 @@ import { RADIUS } from '../../ui/tokens';
 import { useProjectQuery } from '../projects/queries';
 import { DefectCard } from './DefectCard';
 import { DefectsIllustration } from './DefectsIllustration';
-import { useDefectCountsQuery, useDefectsQuery } from './queries';
+import { useDefectCountsQuery, useDefectList } from './queries';
 
 const LISTS: DefectList[] = ['open', 'closed'];
 const CARD_HEIGHT = 164;
+
+/** The id alone can repeat, because a defect that moves down stays in a stale page above. */
+function getDefectKey({ id, defectDueDate, defectClosedAt }: EntryView): string {
+  return [id, defectDueDate, defectClosedAt].join();
+}
 
 export function DefectsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +31,8 @@ export function DefectsScreen(): ReactNode {
   const [list, setList] = useState<DefectList>('open');
   const project = useProjectQuery(projectId).data;
   const counts = useDefectCountsQuery(projectId).data;
-  const defectsQuery = useDefectsQuery(projectId, list);
-  const { data } = defectsQuery;
+  const { items, isPlaceholderData, pagingProps } = useDefectList(projectId, list);
+  const defects = isPlaceholderData ? undefined : items;
 
   if (project === null) return <NotFoundScreen />;
   if (!project || !counts) return <LoadingScreen cardHeights={[48, CARD_HEIGHT, CARD_HEIGHT]} />;
@@ -39,10 +43,10 @@ export function DefectsScreen(): ReactNode {
     <Screen>
       <ScreenHeader />
       <ScreenList
-        data={data?.pages.flatMap((page) => page.defects) ?? []}
-        keyExtractor={(defect) => defect.id}
+        data={defects ?? []}
+        keyExtractor={getDefectKey}
         renderItem={({ item }) => <DefectCard defect={item} />}
-        onEndReached={() => void loadNextPage(defectsQuery)}
+        {...pagingProps}
         header={
           <>
             <ScreenTitle title={t('defects.list.title')} subtitle={project.name} />
@@ -61,7 +65,7 @@ export function DefectsScreen(): ReactNode {
           </>
         }
         placeholder={
-          data ? (
+          defects ? (
             <EmptyState
               illustration={<DefectsIllustration />}
               title={t(`${emptyKey}.title`)}

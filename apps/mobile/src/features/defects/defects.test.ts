@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { getEntry } from '@sitelog/core';
+import { getDefectPage, getEntry, updateEntryDetails } from '@sitelog/core';
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { layOutCanvas } from '../../../test/captureDriver';
-import { pressControl, typeText } from '../../../test/controls';
+import { pressControl, scrollToRow, typeText } from '../../../test/controls';
 import { openEntry } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
 
 const CLOSED_AT = '2027-01-08T15:00:00.000Z';
+const PAGE_DEFECT_COUNT = 40;
+
+jest.mock('@sitelog/core', () => {
+  const core = jest.requireActual('@sitelog/core');
+  return { ...core, getDefectPage: jest.fn(core.getDefectPage) };
+});
 
 function openDefect(values = {}, options = { isOffline: true }) {
   return openEntry(() => ({ category: 'defect', ...values }), options);
@@ -19,7 +25,7 @@ function getDefect(app) {
   return getEntry(app.getAccount().store, app.data);
 }
 
-function openList(defects) {
+function openList(defects, options = {}) {
   return renderApp({
     async seed(account) {
       const projectId = await createTestProject(account);
@@ -28,7 +34,38 @@ function openList(defects) {
       return projectId;
     },
     url: (projectId) => `/projects/${projectId}/defects`,
+    ...options,
   });
+}
+
+/** Opens a list of defects with one due date, of which "Snag 0" is the first. */
+async function openLongList(defectCount) {
+  const defects = Array.from({ length: defectCount }, (_, index) => ({
+    id: randomUUID(),
+    title: `Snag ${index}`,
+    defectDueDate: '2027-01-18',
+    recordedAt: new Date(Date.UTC(2027, 0, 4, 8, index)).toISOString(),
+  }));
+  jest.mocked(getDefectPage).mockClear();
+  const app = await openList(defects, { isOffline: true });
+  await screen.findByText('Snag 0');
+  return (index, details) => updateEntryDetails(app.getAccount().store, defects[index].id, details);
+}
+
+async function scrollToDefect(index, expectedTitle) {
+  scrollToRow(screen.getAllByText(/^Snag/)[0], index);
+  await screen.findByText(expectedTitle);
+}
+
+/** Scrolls as a user must: each page loads when the one before it nears its end. */
+async function scrollDownToPage(pageIndex) {
+  for (
+    let index = PAGE_DEFECT_COUNT;
+    index <= pageIndex * PAGE_DEFECT_COUNT;
+    index += PAGE_DEFECT_COUNT
+  ) {
+    await scrollToDefect(index - 5, `Snag ${index}`);
+  }
 }
 
 async function takeAfterPhoto(app) {
@@ -173,5 +210,47 @@ describe('the defects list', () => {
     await pressControl('Closed · 1', 'radio');
 
     expect(await screen.findByText('Crack')).toBeOnTheScreen();
+  });
+
+  it('hides the open defects while the closed ones load', async () => {
+    await openList([{ title: 'Loose rail' }]);
+    await screen.findByText('Loose rail');
+    jest.mocked(getDefectPage).mockReturnValueOnce(new Promise(() => undefined));
+
+    await pressControl('Closed · 0', 'radio');
+
+    await waitFor(() => expect(screen.queryByText('Loose rail')).toBeNull());
+  });
+});
+
+describe('a defects list of several pages', () => {
+  it('reads each page once on the way down', async () => {
+    await openLongList(81);
+
+    await scrollDownToPage(2);
+
+    expect(getDefectPage).toHaveBeenCalledTimes(3);
+  });
+
+  it('reads only the two nearest of three loaded pages after a write', async () => {
+    const updateDefect = await openLongList(81);
+    await scrollDownToPage(2);
+    jest.mocked(getDefectPage).mockClear();
+
+    await updateDefect(80, { title: 'Toe board' });
+
+    await screen.findByText('Toe board');
+    expect(getDefectPage).toHaveBeenCalledTimes(2);
+  });
+
+  it('moves a postponed defect from the first page to the last', async () => {
+    const updateDefect = await openLongList(81);
+    await scrollDownToPage(2);
+
+    await updateDefect(0, { defectDueDate: '2027-02-01' });
+    await screen.findByText('Snag 0');
+    await scrollToDefect(0, 'Snag 1');
+
+    await waitFor(() => expect(screen.queryByText('Snag 0')).toBeNull());
   });
 });

@@ -3,33 +3,27 @@ import {
   countDefects,
   getDefectPage,
   reopenDefect,
+  type DefectCursor,
   type DefectList,
-  type DefectPage,
+  type EntryView,
 } from '@sitelog/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../shell/servicesContext';
+import { usePagedList, type PagedList } from '../../shell/usePagedList';
 import { useShowToast } from '../../ui/Toast';
 
-export function useDefectsQuery(
-  projectId: string,
-  list: DefectList,
-): UseInfiniteQueryResult<InfiniteData<DefectPage>> {
+export function useDefectList(projectId: string, list: DefectList): PagedList<EntryView> {
   const { store } = useAccount();
-  return useInfiniteQuery({
-    queryKey: ['defects', projectId, list],
-    queryFn: ({ pageParam }) => getDefectPage(store, projectId, list, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (page) => page.nextOffset,
+  return usePagedList(['defects', projectId, list], async (cursor: DefectCursor | null) => {
+    const { defects, nextCursor } = await getDefectPage(store, projectId, list, cursor);
+    return { items: defects, nextCursor };
   });
 }
 

@@ -1,15 +1,13 @@
 import { getDiaryPage, updateEntryTitle } from '@sitelog/core';
 import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/controls';
+import { pressControl, scrollToRow } from '../../../test/controls';
 import { changeOnOtherPhone } from '../../../test/diaryDriver';
 import { renderApp } from '../../../test/renderApp';
 
 const ENTRIES_PER_DAY = 20;
 const PAGE_ENTRY_COUNT = 40;
-/** FlashList's Jest set-up gives every row this height, in a window of nine rows. */
-const ROW_HEIGHT = 100;
 
 const mockOnRender = jest.fn();
 
@@ -58,9 +56,7 @@ function getMountedCards() {
 }
 
 async function scrollToEntry(index, expectedTitle = `Entry ${index}`) {
-  const rowIndex = index + Math.floor(index / ENTRIES_PER_DAY);
-  const contentOffset = { x: 0, y: rowIndex * ROW_HEIGHT };
-  fireEvent.scroll(getMountedCards()[0], { nativeEvent: { contentOffset } });
+  scrollToRow(getMountedCards()[0], index + Math.floor(index / ENTRIES_PER_DAY));
   await screen.findByText(expectedTitle);
 }
 
