@@ -1,5 +1,8 @@
+import { QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+
+import { addCleanup } from './harness/cleanup';
 
 /** FlashList's Jest set-up gives every row this height, in a window of nine rows. */
 const ROW_HEIGHT = 100;
@@ -18,6 +21,12 @@ export async function typeText(label: string, text: string) {
 export function scrollToRow(element, rowIndex: number) {
   const contentOffset = { x: 0, y: rowIndex * ROW_HEIGHT };
   fireEvent.scroll(element, { nativeEvent: { contentOffset } });
+}
+
+/** Stops commits from refreshing the screens, to hold a state that lasts a moment on a busy phone. */
+export function pauseQueryRefresh() {
+  const invalidate = jest.spyOn(QueryClient.prototype, 'invalidateQueries').mockResolvedValue();
+  addCleanup(() => invalidate.mockRestore());
 }
 
 /** React Native's mock of `AppState` emits no events. */

@@ -1,8 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createTestJpeg } from '../../test/factories';
 import { openTestCapture } from '../../test/testCapture';
 import { getEntry } from '../entries/entries';
+import { removeEntryPhoto } from '../entries/entryPhotos';
 import { getAnnotatablePhoto } from './photoAnnotation';
 
 const annotation = { crop: { x: 8, y: 8, width: 32, height: 24 }, shapes: [] };
@@ -56,6 +57,22 @@ it('deletes no file when a saved photo is annotated', async () => {
     (id) => `${id}.jpg`,
   );
   expect((await phone.listFileNames()).sort()).toEqual([...previousNames, ...newNames].sort());
+});
+
+it('leaves no file of an annotation whose photo is removed while it is being saved', async () => {
+  const phone = await openDraftWithPhoto();
+  await phone.recordClip(2);
+  const entry = await phone.saveEntry();
+  const { resize } = phone.imageProcessor;
+  vi.spyOn(phone.imageProcessor, 'resize').mockImplementationOnce(async (...parameters) => {
+    const copy = await resize(...parameters);
+    await removeEntryPhoto(phone.store, entry.id, phone.photoId);
+    return copy;
+  });
+
+  await expect(phone.annotatePhoto()).rejects.toThrow();
+
+  expect(await phone.listFileNames()).toEqual([expect.stringContaining(entry.clips[0].fileId)]);
 });
 
 it('returns to the original when the annotation is removed', async () => {

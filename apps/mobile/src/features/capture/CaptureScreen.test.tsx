@@ -3,10 +3,11 @@ import { createTestProject } from '@sitelog/core/test/factories';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { layOutCanvas, openCapture } from '../../../test/captureDriver';
-import { pressControl } from '../../../test/controls';
+import { pauseQueryRefresh, pressControl } from '../../../test/controls';
 
 const withoutRecording = { permissions: { microphone: 'undetermined' } };
 
@@ -176,6 +177,24 @@ describe('photos', () => {
     await waitFor(() => expect(listImageSources()).toContain(print.id));
   });
 
+  it('shows no broken image between a photo’s spinner and its thumbnail', async () => {
+    const app = await openCapture(withoutRecording);
+    const { imageProcessor } = app.services;
+    const { resize } = imageProcessor;
+    jest.spyOn(imageProcessor, 'resize').mockImplementationOnce(async (...parameters) => {
+      await screen.findByRole('button', { name: 'Photo 1, from the library' });
+      pauseQueryRefresh();
+      return resize(...parameters);
+    });
+    app.photoPicker.queueLibraryPhoto();
+
+    await pressControl('Choose from library');
+
+    await screen.findByRole('button', { name: 'Photo 1, from the library' });
+    await screen.findByRole('button', { name: 'Choose from library', busy: false });
+    expect(screen.UNSAFE_queryByType(ImageOff)).toBeNull();
+  });
+
   it('removes a photo after a confirmation', async () => {
     const app = await openCapture(withoutRecording);
     app.photoPicker.queueLibraryPhoto();
@@ -232,6 +251,18 @@ describe('leaving', () => {
 
     await waitFor(() => expect(screen).toHavePathname(`/projects/${app.projectId}`));
     expect((await app.getDraft()).clips).toEqual([]);
+  });
+
+  it('returns to a diary that no longer offers the discarded draft', async () => {
+    const app = await openWithClip();
+    await screen.findByText('You have an unsaved log', { includeHiddenElements: true });
+    pauseQueryRefresh();
+
+    await pressControl('Close');
+    await pressControl('Discard entry');
+
+    await waitFor(() => expect(screen).toHavePathname(`/projects/${app.projectId}`));
+    expect(screen.queryByText('You have an unsaved log')).toBeNull();
   });
 
   it('shows a failed save and succeeds on the next tap', async () => {

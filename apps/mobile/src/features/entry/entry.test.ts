@@ -112,6 +112,17 @@ it('deletes the entry after a confirmation', async () => {
   expect(await getEntry(app.getAccount().store, app.data)).toBeNull();
 });
 
+it('shows no player for a transcript whose recording was lost', async () => {
+  const app = await openEntry(undefined, { isOffline: true });
+  await screen.findByRole('button', { name: 'Play recording' });
+
+  await app.getAccount().store.write(({ db }) => db.run('delete from audio_clips'));
+
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Play recording' })).not.toBeOnTheScreen(),
+  );
+});
+
 it('continues with the next clip when one ends', async () => {
   const app = await startPlayback();
   const firstUri = app.playback.getProps().uri;

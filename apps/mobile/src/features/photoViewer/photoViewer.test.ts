@@ -1,4 +1,4 @@
-import { getEntry, removeEntryPhoto } from '@sitelog/core';
+import { getEntry, removeEntryPhoto, updatePhotoCaption } from '@sitelog/core';
 import { createTestFile, createTestPhoto } from '@sitelog/core/test/factories';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
@@ -9,6 +9,11 @@ import { pressControl, typeText } from '../../../test/controls';
 import { openEntry } from '../../../test/diaryDriver';
 
 const ANNOTATION = { crop: { x: 0, y: 0, width: 32, height: 24 }, shapes: [] };
+
+jest.mock('@sitelog/core', () => {
+  const core = jest.requireActual('@sitelog/core');
+  return { ...core, updatePhotoCaption: jest.fn(core.updatePhotoCaption) };
+});
 
 /** Opens the first of `photoCount` annotated photos. */
 async function openViewer(photoCount: number, values = {}) {
@@ -97,6 +102,22 @@ it('saves a caption, which the entry shows under the photo', async () => {
   expect(
     await screen.findByRole('button', { name: 'Photo 1 of 1, Missing toe board' }),
   ).toBeOnTheScreen();
+});
+
+it('opens the caption without the error of an abandoned save', async () => {
+  await openViewer(1);
+  await pressControl('Add a caption');
+  await typeText('Caption', 'Missing toe board');
+  jest.mocked(updatePhotoCaption).mockRejectedValueOnce(new Error('disk I/O'));
+  await pressControl('Save');
+  await screen.findByText(/^That didn’t work/);
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  await pressControl('Add a caption');
+
+  await screen.findByLabelText('Caption');
+  expect(screen.queryByText(/^That didn’t work/)).toBeNull();
 });
 
 it('removes the photo after a confirmation', async () => {
