@@ -154,21 +154,25 @@ export const transcriptEdits = sqliteTable(
   (table) => [index('transcript_edits_entry').on(table.entryId)],
 );
 
-export const reports = sqliteTable('reports', {
-  id: text().primaryKey(),
-  projectId: text().notNull(),
-  title: text().notNull(),
-  inspectorName: text().notNull(),
-  fromDate: text().notNull(),
-  toDate: text().notNull(),
-  entryIds: text({ mode: 'json' }).$type<string[]>().notNull(),
-  includePhotos: integer({ mode: 'boolean' }).notNull(),
-  includeGps: integer({ mode: 'boolean' }).notNull(),
-  includeAudioLinks: integer({ mode: 'boolean' }).notNull(),
-  audioLinkToken: text(),
-  fileIds: text({ mode: 'json' }).$type<string[]>().notNull(),
-  createdAt: text().notNull(),
-});
+export const reports = sqliteTable(
+  'reports',
+  {
+    id: text().primaryKey(),
+    projectId: text().notNull(),
+    title: text().notNull(),
+    inspectorName: text().notNull(),
+    fromDate: text().notNull(),
+    toDate: text().notNull(),
+    entryIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    includePhotos: integer({ mode: 'boolean' }).notNull(),
+    includeGps: integer({ mode: 'boolean' }).notNull(),
+    includeAudioLinks: integer({ mode: 'boolean' }).notNull(),
+    audioLinkToken: text(),
+    fileIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('reports_list_order').on(table.projectId, table.createdAt, table.id)],
+);
 
 export const mediaFiles = sqliteTable(
   'media_files',
