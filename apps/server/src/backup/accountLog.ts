@@ -27,9 +27,9 @@ function getAccountDirectory(logDirectory: string, userId: string): string {
   return path.join(logDirectory, 'accounts', userId);
 }
 
-async function writeRecord(filePath: string, content: string): Promise<void> {
+async function writeRecord(logDirectory: string, filePath: string, content: string): Promise<void> {
   const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  await createDirectoryDurably(path.dirname(filePath));
+  await createDirectoryDurably(logDirectory, path.dirname(filePath));
   await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
   await moveFileDurably(temporaryPath, filePath);
 }
@@ -45,12 +45,12 @@ export async function recordAccountCreation(
 ): Promise<void> {
   const content = JSON.stringify(loggedAccountSchema.parse(user));
   const directory = getAccountDirectory(logDirectory, user.id);
-  await writeRecord(path.join(directory, 'account.json'), content);
+  await writeRecord(logDirectory, path.join(directory, 'account.json'), content);
 }
 
 /** Keeps only the id of the account. Call once its deletion has committed. It is idempotent. */
 export async function recordAccountDeletion(logDirectory: string, userId: string): Promise<void> {
-  await writeRecord(path.join(logDirectory, 'deleted', userId), '');
+  await writeRecord(logDirectory, path.join(logDirectory, 'deleted', userId), '');
   await rm(getAccountDirectory(logDirectory, userId), { recursive: true, force: true });
 }
 
@@ -60,7 +60,7 @@ export async function recordProjectCreation(
   projectId: string,
 ): Promise<void> {
   const directory = path.join(getAccountDirectory(logDirectory, userId), 'projects');
-  await writeRecord(path.join(directory, projectId), '');
+  await writeRecord(logDirectory, path.join(directory, projectId), '');
 }
 
 export function listLoggedProjectIds(logDirectory: string, userId: string): Promise<string[]> {
@@ -89,7 +89,11 @@ export async function recordDefectIds(
   projectId: string,
   entryIds: string[],
 ): Promise<void> {
-  await writeRecord(getDefectsPath(logDirectory, userId, projectId), JSON.stringify(entryIds));
+  await writeRecord(
+    logDirectory,
+    getDefectsPath(logDirectory, userId, projectId),
+    JSON.stringify(entryIds),
+  );
 }
 
 export function listDeletedAccountIds(logDirectory: string): Promise<string[]> {

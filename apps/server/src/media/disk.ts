@@ -47,13 +47,19 @@ async function flushDirectory(directory: string): Promise<void> {
   }
 }
 
-/** Creates `directory` and its missing parents, so that they survive a power cut. */
-export async function createDirectoryDurably(directory: string): Promise<void> {
-  let current = path.resolve(directory);
-  const firstCreated = await mkdir(current, { recursive: true });
-  while (firstCreated && current.startsWith(firstCreated)) {
-    current = path.dirname(current);
-    await flushDirectory(current);
+/**
+ * Creates `directory` and its parents below `rootDirectory`, so that they survive a power cut. It
+ * flushes existing ones too, because the request that created them may not have done so yet.
+ */
+export async function createDirectoryDurably(
+  rootDirectory: string,
+  directory: string,
+): Promise<void> {
+  await mkdir(directory, { recursive: true });
+  let parent = rootDirectory;
+  for (const name of path.relative(rootDirectory, directory).split(path.sep)) {
+    await flushDirectory(parent);
+    parent = path.join(parent, name);
   }
 }
 

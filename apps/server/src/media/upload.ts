@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { constants } from 'node:fs';
-import { open, rm, type FileHandle } from 'node:fs/promises';
+import { mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { UploadStatus } from '@sitelog/protocol';
@@ -48,8 +48,8 @@ function checkRoomForFile(
  * Runs when a chunk starts. Later, its flush would hold the user's lock, or it could recreate the
  * directory of an entry that was deleted during the upload.
  */
-function createFileDirectory(file: StoredMediaFile): Promise<void> {
-  return createDirectoryDurably(path.dirname(file.diskPath));
+function createFileDirectory(mediaDirectory: string, file: StoredMediaFile): Promise<void> {
+  return createDirectoryDurably(mediaDirectory, path.dirname(file.diskPath));
 }
 
 /** Most files arrive in one request, and are then hashed on the way and written only once. */
@@ -64,7 +64,7 @@ async function receiveFirstChunk(
   try {
     const [uploadedBytes] = await Promise.all([
       writeChunk(target, file.sizeBytes, chunk, hash),
-      createFileDirectory(file),
+      createFileDirectory(services.mediaDirectory, file),
     ]);
     if (uploadedBytes < file.sizeBytes) return null;
     await target.sync();
@@ -98,7 +98,7 @@ async function receiveLaterChunk(
 ): Promise<string | null> {
   const sharedPath = getSharedPath(services.mediaDirectory, file);
   const privatePath = createPrivatePath(services.mediaDirectory, file);
-  await createFileDirectory(file);
+  await createFileDirectory(services.mediaDirectory, file);
   const shared = await open(sharedPath, constants.O_RDWR | constants.O_CREAT);
   try {
     if (longest.filePath !== sharedPath) await copyPartialFile(longest, shared, file.sizeBytes);
@@ -123,7 +123,7 @@ export async function receiveChunk(
   const partialFiles = await listPartialFiles(mediaDirectory, file.userId);
   await checkRoomForFile(services, file, partialFiles);
 
-  await createDirectoryDurably(path.dirname(getSharedPath(mediaDirectory, file)));
+  await mkdir(path.dirname(getSharedPath(mediaDirectory, file)), { recursive: true });
   const longest = findLongestPartialFile(partialFiles, file.id);
   const uploadedAt = longest
     ? await receiveLaterChunk(services, file, chunk, longest)
