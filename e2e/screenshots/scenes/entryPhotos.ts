@@ -27,6 +27,12 @@ export const scenes: Scenes = {
     await phone.press(/^Mill Lane Homes$/);
     await phone.waitForText('It keeps its recorded time');
     await capture('entry-move-confirmation');
+    await phone.page.route('**/media/**', (route) => route.abort());
+    await phone.set('device', { network: 'wifi' });
+    await phone.press('Move entry');
+    await phone.waitForText('This entry is still uploading');
+    await capture('entry-move-uploading');
+    await phone.set('device', { network: 'airplane' });
     await phone.press('Cancel');
 
     await phone.press('More actions');

@@ -6,11 +6,23 @@ import {
   downloads,
   localFiles,
   mediaFiles,
+  outbox,
   rejectedMutations,
   uploads,
 } from '../database/schema';
 import { requeueMutations } from './mutationLog';
-import { INITIAL_POSITION, updatePosition } from './syncPosition';
+import { INITIAL_POSITION, selectPosition, updatePosition } from './syncPosition';
+
+/** A restore rewinds versions, so a move's deletion can no longer tell what its copy includes. */
+async function resetCopiedVersions(db: Database): Promise<void> {
+  const jsonPath = '$.values.copiedAtVersion';
+  for (const table of [outbox, rejectedMutations]) {
+    await db
+      .update(table)
+      .set({ mutation: sql`json_replace(${table.mutation}, ${jsonPath}, 0)` })
+      .where(sql`${table.mutation} ->> ${jsonPath} > 0`);
+  }
+}
 
 /**
  * Prepares for a server that was restored from a backup: acknowledged mutations are replayed, and
@@ -19,6 +31,7 @@ import { INITIAL_POSITION, updatePosition } from './syncPosition';
 export async function resetEpoch(db: Database): Promise<void> {
   await requeueMutations(db, acknowledgedMutations);
   await db.update(rejectedMutations).set({ pullCursor: 0 });
+  await resetCopiedVersions(db);
 
   await db.run(sql`
     insert into ${uploads} (file_id, kind, was_confirmed)
@@ -28,5 +41,6 @@ export async function resetEpoch(db: Database): Promise<void> {
   await db.update(mediaFiles).set({ uploadedAt: null });
   await db.delete(downloads);
 
-  await updatePosition(db, INITIAL_POSITION);
+  const { sentSequence } = await selectPosition(db);
+  await updatePosition(db, { ...INITIAL_POSITION, sentSequence });
 }

@@ -1,6 +1,6 @@
 export { discardRejection } from './discardRejection';
 export { listMoveTargets } from './moveContent';
-export { IncompleteEntryError, moveEntry } from './moveEntry';
+export { IncompleteEntryError, moveEntry, UploadingEntryError } from './moveEntry';
 export { keepRejectedPhoto, moveRejection } from './moveRejection';
 export type { RejectionReason } from './problems';
 export { listRejections, type Rejection, type Remedy } from './rejections';

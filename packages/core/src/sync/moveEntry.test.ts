@@ -1,7 +1,8 @@
+import { createBackup, restoreBackup } from '@sitelog/server/test/backup';
 import { useTestServer } from '@sitelog/server/test/testServer';
 import { expect, it } from 'vitest';
 
-import { IncompleteEntryError, moveEntry } from '.';
+import { IncompleteEntryError, moveEntry, UploadingEntryError } from '.';
 import { createTestEntry, createTestProject } from '../../test/factories';
 import {
   createNetworkError,
@@ -22,6 +23,18 @@ async function setUpMove(entryValues = {}) {
   const targetId = await createTestProject(pair.phone, { name: 'Mill Lane' });
   await syncInTurn(pair.phone, pair.otherPhone);
   return { ...pair, targetId, move: (phone) => moveEntry(phone.account, pair.entryId, targetId) };
+}
+
+function dropRequests(phone, pathPrefix) {
+  phone.interceptRequests(({ path }) =>
+    path.startsWith(pathPrefix) ? Promise.reject(createNetworkError()) : undefined,
+  );
+}
+
+/** A restore ends every session. */
+async function signInAgain(phone) {
+  await phone.syncNow();
+  await phone.signIn(phone.email);
 }
 
 async function readClip(phone, entryId) {
@@ -60,15 +73,31 @@ it("includes another phone's change that has not been pulled yet", async () => {
 
 it('keeps the original when another phone changes it before the move is pushed', async () => {
   const { phone, otherPhone, entryId, move } = await setUpMove();
-  phone.interceptRequests(({ path }) =>
-    path === '/sync/push' ? Promise.reject(createNetworkError()) : undefined,
-  );
+  dropRequests(phone, '/sync/push');
   await move(phone);
   await editTranscript(otherPhone.store, entryId, 'Gap of 350 mm');
   await otherPhone.syncNow();
 
   phone.interceptRequests(null);
   await syncInTurn(phone, phone);
+
+  expect((await getEntry(phone.store, entryId)).transcript.text).toBe('Gap of 350 mm');
+});
+
+it('keeps the original when another phone changes it after a restore', async () => {
+  const { phone, otherPhone, projectId, entryId, move } = await setUpMove();
+  const backup = await createBackup(server);
+  await createTestEntry(phone, projectId);
+  await phone.syncNow();
+  dropRequests(phone, '/sync/push');
+  await move(phone);
+  await restoreBackup(server, backup);
+  await signInAgain(otherPhone);
+  await editTranscript(otherPhone.store, entryId, 'Gap of 350 mm');
+  await otherPhone.syncNow();
+
+  phone.interceptRequests(null);
+  await signInAgain(phone);
 
   expect((await getEntry(phone.store, entryId)).transcript.text).toBe('Gap of 350 mm');
 });
@@ -88,6 +117,25 @@ it('refuses to move a synced entry without a signal', async () => {
   phone.setOffline(true);
 
   await expect(move(phone)).rejects.toThrow(IncompleteEntryError);
+});
+
+it('refuses to move an entry without a signal when its push got no answer', async () => {
+  const { phone, projectId, targetId } = await setUpMove();
+  dropRequests(phone, '/sync/push');
+  const entryId = await createTestEntry(phone, projectId);
+  await phone.syncNow();
+  phone.setOffline(true);
+
+  await expect(moveEntry(phone.account, entryId, targetId)).rejects.toThrow(IncompleteEntryError);
+});
+
+it('refuses to move a pushed entry whose files are still uploading', async () => {
+  const { phone, projectId, targetId } = await setUpMove();
+  dropRequests(phone, '/media');
+  const entryId = await createTestEntry(phone, projectId);
+  await phone.syncNow();
+
+  await expect(moveEntry(phone.account, entryId, targetId)).rejects.toThrow(UploadingEntryError);
 });
 
 it('moves an entry that has never synced without a signal', async () => {

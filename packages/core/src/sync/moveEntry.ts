@@ -1,5 +1,5 @@
 import { getFileName } from '@sitelog/protocol';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 
 import { ApiError } from '../api/apiError';
 import type { Database } from '../database/database';
@@ -16,7 +16,12 @@ import { selectPosition } from './syncPosition';
 
 /** This phone cannot be sure to have all of the entry, and a move would lose the rest. */
 export class IncompleteEntryError extends Error {
-  override readonly name = 'IncompleteEntryError';
+  override readonly name: string = 'IncompleteEntryError';
+}
+
+/** If the server kept the original beside its copy, that one would never get its files. */
+export class UploadingEntryError extends IncompleteEntryError {
+  override readonly name = 'UploadingEntryError';
 }
 
 interface MoveDependencies {
@@ -26,13 +31,19 @@ interface MoveDependencies {
   sync: Pick<SyncEngine, 'syncRows' | 'status'>;
 }
 
+/** A creation that has left the phone may have been applied, even though no answer came. */
 async function isCreationUnsent(db: Database, entryId: string): Promise<boolean> {
-  for (const table of [outbox, rejectedMutations]) {
-    const isUnsent = and(eq(table.rowId, entryId), isNull(table.appliedAtUs));
-    const rows = await db.select({ mutation: table.mutation }).from(table).where(isUnsent);
-    if (rows.some(({ mutation }) => mutation.name === 'createEntry')) return true;
-  }
-  return false;
+  const { sentSequence } = await selectPosition(db);
+  const isUnsent = and(eq(outbox.rowId, entryId), gt(outbox.sequence, sentSequence));
+  const isRejected = and(
+    eq(rejectedMutations.rowId, entryId),
+    isNull(rejectedMutations.appliedAtUs),
+  );
+  const rows = [
+    ...(await db.select().from(outbox).where(isUnsent)),
+    ...(await db.select().from(rejectedMutations).where(isRejected)),
+  ];
+  return rows.some(({ mutation }) => mutation.name === 'createEntry');
 }
 
 /** The copy must include whatever another phone has added. */
@@ -67,17 +78,16 @@ async function downloadFiles(
 
 /** The server keeps an original that another phone changes before this deletion arrives. */
 async function deleteOriginals(transaction: Transaction, entryIds: string[]): Promise<void> {
-  const { cursor } = await selectPosition(transaction.db);
+  const values = { copiedAtVersion: (await selectPosition(transaction.db)).cursor };
   for (const rowId of entryIds) {
-    const isUnsent = await isCreationUnsent(transaction.db, rowId);
-    const values = isUnsent ? {} : { copiedAtVersion: cursor };
     await applyChange(transaction, { name: 'deleteEntry', rowId, values });
   }
 }
 
 /**
  * Moves a saved entry to the project `projectId`, and returns its new id. An entry that the server
- * has is brought up to date first. If that fails, it rejects with `IncompleteEntryError`.
+ * may have is brought up to date first. If that fails, or its files are still uploading, this
+ * rejects with `IncompleteEntryError`.
  */
 export async function moveEntry(
   dependencies: MoveDependencies,
@@ -92,8 +102,13 @@ export async function moveEntry(
     if ((await db.$count(entries, eq(entries.id, entryId))) === 0) {
       throw new IncompleteEntryError(`entry ${entryId} has been deleted`);
     }
-    const [missingId] = (await selectContent(db, scope)).missingFileIds;
+    const content = await selectContent(db, scope);
+    const [missingId] = content.missingFileIds;
     if (missingId) throw new IncompleteEntryError(`file ${missingId} is not on this phone`);
+    const unconfirmedFile = content.files.find((file) => file.uploadedAt === null);
+    if (unconfirmedFile && !(await isCreationUnsent(db, entryId))) {
+      throw new UploadingEntryError(`file ${unconfirmedFile.id} has not been uploaded`);
+    }
     const isImporting = and(
       eq(photoDrafts.entryId, entryId),
       eq(photoDrafts.isAwaitingPhoto, true),

@@ -4,11 +4,12 @@ import {
   type PushRequest,
   type PushResponse,
 } from '@sitelog/protocol';
-import { asc, not, sql } from 'drizzle-orm';
+import { and, asc, lte, max, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { inList } from '../database/inList';
 import { outbox, rejectedMutations } from '../database/schema';
+import type { Store } from '../database/store';
 import {
   acknowledgeMutations,
   deleteFromOutbox,
@@ -34,13 +35,30 @@ export interface Batch {
   sizeBytes: number;
 }
 
-/** Returns the oldest mutations outside `excluded` within both limits, and at least one if any. */
+/** Records, before any request, that the server may get all that the outbox now holds. */
+export async function advanceSentSequence(store: Store): Promise<void> {
+  const sentSequence = await store.read(async (db) => {
+    const row = await db
+      .select({ sequence: max(outbox.sequence) })
+      .from(outbox)
+      .get();
+    const sequence = row?.sequence ?? 0;
+    return sequence > (await selectPosition(db)).sentSequence ? sequence : null;
+  });
+  if (sentSequence !== null) await store.write(({ db }) => updatePosition(db, { sentSequence }));
+}
+
+/**
+ * Returns the oldest mutations up to `sentSequence` and outside `excluded`, within both limits, and
+ * at least one if any.
+ */
 export async function selectBatch(
   db: Database,
   maxCount: number,
   maxBytes: number,
   excluded: QueuedMutation[] = [],
 ): Promise<Batch> {
+  const { epoch, sentSequence } = await selectPosition(db);
   const excludedSequences = excluded.map(({ sequence }) => sequence);
   const rows = await db
     .select({
@@ -50,11 +68,10 @@ export async function selectBatch(
       sizeBytes: sql<number>`length(cast(${outbox.mutation} as blob)) + ${ENVELOPE_BYTES}`,
     })
     .from(outbox)
-    .where(not(inList(outbox.sequence, excludedSequences)))
+    .where(and(lte(outbox.sequence, sentSequence), not(inList(outbox.sequence, excludedSequences))))
     .orderBy(asc(outbox.sequence))
     .limit(maxCount);
 
-  const { epoch } = await selectPosition(db);
   const batch: Batch = { epoch, mutations: [], sizeBytes: 0 };
   for (const row of rows) {
     if (batch.mutations.length > 0 && batch.sizeBytes + row.sizeBytes > maxBytes) break;

@@ -123,6 +123,23 @@ describe('an outbox of several batches', () => {
     expect(phone.requests.filter(({ body }) => body?.includes('一'))).toHaveLength(1);
   });
 
+  it('sends the second batch before the first is answered', async () => {
+    const { phone, entryId } = await createOfflinePhone();
+    await editTranscript(phone.store, entryId, createLongText('一'));
+    await editTranscript(phone.store, entryId, createLongText('二'));
+    let inFlightCount = 0;
+    const inFlightCounts = [];
+    phone.interceptRequests(({ path }, sendRequest) => {
+      if (path !== '/sync/push') return undefined;
+      inFlightCounts.push(++inFlightCount);
+      return sendRequest().finally(() => (inFlightCount -= 1));
+    });
+
+    await reconnect(phone);
+
+    expect(Math.max(...inFlightCounts)).toBe(2);
+  });
+
   it('does not apply a later batch that depends on a rejected mutation', async () => {
     const { phone, entryId } = await createOfflinePhone();
     await updateEntryTitle(phone.store, entryId, 'Rejected');

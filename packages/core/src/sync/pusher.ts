@@ -13,6 +13,7 @@ import type { Store } from '../database/store';
 import type { Clock, CreateId } from '../ports';
 import { rejectMutations } from './mutationLog';
 import {
+  advanceSentSequence,
   buildPushRequest,
   findBlockedMutations,
   selectBatch,
@@ -66,6 +67,7 @@ export function createPusher(
   /** Returns the next batch to send, after setting aside what waits for a rejected mutation. */
   async function takeBatch(maxCount: number): Promise<Batch> {
     for (;;) {
+      await advanceSentSequence(store);
       const batch = await store.read((db) => selectBatch(db, maxCount, sizer.getSizeBytes()));
       if (batch.mutations.length === 0) return batch;
       const blocked = await store.read((db) => findBlockedMutations(db, batch));
@@ -100,6 +102,17 @@ export function createPusher(
     onBatchStored();
   }
 
+  /** Appends the next batch to `pushes`, once there is room for another request in flight. */
+  async function startNextPush(pushes: Push[]): Promise<void> {
+    const sentBatches = pushes.map(({ batch }) => batch);
+    const batch = await store.read((db) =>
+      selectFollowingBatch(db, sentBatches, sizer.getSizeBytes()),
+    );
+    await pushes.at(-MAX_IN_FLIGHT_COUNT)?.outcome;
+    if (batch === null || pushes.some((push) => push.hasFailed())) return;
+    pushes.push(startPush(batch, pushes.at(-1)?.id));
+  }
+
   /**
    * Pushes from `firstBatch` on, with two requests in flight. When the older is answered, the next
    * leaves before that answer is stored. It ends early when a push has a rejection or is overtaken,
@@ -108,20 +121,10 @@ export function createPusher(
   async function pushBatches(firstBatch: Batch): Promise<void> {
     const pushes = [startPush(firstBatch)];
     try {
-      for (let [oldest] = pushes; oldest; [oldest] = pushes) {
-        const batch = await store.read((db) =>
-          selectFollowingBatch(
-            db,
-            pushes.map((push) => push.batch),
-            sizer.getSizeBytes(),
-          ),
-        );
-        const isWindowFull = pushes.length === MAX_IN_FLIGHT_COUNT;
-        if (isWindowFull) await oldest.outcome;
-
-        const canFollow = batch !== null && !pushes.some((push) => push.hasFailed());
-        if (canFollow) pushes.push(startPush(batch, pushes.at(-1)?.id));
-        if (canFollow && !isWindowFull) continue;
+      await startNextPush(pushes);
+      while (pushes[0]) {
+        const oldest = pushes[0];
+        if (pushes.length === MAX_IN_FLIGHT_COUNT) await startNextPush(pushes);
         await finishPush(oldest);
         pushes.shift();
         failureCount = 0;

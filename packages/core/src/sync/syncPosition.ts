@@ -10,6 +10,7 @@ export const INITIAL_POSITION: SyncPosition = {
   cursor: 0,
   latestVersion: 0,
   hasCompletedPull: false,
+  sentSequence: 0,
 };
 
 export async function selectPosition(db: Database): Promise<SyncPosition> {

@@ -1,6 +1,6 @@
-import { getDiaryPage } from '@sitelog/core';
-import { createTestEntry, createTestProject } from '@sitelog/core/test/factories';
-import { screen } from '@testing-library/react-native';
+import { getDiaryPage, updatePreferences } from '@sitelog/core';
+import { createTestEntry, createTestPhoto, createTestProject } from '@sitelog/core/test/factories';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/controls';
 import { openEntry } from '../../../test/diaryDriver';
@@ -48,6 +48,24 @@ it('explains that a synced entry needs a signal', async () => {
   await pressControl('Move entry');
 
   expect(await screen.findByText(/^This entry can’t be moved yet/)).toBeOnTheScreen();
+});
+
+it('explains that an entry whose photos wait for Wi-Fi is still uploading', async () => {
+  async function seed(account) {
+    await updatePreferences(account.store, { uploadsPhotosOnWifiOnly: true });
+    await createTestProject(account, { name: 'Mill Lane' });
+    const photos = [await createTestPhoto(account)];
+    return {
+      entryId: await createTestEntry(account, await createTestProject(account), { photos }),
+    };
+  }
+  const app = await askToMove({}, { seed });
+  app.network.setState({ isConnected: true, isMetered: true });
+  await act(() => app.getAccount().sync.syncRows());
+
+  await pressControl('Move entry');
+
+  expect(await screen.findByText(/^This entry is still uploading/)).toBeOnTheScreen();
 });
 
 it('says when there is no other project', async () => {

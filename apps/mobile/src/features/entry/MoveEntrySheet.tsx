@@ -1,6 +1,7 @@
-import { IncompleteEntryError } from '@sitelog/core';
+import { IncompleteEntryError, UploadingEntryError } from '@sitelog/core';
 import type { Project } from '@sitelog/protocol';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState, type ReactNode } from 'react';
@@ -18,6 +19,17 @@ import type { EntryOverlayProps } from './EntrySheets';
 import { useMoveEntryMutation } from './queries';
 
 type Target = Pick<Project, 'id' | 'name'>;
+
+function MoveErrorNotice({ error }: { error: Error | null }): ReactNode {
+  const { t } = useTranslation();
+  if (error instanceof UploadingEntryError) {
+    return <Notice tone="warning" icon={CloudUpload} title={t('entry.move.uploading')} />;
+  }
+  if (error instanceof IncompleteEntryError) {
+    return <Notice tone="warning" icon={CloudOff} title={t('entry.move.incomplete')} />;
+  }
+  return <SaveErrorNotice error={error} />;
+}
 
 function MoveEntryDialog({
   entry,
@@ -45,11 +57,7 @@ function MoveEntryDialog({
       onConfirm={() => moveEntry.mutate(target)}
       onCancel={closeUnlessMoving}
     >
-      {moveEntry.error instanceof IncompleteEntryError ? (
-        <Notice tone="warning" icon={CloudOff} title={t('entry.move.incomplete')} />
-      ) : (
-        <SaveErrorNotice error={moveEntry.error} />
-      )}
+      <MoveErrorNotice error={moveEntry.error} />
     </ConfirmDialog>
   );
 }

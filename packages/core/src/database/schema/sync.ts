@@ -64,4 +64,6 @@ export const syncPositions = sqliteTable('sync_positions', {
   latestVersion: integer().notNull(),
   /** True once a pull has reached `latestVersion` in this epoch. */
   hasCompletedPull: integer({ mode: 'boolean' }).notNull(),
+  /** No mutation with a higher sequence has left this phone. */
+  sentSequence: integer().notNull(),
 });
