@@ -170,8 +170,7 @@ CREATE TABLE `sync_positions` (
 	`epoch` text,
 	`cursor` integer NOT NULL,
 	`latest_version` integer NOT NULL,
-	`has_completed_pull` integer NOT NULL,
-	`sent_sequence` integer NOT NULL
+	`has_completed_pull` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `audio_clips` (
@@ -285,6 +284,7 @@ CREATE TABLE `reports` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `reports_list_order` ON `reports` (`project_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `support_requests` (
 	`id` text PRIMARY KEY NOT NULL,
 	`message` text NOT NULL,
