@@ -170,7 +170,8 @@ CREATE TABLE `sync_positions` (
 	`epoch` text,
 	`cursor` integer NOT NULL,
 	`latest_version` integer NOT NULL,
-	`has_completed_pull` integer NOT NULL
+	`has_completed_pull` integer NOT NULL,
+	`sent_sequence` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `audio_clips` (
