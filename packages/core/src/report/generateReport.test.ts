@@ -22,7 +22,7 @@ import { deleteQueuedFiles } from '../media/fileDeletions';
 import { generateReport } from './generateReport';
 import { getReportDefaults } from './reportChoices';
 import { estimateReportSize } from './reportPlan';
-import { deleteReport, getReport, listReports, revokeAudioLinks } from './reports';
+import { deleteReport, getReport, getReportPage, revokeAudioLinks } from './reports';
 import { getReportSummary } from './reportSummary';
 import { queueUnfinishedReportFiles } from './unfinishedFiles';
 
@@ -131,7 +131,9 @@ describe('a large report', () => {
 
     await expect(generation).rejects.toMatchObject({ failure: { kind: 'cancelled' } });
     expect(await listFileNames(phone)).toEqual(fileNames);
-    expect(await listReports(phone.store, phone.clock, phone.projectId)).toEqual([]);
+    expect((await getReportPage(phone.store, phone.clock, phone.projectId, null)).reports).toEqual(
+      [],
+    );
   });
 
   it('stops when a selected entry is deleted before it is printed', async () => {
@@ -285,6 +287,6 @@ describe('a generated report', () => {
 
     await deleteReport(store, report.id);
 
-    expect(await listReports(store, clock, projectId)).toEqual([]);
+    expect((await getReportPage(store, clock, projectId, null)).reports).toEqual([]);
   });
 });

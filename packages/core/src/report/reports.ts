@@ -8,6 +8,8 @@ import type { Clock } from '../ports';
 import { applyChange } from '../sync/applyChange';
 import { DAY_MS } from '../time/localTime';
 
+const PAGE_REPORT_COUNT = 40;
+
 /** `revoking` means that the links still play, because the server has not been told yet. */
 export type AudioLinkState = 'none' | 'active' | 'revoking' | 'revoked' | 'expired';
 
@@ -17,6 +19,13 @@ export interface ReportView extends Omit<Report, 'entryIds' | 'audioLinkToken'> 
   sizeBytes: number;
   audioLinkState: AudioLinkState;
   audioLinkExpiryTimeMs: number;
+}
+
+export type ReportCursor = Pick<Report, 'createdAt' | 'id'>;
+
+export interface ReportPage {
+  reports: ReportView[];
+  nextCursor: ReportCursor | null;
 }
 
 function getAudioLinkState(
@@ -38,7 +47,11 @@ async function selectQueuedRevocationIds(db: Database): Promise<string[]> {
   return rows.map((row) => row.reportId);
 }
 
-async function selectReportViews(db: Database, clock: Clock, where: SQL): Promise<ReportView[]> {
+async function selectReportViews(
+  db: Database,
+  clock: Clock,
+  where: SQL | undefined,
+): Promise<ReportView[]> {
   const { entryIds, ...columns } = getTableColumns(reports);
   const rows = await db
     .select({
@@ -53,7 +66,8 @@ async function selectReportViews(db: Database, clock: Clock, where: SQL): Promis
     .from(reports)
     .innerJoin(projects, eq(projects.id, reports.projectId))
     .where(where)
-    .orderBy(desc(reports.createdAt), desc(reports.id));
+    .orderBy(desc(reports.createdAt), desc(reports.id))
+    .limit(PAGE_REPORT_COUNT);
   const queuedRevocationIds = await selectQueuedRevocationIds(db);
 
   return rows.map((row) => {
@@ -65,9 +79,19 @@ async function selectReportViews(db: Database, clock: Clock, where: SQL): Promis
   });
 }
 
-/** Returns the project's reports, newest first. */
-export function listReports(store: Store, clock: Clock, projectId: string): Promise<ReportView[]> {
-  return store.read((db) => selectReportViews(db, clock, eq(reports.projectId, projectId)));
+/** Returns the project's reports that follow `cursor`, newest first. */
+export async function getReportPage(
+  store: Store,
+  clock: Clock,
+  projectId: string,
+  cursor: ReportCursor | null,
+): Promise<ReportPage> {
+  const isAfterCursor = cursor
+    ? sql`(${reports.createdAt}, ${reports.id}) < (${cursor.createdAt}, ${cursor.id})`
+    : undefined;
+  const where = and(eq(reports.projectId, projectId), isAfterCursor);
+  const views = await store.read((db) => selectReportViews(db, clock, where));
+  return { reports: views, nextCursor: views[PAGE_REPORT_COUNT - 1] ?? null };
 }
 
 export async function getReport(

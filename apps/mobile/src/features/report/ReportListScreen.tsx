@@ -12,7 +12,7 @@ import { ScreenList } from '../../ui/ScreenList';
 import { Skeleton, SkeletonGroup } from '../../ui/Skeleton';
 import { RADIUS } from '../../ui/tokens';
 import { useProjectQuery } from '../projects/queries';
-import { useReportsQuery } from './queries';
+import { useReportList } from './queries';
 import { ReportCard } from './ReportCard';
 import { ReportIllustration } from './ReportIllustration';
 
@@ -20,7 +20,7 @@ export function ReportListScreen(): ReactNode {
   const { t } = useTranslation();
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const { data: project } = useProjectQuery(projectId);
-  const { data: reports = [], isPending } = useReportsQuery(projectId);
+  const { items: reports, pagingProps } = useReportList(projectId);
   if (project === null) return <NotFoundScreen />;
 
   const skeleton = (
@@ -40,11 +40,12 @@ export function ReportListScreen(): ReactNode {
     <Screen>
       <ScreenHeader />
       <ScreenList
-        data={reports}
+        data={reports ?? []}
         keyExtractor={(report) => report.id}
         renderItem={({ item }) => <ReportCard key={item.id} report={item} />}
         header={<ScreenTitle title={t('report.list.title')} subtitle={project?.name} />}
-        placeholder={isPending ? skeleton : emptyState}
+        placeholder={reports ? emptyState : skeleton}
+        {...pagingProps}
       />
       <BottomBar>
         <Button

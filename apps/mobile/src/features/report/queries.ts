@@ -4,13 +4,14 @@ import {
   getReport,
   getReportDefaults,
   getReportFileName,
+  getReportPage,
   getReportSummary,
   getToday,
   listDayEntries,
   listReportDays,
-  listReports,
   revokeAudioLinks,
   type EntryView,
+  type ReportCursor,
   type ReportDay,
   type ReportDefaults,
   type ReportSelection,
@@ -28,6 +29,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useAccount, useServices } from '../../shell/servicesContext';
+import { usePagedList, type PagedList } from '../../shell/usePagedList';
 import { useShowToast } from '../../ui/Toast';
 
 export function useReportDefaultsQuery(projectId: string): UseQueryResult<ReportDefaults> {
@@ -68,12 +70,12 @@ export function useDayEntriesQuery(
   });
 }
 
-export function useReportsQuery(projectId: string): UseQueryResult<ReportView[]> {
+export function useReportList(projectId: string): PagedList<ReportView> {
   const { store } = useAccount();
   const { clock } = useServices();
-  return useQuery({
-    queryKey: ['reports', projectId],
-    queryFn: () => listReports(store, clock, projectId),
+  return usePagedList(['reports', projectId], async (cursor: ReportCursor | null) => {
+    const { reports, nextCursor } = await getReportPage(store, clock, projectId, cursor);
+    return { items: reports, nextCursor };
   });
 }
 
