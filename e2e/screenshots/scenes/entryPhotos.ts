@@ -30,7 +30,7 @@ export const scenes: Scenes = {
     await phone.page.route('**/media/**', (route) => route.abort());
     await phone.set('device', { network: 'wifi' });
     await phone.press('Move entry');
-    await phone.waitForText('This entry is still uploading');
+    await phone.waitForText('This entry isn’t fully uploaded');
     await capture('entry-move-uploading');
     await phone.set('device', { network: 'airplane' });
     await phone.press('Cancel');

@@ -64,7 +64,10 @@ export const MUTATIONS = {
   deleteEntry: {
     table: 'entries',
     operation: 'delete',
-    /** A move gives its pull cursor, so that it cannot delete a change that its copy lacks. */
+    /**
+     * A move gives its pull cursor, so that it cannot delete a change that its copy lacks. With 0,
+     * the entry always stays.
+     */
     values: z.object({ copiedAtVersion: z.int().nonnegative().optional() }),
   },
   createAudioClip: {

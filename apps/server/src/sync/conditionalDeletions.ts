@@ -35,7 +35,11 @@ export async function checkConditionalDeletions(
     if (mutation.name !== 'deleteEntry' || mutation.appliedAtUs !== undefined) continue;
     const { copiedAtVersion } = mutation.values;
     if (copiedAtVersion === undefined) continue;
-    if (await isEntryChanged(transaction, userId, mutation.rowId, copiedAtVersion)) {
+    // A restore resets it to 0. Another phone may then still have a change to replay.
+    const isChanged =
+      copiedAtVersion === 0 ||
+      (await isEntryChanged(transaction, userId, mutation.rowId, copiedAtVersion));
+    if (isChanged) {
       const message = `entry ${mutation.rowId} changed after copiedAtVersion ${copiedAtVersion}`;
       rejections.set(mutation.id, new Rejection('row_changed', message));
     }

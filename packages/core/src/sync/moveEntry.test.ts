@@ -7,9 +7,11 @@ import { createTestEntry, createTestProject } from '../../test/factories';
 import {
   createNetworkError,
   createPhonePair,
+  failPushesContaining,
   listEntryRows,
   readMediaFile,
   syncInTurn,
+  syncRepeatedly,
 } from '../../test/syncFixtures';
 import { transcriptionJobs } from '../database/schema';
 import { getEntry, updateEntryDetails } from '../entries';
@@ -102,6 +104,25 @@ it('keeps the original when another phone changes it after a restore', async () 
   expect((await getEntry(phone.store, entryId)).transcript.text).toBe('Gap of 350 mm');
 });
 
+it("keeps another phone's edit when a restore has lost the original", async () => {
+  const { phone, otherPhone, projectId, targetId } = await setUpMove();
+  const backup = await createBackup(server);
+  const entryId = await createTestEntry(phone, projectId);
+  await syncInTurn(phone, otherPhone);
+  dropRequests(phone, '/sync/push');
+  await moveEntry(phone.account, entryId, targetId);
+  await editTranscript(otherPhone.store, entryId, 'Gap of 350 mm');
+  await otherPhone.syncNow();
+  await restoreBackup(server, backup);
+
+  phone.interceptRequests(null);
+  await signInAgain(phone);
+  await signInAgain(otherPhone);
+  await phone.syncNow();
+
+  expect((await getEntry(phone.store, entryId)).transcript.text).toBe('Gap of 350 mm');
+});
+
 it("does not take this phone's own earlier edit for a conflict", async () => {
   const { phone, otherPhone, entryId, targetId, move } = await setUpMove();
   await editTranscript(phone.store, entryId, 'Gap of 350 mm');
@@ -124,6 +145,16 @@ it('refuses to move an entry without a signal when its push got no answer', asyn
   dropRequests(phone, '/sync/push');
   const entryId = await createTestEntry(phone, projectId);
   await phone.syncNow();
+  phone.setOffline(true);
+
+  await expect(moveEntry(phone.account, entryId, targetId)).rejects.toThrow(IncompleteEntryError);
+});
+
+it('refuses to move an entry without a signal when its push made the server fail', async () => {
+  const { phone, projectId, targetId } = await setUpMove();
+  failPushesContaining(phone, 'createEntry');
+  const entryId = await createTestEntry(phone, projectId);
+  await syncRepeatedly(phone);
   phone.setOffline(true);
 
   await expect(moveEntry(phone.account, entryId, targetId)).rejects.toThrow(IncompleteEntryError);

@@ -1,9 +1,17 @@
 import { getFileName } from '@sitelog/protocol';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne } from 'drizzle-orm';
 
 import { ApiError } from '../api/apiError';
 import type { Database } from '../database/database';
-import { entries, localFiles, outbox, photoDrafts, rejectedMutations } from '../database/schema';
+import { inList } from '../database/inList';
+import {
+  acknowledgedMutations,
+  entries,
+  localFiles,
+  outbox,
+  photoDrafts,
+  rejectedMutations,
+} from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import type { MediaDownloader } from '../media/mediaDownloader';
 import { isFileIntact } from '../media/uploadFile';
@@ -38,6 +46,7 @@ async function isCreationUnsent(db: Database, entryId: string): Promise<boolean>
   const isRejected = and(
     eq(rejectedMutations.rowId, entryId),
     isNull(rejectedMutations.appliedAtUs),
+    ne(rejectedMutations.code, 'server_failed'),
   );
   const rows = [
     ...(await db.select().from(outbox).where(isUnsent)),
@@ -78,10 +87,15 @@ async function downloadFiles(
 
 /** The server keeps an original that another phone changes before this deletion arrives. */
 async function deleteOriginals(transaction: Transaction, entryIds: string[]): Promise<void> {
-  const values = { copiedAtVersion: (await selectPosition(transaction.db)).cursor };
+  const { db } = transaction;
+  const isOfOriginal = inList(acknowledgedMutations.entryId, entryIds);
+  const acknowledged = await db.select().from(acknowledgedMutations).where(isOfOriginal);
+  const values = { copiedAtVersion: (await selectPosition(db)).cursor };
   for (const rowId of entryIds) {
     await applyChange(transaction, { name: 'deleteEntry', rowId, values });
   }
+  // Until its tombstone is pulled, an original must be replayed after a restore.
+  if (acknowledged.length > 0) await db.insert(acknowledgedMutations).values(acknowledged);
 }
 
 /**

@@ -50,7 +50,7 @@ it('explains that a synced entry needs a signal', async () => {
   expect(await screen.findByText(/^This entry can’t be moved yet/)).toBeOnTheScreen();
 });
 
-it('explains that an entry whose photos wait for Wi-Fi is still uploading', async () => {
+it('explains that an entry whose photos wait for Wi-Fi is not fully uploaded', async () => {
   async function seed(account) {
     await updatePreferences(account.store, { uploadsPhotosOnWifiOnly: true });
     await createTestProject(account, { name: 'Mill Lane' });
@@ -65,7 +65,7 @@ it('explains that an entry whose photos wait for Wi-Fi is still uploading', asyn
 
   await pressControl('Move entry');
 
-  expect(await screen.findByText(/^This entry is still uploading/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This entry isn’t fully uploaded/)).toBeOnTheScreen();
 });
 
 it('says when there is no other project', async () => {

@@ -21,7 +21,7 @@ export const entry = {
     repairNote: 'Its defect stays here, without the link to this repair.',
     uploadNote: 'Its files are on this phone only until they have uploaded again.',
     incomplete: 'This entry can’t be moved yet. Try again when you have a signal.',
-    uploading: 'This entry is still uploading. You can move it once it has synced.',
+    uploading: 'This entry isn’t fully uploaded. You can move it once it has synced.',
     toast: 'Moved to {{name}}',
     noTargetsTitle: 'No other project',
     noTargetsMessage: 'Create a project first, then come back here.',
