@@ -103,6 +103,7 @@ export function buildCrew(project, values = {}) {
   return buildDayRow('createCrew', project, {
     createdAt: TIMESTAMP,
     isRemoved: false,
+    originalNameId: null,
     company: 'Northern Formwork',
     trade: null,
     peopleCount: 4,
@@ -115,6 +116,7 @@ export function buildEquipment(project, values = {}) {
   return buildDayRow('createEquipment', project, {
     createdAt: TIMESTAMP,
     isRemoved: false,
+    originalNameId: null,
     name: 'Tower crane',
     workingHours: 6,
     idleHours: 2,

@@ -4,6 +4,7 @@ CREATE TABLE `crews` (
 	`date` text NOT NULL,
 	`created_at` text NOT NULL,
 	`is_removed` integer NOT NULL,
+	`original_name_id` text,
 	`company` text NOT NULL,
 	`trade` text,
 	`people_count` integer NOT NULL,
@@ -29,6 +30,7 @@ CREATE TABLE `equipment` (
 	`date` text NOT NULL,
 	`created_at` text NOT NULL,
 	`is_removed` integer NOT NULL,
+	`original_name_id` text,
 	`name` text NOT NULL,
 	`working_hours` real,
 	`idle_hours` real

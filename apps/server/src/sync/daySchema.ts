@@ -22,6 +22,7 @@ const resourceColumns = {
   ...dayColumns,
   createdAt: isoTimestamp().notNull(),
   isRemoved: boolean().notNull(),
+  originalNameId: uuid(),
 };
 
 export const daySheets = pgTable(

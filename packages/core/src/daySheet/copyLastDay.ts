@@ -8,7 +8,7 @@ import type { Store, Transaction } from '../database/store';
 import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
 import { selectDaySheet } from './daySheetViews';
-import { getNameKey } from './rowNames';
+import { getNameKey, getOriginalNameId } from './rowNames';
 
 /** Copies of the crews and equipment that the target day lacks. */
 export interface CopySource {
@@ -44,16 +44,17 @@ async function selectLastDate(db: Database, day: Day): Promise<string | undefine
 }
 
 /**
- * A copy's id comes from its name, not from its source's id, so that two offline phones create one
- * row even when their last days differ. Rows of one name, such as two shifts, are numbered.
+ * A copy's id comes from its original name, not from its source's id, so that two offline phones
+ * create one row even when their last days differ. Rows of one name, such as two shifts, are
+ * numbered.
  */
 function buildCopies<Row extends Crew | Equipment>(sourceRows: Row[], date: string): Row[] {
   const nameCounts = new Map<string, number>();
   return sourceRows.map((row) => {
-    const name = getNameKey(row);
-    const nameIndex = nameCounts.get(name) ?? 0;
-    nameCounts.set(name, nameIndex + 1);
-    return { ...row, date, id: deriveId('copy', row.projectId, date, name, String(nameIndex)) };
+    const nameId = getOriginalNameId(row);
+    const nameIndex = nameCounts.get(nameId) ?? 0;
+    nameCounts.set(nameId, nameIndex + 1);
+    return { ...row, date, id: deriveId('copy', row.projectId, date, nameId, String(nameIndex)) };
   });
 }
 

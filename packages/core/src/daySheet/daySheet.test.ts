@@ -15,6 +15,7 @@ import {
   getDaySummary,
   updateCrew,
   updateDaySheet,
+  updateEquipment,
 } from '.';
 
 async function openProject() {
@@ -158,6 +159,16 @@ describe('copyLastDay', () => {
     await copyLastDay(store, monday);
 
     await updateCrew(store, (await getDaySheet(store, monday)).crews[0].id, { company: 'Apex' });
+
+    expect(await getCopySource(store, monday)).toBeNull();
+  });
+
+  it('has nothing to copy after the source of a copy was renamed', async () => {
+    const { account, store, friday, monday } = await openProject();
+    const equipmentId = await createTestEquipment(account, friday, { name: 'Tower crain' });
+    await copyLastDay(store, monday);
+
+    await updateEquipment(store, equipmentId, { name: 'Tower crane' });
 
     expect(await getCopySource(store, monday)).toBeNull();
   });

@@ -1,7 +1,7 @@
 import { MAX_CREW_SIZE, normalizeText, type Crew, type Equipment } from '@sitelog/protocol';
 import { eq } from 'drizzle-orm';
 
-import { crews, daySheets } from '../database/schema';
+import { crews, daySheets, equipment } from '../database/schema';
 import type { Store } from '../database/store';
 import { applyChange } from '../sync/applyChange';
 import type { Day } from './days';
@@ -11,9 +11,12 @@ import {
   selectDaySheet,
   type DaySheetFields,
 } from './daySheetViews';
+import { getNameKey, getOriginalNameId } from './rowNames';
 
 export type CrewFields = Pick<Crew, 'company' | 'trade' | 'peopleCount' | 'hours'>;
 export type EquipmentFields = Pick<Equipment, 'name' | 'workingHours' | 'idleHours'>;
+
+const NEW_ROW_FIELDS = { isRemoved: false, originalNameId: null };
 
 /** Only changed fields are sent, so that another phone's edits of the other fields survive. */
 export function pickChangedFields<Fields extends object>(
@@ -29,6 +32,15 @@ export function pickChangedFields<Fields extends object>(
 
 function isEmpty(changes: object): boolean {
   return Object.keys(changes).length === 0;
+}
+
+/** Returns the field that keeps the ids of a row's copies, if `changes` rename the row. */
+function preserveNameId<Row extends Crew | Equipment>(
+  row: Row | undefined,
+  changes: Partial<Row>,
+): { originalNameId?: string } {
+  const isRenamed = row !== undefined && getNameKey({ ...row, ...changes }) !== getNameKey(row);
+  return isRenamed ? { originalNameId: getOriginalNameId(row) } : {};
 }
 
 /** Writes nothing, not even the sheet's row, unless a field differs from what is stored. */
@@ -61,7 +73,7 @@ export function updateDaySheet(
 export function addCrew(store: Store, day: Day, fields: CrewFields): Promise<string> {
   return store.write(async (transaction) => {
     const rowId = transaction.createId();
-    const values = { ...day, ...fields, createdAt: transaction.timestamp, isRemoved: false };
+    const values = { ...day, ...fields, ...NEW_ROW_FIELDS, createdAt: transaction.timestamp };
     await applyChange(transaction, { name: 'createCrew', rowId, values });
     return rowId;
   });
@@ -73,9 +85,11 @@ export async function updateCrew(
   changes: Partial<CrewFields & Pick<Crew, 'isRemoved'>>,
 ): Promise<void> {
   if (isEmpty(changes)) return;
-  await store.write((transaction) =>
-    applyChange(transaction, { name: 'updateCrew', rowId: crewId, values: changes }),
-  );
+  await store.write(async (transaction) => {
+    const row = await transaction.db.select().from(crews).where(eq(crews.id, crewId)).get();
+    const values = { ...changes, ...preserveNameId(row, changes) };
+    await applyChange(transaction, { name: 'updateCrew', rowId: crewId, values });
+  });
 }
 
 /** Adds `delta` to the stored count, so that taps which outrun the screen all count. */
@@ -93,7 +107,7 @@ export function adjustPeopleCount(store: Store, crewId: string, delta: number): 
 export function addEquipment(store: Store, day: Day, fields: EquipmentFields): Promise<string> {
   return store.write(async (transaction) => {
     const rowId = transaction.createId();
-    const values = { ...day, ...fields, createdAt: transaction.timestamp, isRemoved: false };
+    const values = { ...day, ...fields, ...NEW_ROW_FIELDS, createdAt: transaction.timestamp };
     await applyChange(transaction, { name: 'createEquipment', rowId, values });
     return rowId;
   });
@@ -105,9 +119,15 @@ export async function updateEquipment(
   changes: Partial<EquipmentFields & Pick<Equipment, 'isRemoved'>>,
 ): Promise<void> {
   if (isEmpty(changes)) return;
-  await store.write((transaction) =>
-    applyChange(transaction, { name: 'updateEquipment', rowId: equipmentId, values: changes }),
-  );
+  await store.write(async (transaction) => {
+    const row = await transaction.db
+      .select()
+      .from(equipment)
+      .where(eq(equipment.id, equipmentId))
+      .get();
+    const values = { ...changes, ...preserveNameId(row, changes) };
+    await applyChange(transaction, { name: 'updateEquipment', rowId: equipmentId, values });
+  });
 }
 
 /** Removes all of the day's crews and equipment. */

@@ -109,6 +109,19 @@ it('makes no duplicate, and loses no edit, when two phones copy the last day', a
   expect(sheet.equipment).toHaveLength(1);
 });
 
+it("makes no duplicate when one of two copying phones has corrected a crew's trade", async () => {
+  const { phone, otherPhone, friday, monday, goOffline, converge } = await createPair();
+  const crewId = await createTestCrew(phone, friday, { trade: null });
+  await syncInTurn(phone, otherPhone);
+  goOffline();
+  await updateCrew(phone.store, crewId, { trade: 'Concrete' });
+
+  await copyLastDay(phone.store, monday);
+  await copyLastDay(otherPhone.store, monday);
+
+  expect((await converge((store) => getDaySheet(store, monday))).crews).toHaveLength(1);
+});
+
 it('makes no duplicate when two phones copy from different last days', async () => {
   const { phone, otherPhone, projectId, friday, monday, goOffline, converge } = await createPair();
   await createTestCrew(phone, friday, { company: 'Harlow' });

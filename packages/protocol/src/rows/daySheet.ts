@@ -36,6 +36,8 @@ const resourceFields = {
   createdAt: timestampSchema,
   /** A copied row has a derived id, so it is hidden instead of deleted and can be copied again. */
   isRemoved: z.boolean(),
+  /** Derived from the name before the first rename, which therefore changes no copy's id. */
+  originalNameId: idSchema.nullable(),
 };
 
 export const crewSchema = z.object({

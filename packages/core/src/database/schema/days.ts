@@ -9,6 +9,7 @@ const resourceColumns = {
   ...dayColumns,
   createdAt: text().notNull(),
   isRemoved: integer({ mode: 'boolean' }).notNull(),
+  originalNameId: text(),
 };
 
 export const daySheets = sqliteTable(
