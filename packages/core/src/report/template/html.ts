@@ -9,7 +9,7 @@ export interface Html {
 
 export type HtmlValue = Html | string | number | false | null | HtmlValue[];
 
-/** `join` would copy the photos' megabytes again at each level of nesting. */
+/** `join` always copies the photos' megabytes, whereas an engine may defer the copy for `+`. */
 function concatenate(parts: string[]): string {
   return parts.reduce((text, part) => text + part, '');
 }
