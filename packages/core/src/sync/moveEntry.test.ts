@@ -13,9 +13,10 @@ import {
   syncInTurn,
   syncRepeatedly,
 } from '../../test/syncFixtures';
-import { transcriptionJobs } from '../database/schema';
+import { acknowledgedMutations, transcriptionJobs, transcripts } from '../database/schema';
 import { getEntry, updateEntryDetails } from '../entries';
 import { editTranscript } from '../transcription';
+import { applyChange } from './applyChange';
 
 const server = useTestServer({ runsWorkers: false });
 
@@ -37,6 +38,17 @@ function dropRequests(phone, pathPrefix) {
 async function signInAgain(phone) {
   await phone.syncNow();
   await phone.signIn(phone.email);
+}
+
+/** Commits `change` during the move's download. It is pushed, and the pull after it fails. */
+function pushDuringDownload(phone, change) {
+  phone.interceptRequests(async ({ path }) => {
+    if (!path.startsWith('/media')) return;
+    dropRequests(phone, '/sync/pull');
+    await phone.store.write((transaction) => applyChange(transaction, change));
+    await phone.account.sync.syncRows();
+    phone.interceptRequests(null);
+  });
 }
 
 async function readClip(phone, entryId) {
@@ -131,6 +143,36 @@ it("does not take this phone's own earlier edit for a conflict", async () => {
   await syncInTurn(phone, otherPhone);
 
   expect(await listEntryRows(otherPhone)).toMatchObject([{ projectId: targetId }]);
+});
+
+it('refuses the move when this phone pushes a change of the entry meanwhile', async () => {
+  const { otherPhone, entryId, move } = await setUpMove();
+  const values = { transcriptLang: 'pl' };
+  pushDuringDownload(otherPhone, { name: 'updateEntry', rowId: entryId, values });
+
+  await expect(move(otherPhone)).rejects.toThrow(IncompleteEntryError);
+});
+
+it('leaves one entry when this phone pushes its machine text during the move', async () => {
+  const { phone, otherPhone, targetId, move } = await setUpMove();
+  const [{ id: rowId }] = await otherPhone.store.read((db) => db.select().from(transcripts));
+  const values = { status: 'done', text: 'Gap of 350 mm' };
+  pushDuringDownload(otherPhone, { name: 'updateTranscript', rowId, values });
+
+  await move(otherPhone);
+  await syncInTurn(otherPhone, phone);
+
+  expect(await listEntryRows(phone)).toMatchObject([{ projectId: targetId }]);
+});
+
+it("drops the original's mutations once its deletion is confirmed", async () => {
+  const { phone, entryId, move } = await setUpMove();
+
+  await move(phone);
+  await phone.syncNow();
+
+  const mutations = await phone.store.read((db) => db.select().from(acknowledgedMutations));
+  expect(mutations.map((mutation) => mutation.entryId)).not.toContain(entryId);
 });
 
 it('refuses to move a synced entry without a signal', async () => {

@@ -1,5 +1,5 @@
 import { getFileName } from '@sitelog/protocol';
-import { and, eq, gt, isNull, ne } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, ne } from 'drizzle-orm';
 
 import { ApiError } from '../api/apiError';
 import type { Database } from '../database/database';
@@ -63,6 +63,23 @@ async function pullEntry({ store, sync }: MoveDependencies, entryId: string): Pr
   if (activity !== 'idle') throw new IncompleteEntryError(`sync activity is ${activity}, not idle`);
 }
 
+/**
+ * Returns whether this phone has sent a change of the entry after `sequence`. The pull cursor may
+ * not cover it, and the server would then keep the original. It ignores machine text.
+ */
+async function hasSentChange(db: Database, entryId: string, sequence: number): Promise<boolean> {
+  const { sentSequence } = await selectPosition(db);
+  for (const table of [outbox, acknowledgedMutations]) {
+    const isSent = and(gt(table.sequence, sequence), lte(table.sequence, sentSequence));
+    const rows = await db
+      .select()
+      .from(table)
+      .where(and(eq(table.entryId, entryId), isSent));
+    if (rows.some(({ mutation }) => mutation.name !== 'updateTranscript')) return true;
+  }
+  return false;
+}
+
 /** Downloads the files that this phone lacks, and those whose copy here is damaged. */
 async function downloadFiles(
   { store, files, media }: MoveDependencies,
@@ -100,8 +117,8 @@ async function deleteOriginals(transaction: Transaction, entryIds: string[]): Pr
 
 /**
  * Moves a saved entry to the project `projectId`, and returns its new id. An entry that the server
- * may have is brought up to date first. If that fails, or its files are still uploading, this
- * rejects with `IncompleteEntryError`.
+ * may have is brought up to date first. If that fails, its files are still uploading, or this phone
+ * sends a change of it meanwhile, this rejects with `IncompleteEntryError`.
  */
 export async function moveEntry(
   dependencies: MoveDependencies,
@@ -110,6 +127,7 @@ export async function moveEntry(
 ): Promise<string> {
   const scope = { ...EMPTY_SCOPE, entryIds: [entryId] };
   await pullEntry(dependencies, entryId);
+  const { sentSequence } = await dependencies.store.read(selectPosition);
   await downloadFiles(dependencies, scope);
 
   async function selectCompleteScope(db: Database): Promise<ContentScope> {
@@ -122,6 +140,9 @@ export async function moveEntry(
     const unconfirmedFile = content.files.find((file) => file.uploadedAt === null);
     if (unconfirmedFile && !(await isCreationUnsent(db, entryId))) {
       throw new UploadingEntryError(`file ${unconfirmedFile.id} has not been uploaded`);
+    }
+    if (await hasSentChange(db, entryId, sentSequence)) {
+      throw new IncompleteEntryError(`entry ${entryId} changed after sentSequence ${sentSequence}`);
     }
     const isImporting = and(
       eq(photoDrafts.entryId, entryId),
