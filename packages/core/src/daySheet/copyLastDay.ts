@@ -45,16 +45,18 @@ async function selectLastDate(db: Database, day: Day): Promise<string | undefine
 
 /**
  * A copy's id comes from its original name, not from its source's id, so that two offline phones
- * create one row even when their last days differ. Rows of one name, such as two shifts, are
- * numbered.
+ * create one row even when their last days differ. A later row of the same original name, such as
+ * a second shift, gets a name id of its own. Its copy stores that id, so that removing the earlier
+ * row does not change the ids of further copies.
  */
 function buildCopies<Row extends Crew | Equipment>(sourceRows: Row[], date: string): Row[] {
-  const nameCounts = new Map<string, number>();
+  const usedNameIds = new Set<string>();
   return sourceRows.map((row) => {
-    const nameId = getOriginalNameId(row);
-    const nameIndex = nameCounts.get(nameId) ?? 0;
-    nameCounts.set(nameId, nameIndex + 1);
-    return { ...row, date, id: deriveId('copy', row.projectId, date, nameId, String(nameIndex)) };
+    let nameId = getOriginalNameId(row);
+    while (usedNameIds.has(nameId)) nameId = deriveId('repeatedName', nameId);
+    usedNameIds.add(nameId);
+    const id = deriveId('copy', row.projectId, date, nameId);
+    return { ...row, id, date, originalNameId: nameId };
   });
 }
 

@@ -8,7 +8,7 @@ export function getNameKey(row: Crew | Equipment): string {
   return foldText('company' in row ? `${row.company}\n${row.trade ?? ''}` : row.name);
 }
 
-/** Is equal for rows that were created with the same name, however they were renamed since. */
+/** Returns the id from which the row's copies derive theirs. A rename does not change it. */
 export function getOriginalNameId(row: Crew | Equipment): string {
   return row.originalNameId ?? deriveId('name', getNameKey(row));
 }

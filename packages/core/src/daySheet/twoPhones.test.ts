@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { copyLastDay, getDaySheet, getReplacedNote, updateCrew, updateDaySheet } from '.';
 import { createTestCrew, createTestEquipment, signTestDay } from '../../test/dayFactories';
 import { createTestEntry, createTestPhoto } from '../../test/factories';
-import { createPhonePair, syncInTurn } from '../../test/syncFixtures';
+import { createPhonePair, reconnect, syncInTurn } from '../../test/syncFixtures';
 import { getEntry } from '../entries';
 import { getSignOffView } from '../signOff';
 import { listRejections } from '../sync';
@@ -133,6 +133,26 @@ it('makes no duplicate when two phones copy from different last days', async () 
 
   await copyLastDay(phone.store, monday);
   await copyLastDay(otherPhone.store, monday);
+
+  const sheet = await converge((store) => getDaySheet(store, monday));
+  expect(sheet.crews.map((crew) => crew.company).sort()).toEqual(['Apex', 'Harlow']);
+});
+
+it('does not mistake a crew for another that once had its name', async () => {
+  const { phone, otherPhone, projectId, friday, monday, goOffline, converge } = await createPair();
+  const renamedId = await createTestCrew(phone, friday, { company: 'Harlow' });
+  await updateCrew(phone.store, renamedId, { company: 'Apex' });
+  await createTestCrew(phone, friday, { company: 'Harlow' });
+  const saturday = { projectId, date: '2027-01-09' };
+  await copyLastDay(phone.store, saturday);
+  await syncInTurn(phone, otherPhone);
+  goOffline();
+  const [apexCrew] = (await getDaySheet(phone.store, saturday)).crews;
+  await updateCrew(phone.store, apexCrew.id, { isRemoved: true });
+
+  await copyLastDay(phone.store, monday);
+  await copyLastDay(otherPhone.store, monday);
+  await reconnect(phone);
 
   const sheet = await converge((store) => getDaySheet(store, monday));
   expect(sheet.crews.map((crew) => crew.company).sort()).toEqual(['Apex', 'Harlow']);
