@@ -27,7 +27,8 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
       schema: {
         tags: ['sync'],
         summary: 'Apply a batch of mutations',
-        description: 'Each mutation has its own result. Sending a batch again changes nothing.',
+        description:
+          'Each mutation has its own result, at the same index. Sending a batch again changes nothing.',
         body: documentedPushRequestSchema,
         response: { 200: pushResponseSchema },
       },

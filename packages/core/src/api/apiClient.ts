@@ -11,6 +11,8 @@ export interface ApiRequest {
   /** Starts with a slash, and may end with a query string. */
   path: string;
   json?: unknown;
+  /** In place of `json`, for a body that is already encoded. */
+  jsonText?: string;
   bytes?: Uint8Array<ArrayBuffer>;
   headers?: Record<string, string>;
   signal?: AbortSignal;
@@ -32,11 +34,11 @@ function parseJson<Body>(bytes: Uint8Array, schema: z.ZodType<Body>, path: strin
   }
 }
 
-function encodeBody({ json, bytes }: ApiRequest): Pick<HttpRequest, 'body' | 'headers'> {
+function encodeBody({ json, jsonText, bytes }: ApiRequest): Pick<HttpRequest, 'body' | 'headers'> {
   if (bytes) return { body: bytes, headers: { 'content-type': 'application/octet-stream' } };
-  if (json === undefined) return { headers: {} };
+  if (json === undefined && jsonText === undefined) return { headers: {} };
   return {
-    body: JSON.stringify(json),
+    body: jsonText ?? JSON.stringify(json),
     headers: { 'content-type': 'application/json' },
   };
 }

@@ -1,10 +1,11 @@
 import {
   MAX_PUSH_MUTATION_COUNT,
   MUTATIONS,
+  type Mutation,
   type PushRequest,
   type PushResponse,
 } from '@sitelog/protocol';
-import { and, asc, lte, max, not, sql } from 'drizzle-orm';
+import { max, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { inList } from '../database/inList';
@@ -23,16 +24,30 @@ import {
 import { listReferencedIds } from './rowReferences';
 import { selectPosition, updatePosition } from './syncPosition';
 
-/** The most that `appliedAtUs` and a separator add to a mutation's stored JSON. */
-const ENVELOPE_BYTES = 40;
+/** An outbox row as an element of the request's `mutations`. Only a replay has `appliedAtUs`. */
+const mutationJson = sql<string>`iif(
+  ${outbox.appliedAtUs} is null,
+  ${outbox.mutation},
+  json_set(${outbox.mutation}, '$.appliedAtUs', ${outbox.appliedAtUs}))`;
 
 type Rejections = [sequence: number, code: RejectedMutation['code']][];
+
+/** `json` is sent as stored, and parsed only when a rejection may concern it. */
+interface EncodedMutation {
+  sequence: number;
+  json: string;
+}
 
 export interface Batch {
   /** Null until the first answer from the server. */
   epoch: string | null;
-  mutations: QueuedMutation[];
+  mutations: EncodedMutation[];
   sizeBytes: number;
+}
+
+function decodeMutation({ sequence, json }: EncodedMutation): QueuedMutation {
+  const { appliedAtUs, ...mutation } = JSON.parse(json) as Mutation & { appliedAtUs?: number };
+  return { sequence, mutation, appliedAtUs: appliedAtUs ?? null };
 }
 
 /** Records, before any request, that the server may get all that the outbox now holds. */
@@ -56,38 +71,32 @@ export async function selectBatch(
   db: Database,
   maxCount: number,
   maxBytes: number,
-  excluded: QueuedMutation[] = [],
+  excluded: EncodedMutation[] = [],
 ): Promise<Batch> {
   const { epoch, sentSequence } = await selectPosition(db);
   const excludedSequences = excluded.map(({ sequence }) => sequence);
-  const rows = await db
-    .select({
-      sequence: outbox.sequence,
-      mutation: outbox.mutation,
-      appliedAtUs: outbox.appliedAtUs,
-      sizeBytes: sql<number>`length(cast(${outbox.mutation} as blob)) + ${ENVELOPE_BYTES}`,
-    })
-    .from(outbox)
-    .where(and(lte(outbox.sequence, sentSequence), not(inList(outbox.sequence, excludedSequences))))
-    .orderBy(asc(outbox.sequence))
-    .limit(maxCount);
+  const rows = await db.values<[sequence: number, json: string, sizeBytes: number]>(sql`
+    select ${outbox.sequence}, ${mutationJson}, octet_length(${mutationJson}) from ${outbox}
+    where ${outbox.sequence} <= ${sentSequence} and not ${inList(outbox.sequence, excludedSequences)}
+    order by ${outbox.sequence} limit ${maxCount}`);
 
   const batch: Batch = { epoch, mutations: [], sizeBytes: 0 };
-  for (const row of rows) {
-    if (batch.mutations.length > 0 && batch.sizeBytes + row.sizeBytes > maxBytes) break;
-    batch.mutations.push(row);
-    batch.sizeBytes += row.sizeBytes;
+  for (const [sequence, json, sizeBytes] of rows) {
+    if (batch.mutations.length > 0 && batch.sizeBytes + sizeBytes > maxBytes) break;
+    batch.mutations.push({ sequence, json });
+    batch.sizeBytes += sizeBytes;
   }
   return batch;
 }
 
-export function buildPushRequest({ epoch, mutations }: Batch): PushRequest {
-  return {
-    epoch: epoch ?? undefined,
-    mutations: mutations.map(({ mutation, appliedAtUs }) =>
-      appliedAtUs === null ? mutation : { ...mutation, appliedAtUs },
-    ),
-  };
+/** Returns the JSON of a `PushRequest`, with the stored JSON in its only array. */
+export function encodePushRequest(
+  { epoch, mutations }: Batch,
+  pushIds: Pick<PushRequest, 'pushId' | 'previousPushId'>,
+): string {
+  const request: PushRequest = { ...pushIds, epoch: epoch ?? undefined, mutations: [] };
+  const [head, tail] = JSON.stringify(request).split('[]');
+  return `${head}[${mutations.map(({ json }) => json).join()}]${tail}`;
 }
 
 /**
@@ -101,7 +110,8 @@ export async function findBlockedMutations(db: Database, batch: Batch): Promise<
     .limit(1);
   if (hasRejections.length === 0) return [];
 
-  const ids = batch.mutations.flatMap(({ mutation }) => [
+  const queuedMutations = batch.mutations.map(decodeMutation);
+  const ids = queuedMutations.flatMap(({ mutation }) => [
     mutation.rowId,
     ...listReferencedIds(mutation.values),
   ]);
@@ -111,7 +121,7 @@ export async function findBlockedMutations(db: Database, batch: Batch): Promise<
     .where(inList(rejectedMutations.rowId, ids));
 
   const blocked: Rejections = [];
-  for (const queued of batch.mutations) {
+  for (const queued of queuedMutations) {
     if (MUTATIONS[queued.mutation.name].operation === 'delete') continue;
     const referencedIds = listReferencedIds(queued.mutation.values);
     const blocker = blockers.find(
@@ -146,14 +156,17 @@ export async function storePushResponse(
   batch: Batch,
   { epoch, results, receivedAt }: PushResponse,
 ): Promise<void> {
-  const resultsById = new Map(results.map((result) => [result.id, result]));
   const acknowledgements: [number, number][] = [];
   const rejections: Rejections = [];
   const obsoleteSequences: number[] = [];
 
-  for (const queued of batch.mutations) {
-    const result = resultsById.get(queued.mutation.id);
-    if (!result) throw new Error(`push response has no result for mutation ${queued.mutation.id}`);
+  for (const [index, queued] of batch.mutations.entries()) {
+    const result = results[index];
+    if (!result || !queued.json.includes(result.id)) {
+      throw new Error(
+        `results[${index}] does not answer the mutation at sequence ${queued.sequence}`,
+      );
+    }
     if (result.status === 'applied') {
       acknowledgements.push([queued.sequence, result.appliedAtUs]);
       continue;
@@ -165,7 +178,8 @@ export async function storePushResponse(
       continue;
     }
     const isRowDeleted = result.code === 'row_deleted' || result.code === 'project_deleted';
-    if (isRowDeleted && !isUnsyncedContent(queued)) obsoleteSequences.push(queued.sequence);
+    if (isRowDeleted && !isUnsyncedContent(decodeMutation(queued)))
+      obsoleteSequences.push(queued.sequence);
     else rejections.push([queued.sequence, result.code]);
   }
 

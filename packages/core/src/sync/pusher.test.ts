@@ -186,6 +186,23 @@ it('splits an outbox that exceeds the size of one request', async () => {
   expect(await getSyncState(phone, entryId)).toBe('synced');
 });
 
+it("keeps a mutation that is answered with another mutation's result", async () => {
+  const { phone, entryIds } = await saveThreeEntriesOffline();
+  phone.interceptRequests(({ path, body }, sendRequest) => {
+    if (path !== '/sync/push') return undefined;
+    const request = JSON.parse(body);
+    request.mutations.reverse();
+    return sendRequest({ body: JSON.stringify(request) });
+  });
+
+  await reconnect(phone);
+
+  expect(await getSyncStates(phone, entryIds)).toEqual(['local', 'local', 'local']);
+  expect(phone.reportedErrors.splice(0)).toMatchObject([
+    { message: expect.stringContaining('does not answer') },
+  ]);
+});
+
 describe('a rejected edit', () => {
   async function createRejectedEdit() {
     const pair = await createPhonePair(server, { title: 'Original' });

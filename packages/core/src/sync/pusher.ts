@@ -14,7 +14,7 @@ import type { Clock, CreateId } from '../ports';
 import { rejectMutations } from './mutationLog';
 import {
   advanceSentSequence,
-  buildPushRequest,
+  encodePushRequest,
   findBlockedMutations,
   selectBatch,
   selectFollowingBatch,
@@ -25,7 +25,7 @@ import { selectPosition } from './syncPosition';
 
 const MAX_IN_FLIGHT_COUNT = 2;
 const FAILURE_COUNT_BEFORE_BISECTION = 3;
-/** Leaves room for the request's own fields. */
+/** Leaves room for the request's own fields, and for a comma after each mutation. */
 const MAX_BATCH_BYTES = MAX_PUSH_BYTES - 1000;
 
 export interface PusherDependencies {
@@ -60,8 +60,8 @@ export function createPusher(
   const sizer = createTransferSizer(clock, MAX_BATCH_BYTES);
   let failureCount = 0;
 
-  function sendRequest(json: PushRequest): Promise<PushResponse> {
-    return requestJson(api, { method: 'POST', path: '/sync/push', json }, pushResponseSchema);
+  function sendRequest(jsonText: string): Promise<PushResponse> {
+    return requestJson(api, { method: 'POST', path: '/sync/push', jsonText }, pushResponseSchema);
   }
 
   /** Returns the next batch to send, after setting aside what waits for a rejected mutation. */
@@ -78,10 +78,10 @@ export function createPusher(
 
   function startPush(batch: Batch, previousPushId?: string): Push {
     const id = createId();
-    const request = { ...buildPushRequest(batch), pushId: id, previousPushId };
+    const jsonText = encodePushRequest(batch, { pushId: id, previousPushId });
     let hasFailed = false;
     const outcome = sizer
-      .measureTransfer(batch.sizeBytes, () => sendRequest(request))
+      .measureTransfer(batch.sizeBytes, () => sendRequest(jsonText))
       .then(
         (response) => {
           hasFailed = response.results.some(({ status }) => status === 'rejected');
@@ -152,7 +152,8 @@ export function createPusher(
   async function probeServer(): Promise<void> {
     const mutation = { id: createId(), name: 'updateUser', rowId: userId, values: {} };
     const { epoch } = await store.read(selectPosition);
-    await sendRequest({ epoch: epoch ?? undefined, mutations: [mutation] });
+    const request: PushRequest = { epoch: epoch ?? undefined, mutations: [mutation] };
+    await sendRequest(JSON.stringify(request));
   }
 
   /** Pushes the mutations before the one that fails the oldest `count`, and rejects that one. */

@@ -72,6 +72,7 @@ export const pushResponseSchema = z.object({
   epoch: idSchema,
   /** The server's time, by which a phone ages its acknowledged mutations. */
   receivedAt: timestampSchema,
+  /** One for each of the request's mutations, in the same order. */
   results: z.array(mutationResultSchema),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
