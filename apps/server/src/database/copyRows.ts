@@ -17,6 +17,8 @@ const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n'
 const PLAIN_TYPES = /^(uuid|date|timestamp|boolean|smallint|integer|bigint|double precision)[^[]*$/;
 
 function escapeText(text: string): string {
+  // Few texts need an escape, and a search costs less than a replacement that finds nothing.
+  if (text.search(SPECIAL_CHARACTERS) === -1) return text;
   return text.replace(SPECIAL_CHARACTERS, (character) => ESCAPES[character] ?? character);
 }
 

@@ -18,7 +18,10 @@ export interface RuleContext extends RuleServices {
 
 /** What is particular to creating rows in one table. It lasts for one push. */
 export interface CreateRule<Row> {
-  /** Returns `row` with the fields that the server stamps, or the reason to refuse it. */
+  /**
+   * Returns `row` with the fields that the server stamps, or the reason to refuse it. It may stamp
+   * `row` in place: V8 gives each extended copy its own shape, which takes twice as long to encode.
+   */
   acceptRow(row: Row): Row | Rejection;
   /** Runs in the push's transaction, once the rows are written. */
   finish?(): Promise<void>;

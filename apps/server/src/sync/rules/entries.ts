@@ -11,7 +11,7 @@ const LIMITED_TABLES = { audioClips, photos };
 
 export function loadEntryRule(context: RuleContext): CreateRule<Entry> {
   return {
-    acceptRow: (entry) => ({ ...entry, receivedAt: context.receivedAt }),
+    acceptRow: (entry) => Object.assign(entry, { receivedAt: context.receivedAt }),
     finish: () => assignDefectNumbers(context),
   };
 }

@@ -20,9 +20,9 @@ export async function loadMediaFileRule(
 
   return {
     acceptRow(file) {
-      if (!onDiskIds.has(file.id)) return { ...file, uploadedAt: null };
-      adoptedBytes += file.sizeBytes;
-      return { ...file, uploadedAt: receivedAt };
+      const isOnDisk = onDiskIds.has(file.id);
+      if (isOnDisk) adoptedBytes += file.sizeBytes;
+      return Object.assign(file, { uploadedAt: isOnDisk ? receivedAt : null });
     },
     finish: () => addStorageUsage(transaction, batch.user.id, adoptedBytes),
   };
