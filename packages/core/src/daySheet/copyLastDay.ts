@@ -6,7 +6,7 @@ import { deriveId } from '../database/deriveId';
 import { crews, daySheets, equipment } from '../database/schema';
 import type { Store, Transaction } from '../database/store';
 import { applyChange } from '../sync/applyChange';
-import type { Day } from './days';
+import { isOnDates, type Day } from './days';
 import { selectDaySheet } from './daySheetViews';
 import { getNameKey, getOriginalNameId } from './rowNames';
 
@@ -46,18 +46,19 @@ async function selectLastDate(db: Database, day: Day): Promise<string | undefine
 /**
  * A copy's id comes from its original name, not from its source's id, so that two offline phones
  * create one row even when their last days differ. A later row of the same original name, such as
- * a second shift, gets a name id of its own. Its copy stores that id, so that removing the earlier
- * row does not change the ids of further copies.
+ * a second shift, gets a name id of its own, which its copy stores. `sourceRows` includes removed
+ * rows, or a phone that has removed one would give its id to the next.
  */
 function buildCopies<Row extends Crew | Equipment>(sourceRows: Row[], date: string): Row[] {
   const usedNameIds = new Set<string>();
-  return sourceRows.map((row) => {
+  const copies = sourceRows.map((row) => {
     let nameId = getOriginalNameId(row);
     while (usedNameIds.has(nameId)) nameId = deriveId('repeatedName', nameId);
     usedNameIds.add(nameId);
     const id = deriveId('copy', row.projectId, date, nameId);
     return { ...row, id, date, originalNameId: nameId };
   });
+  return copies.filter((row) => !row.isRemoved);
 }
 
 /** Leaves out a row that was copied already, or was typed in by hand. */
@@ -70,11 +71,20 @@ function filterMissing<Row extends Crew | Equipment>(copies: Row[], targetRows: 
 async function selectCopySource(db: Database, day: Day): Promise<CopySource | null> {
   const date = await selectLastDate(db, day);
   if (date === undefined) return null;
-  const source = await selectDaySheet(db, { projectId: day.projectId, date });
+  const sourceCrews = await db
+    .select()
+    .from(crews)
+    .where(isOnDates(crews, day.projectId, [date]))
+    .orderBy(crews.createdAt, crews.company, crews.id);
+  const sourceEquipment = await db
+    .select()
+    .from(equipment)
+    .where(isOnDates(equipment, day.projectId, [date]))
+    .orderBy(equipment.createdAt, equipment.name, equipment.id);
   const target = await selectDaySheet(db, day);
   const missing = {
-    crews: filterMissing(buildCopies(source.crews, day.date), target.crews),
-    equipment: filterMissing(buildCopies(source.equipment, day.date), target.equipment),
+    crews: filterMissing(buildCopies(sourceCrews, day.date), target.crews),
+    equipment: filterMissing(buildCopies(sourceEquipment, day.date), target.equipment),
   };
   return missing.crews.length + missing.equipment.length > 0 ? { date, ...missing } : null;
 }

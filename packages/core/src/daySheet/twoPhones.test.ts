@@ -158,6 +158,23 @@ it('does not mistake a crew for another that once had its name', async () => {
   expect(sheet.crews.map((crew) => crew.company).sort()).toEqual(['Apex', 'Harlow']);
 });
 
+it('loses no crew when one phone removes a source that once had its name', async () => {
+  const { phone, otherPhone, friday, monday, goOffline, converge } = await createPair();
+  const renamedId = await createTestCrew(phone, friday, { company: 'Harlow' });
+  await updateCrew(phone.store, renamedId, { company: 'Apex' });
+  await createTestCrew(phone, friday, { company: 'Harlow' });
+  await syncInTurn(phone, otherPhone);
+  goOffline();
+  await updateCrew(phone.store, renamedId, { isRemoved: true });
+
+  await copyLastDay(phone.store, monday);
+  await copyLastDay(otherPhone.store, monday);
+  await reconnect(phone);
+
+  const sheet = await converge((store) => getDaySheet(store, monday));
+  expect(sheet.crews.map((crew) => crew.company).sort()).toEqual(['Apex', 'Harlow']);
+});
+
 it('shows a day that was signed offline as unchanged on both phones', async () => {
   const { phone, projectId, monday, goOffline, converge } = await createPair();
   goOffline();

@@ -36,7 +36,7 @@ const resourceFields = {
   createdAt: timestampSchema,
   /** A copied row has a derived id, so it is hidden instead of deleted and can be copied again. */
   isRemoved: z.boolean(),
-  /** Derived from the name before the first rename, which therefore changes no copy's id. */
+  /** Gives the row's copies their ids. Set by a copy or the first rename, and then never changed. */
   originalNameId: idSchema.nullable(),
 };
 
