@@ -40,15 +40,22 @@ async function signInAgain(phone) {
   await phone.signIn(phone.email);
 }
 
-/** Commits `change` during the move's download. It is pushed, and the pull after it fails. */
-function pushDuringDownload(phone, change) {
-  phone.interceptRequests(async ({ path }) => {
-    if (!path.startsWith('/media')) return;
-    dropRequests(phone, '/sync/pull');
-    await phone.store.write((transaction) => applyChange(transaction, change));
-    await phone.account.sync.syncRows();
-    phone.interceptRequests(null);
-  });
+/** Commits and pushes `change`. The pull after it fails, so the cursor does not cover it. */
+async function pushWithoutPull(phone, change) {
+  dropRequests(phone, '/sync/pull');
+  await phone.store.write((transaction) => applyChange(transaction, change));
+  await phone.account.sync.syncRows();
+  phone.interceptRequests(null);
+}
+
+/** Returns the phone's account, with a file store that pushes `change` while a move copies files. */
+function pushDuringCopy(phone, change) {
+  const { files } = phone.account;
+  async function readBytes(...parameters) {
+    await pushWithoutPull(phone, change);
+    return files.readBytes(...parameters);
+  }
+  return { ...phone.account, files: { ...files, readBytes } };
 }
 
 async function readClip(phone, entryId) {
@@ -145,24 +152,37 @@ it("does not take this phone's own earlier edit for a conflict", async () => {
   expect(await listEntryRows(otherPhone)).toMatchObject([{ projectId: targetId }]);
 });
 
-it('refuses the move when this phone pushes a change of the entry meanwhile', async () => {
-  const { otherPhone, entryId, move } = await setUpMove();
-  const values = { transcriptLang: 'pl' };
-  pushDuringDownload(otherPhone, { name: 'updateEntry', rowId: entryId, values });
-
-  await expect(move(otherPhone)).rejects.toThrow(IncompleteEntryError);
-});
-
-it('leaves one entry when this phone pushes its machine text during the move', async () => {
-  const { phone, otherPhone, targetId, move } = await setUpMove();
-  const [{ id: rowId }] = await otherPhone.store.read((db) => db.select().from(transcripts));
-  const values = { status: 'done', text: 'Gap of 350 mm' };
-  pushDuringDownload(otherPhone, { name: 'updateTranscript', rowId, values });
+it('includes a change that this phone pushes during the download', async () => {
+  const { phone, otherPhone, entryId, targetId, move } = await setUpMove();
+  const change = { name: 'updateEntry', rowId: entryId, values: { transcriptLang: 'pl' } };
+  otherPhone.interceptRequests(({ path }) =>
+    path.startsWith('/media') ? pushWithoutPull(otherPhone, change) : undefined,
+  );
 
   await move(otherPhone);
   await syncInTurn(otherPhone, phone);
 
-  expect(await listEntryRows(phone)).toMatchObject([{ projectId: targetId }]);
+  expect(await listEntryRows(phone)).toMatchObject([{ projectId: targetId, transcriptLang: 'pl' }]);
+});
+
+it('refuses the move when this phone pushes a change while the files are copied', async () => {
+  const { phone, entryId, targetId } = await setUpMove();
+  const values = { transcriptLang: 'pl' };
+  const account = pushDuringCopy(phone, { name: 'updateEntry', rowId: entryId, values });
+
+  await expect(moveEntry(account, entryId, targetId)).rejects.toThrow(IncompleteEntryError);
+});
+
+it('leaves one entry when this phone pushes its machine text during the move', async () => {
+  const { phone, otherPhone, entryId, targetId } = await setUpMove();
+  const [{ id: rowId }] = await phone.store.read((db) => db.select().from(transcripts));
+  const values = { status: 'done', text: 'Gap of 350 mm' };
+  const account = pushDuringCopy(phone, { name: 'updateTranscript', rowId, values });
+
+  await moveEntry(account, entryId, targetId);
+  await syncInTurn(phone, otherPhone);
+
+  expect(await listEntryRows(otherPhone)).toMatchObject([{ projectId: targetId }]);
 });
 
 it("drops the original's mutations once its deletion is confirmed", async () => {

@@ -118,7 +118,7 @@ async function deleteOriginals(transaction: Transaction, entryIds: string[]): Pr
 /**
  * Moves a saved entry to the project `projectId`, and returns its new id. An entry that the server
  * may have is brought up to date first. If that fails, its files are still uploading, or this phone
- * sends a change of it meanwhile, this rejects with `IncompleteEntryError`.
+ * sends a change of it while the files are copied, this rejects with `IncompleteEntryError`.
  */
 export async function moveEntry(
   dependencies: MoveDependencies,
@@ -127,8 +127,10 @@ export async function moveEntry(
 ): Promise<string> {
   const scope = { ...EMPTY_SCOPE, entryIds: [entryId] };
   await pullEntry(dependencies, entryId);
-  const { sentSequence } = await dependencies.store.read(selectPosition);
   await downloadFiles(dependencies, scope);
+  // A download can take minutes, in which any phone may change the entry.
+  await pullEntry(dependencies, entryId);
+  const { sentSequence } = await dependencies.store.read(selectPosition);
 
   async function selectCompleteScope(db: Database): Promise<ContentScope> {
     if ((await db.$count(entries, eq(entries.id, entryId))) === 0) {
