@@ -89,14 +89,16 @@ export async function selectBatch(
   return batch;
 }
 
-/** Returns the JSON of a `PushRequest`, with the stored JSON in its only array. */
+/** Returns the JSON of a `PushRequest`. */
 export function encodePushRequest(
   { epoch, mutations }: Batch,
   pushIds: Pick<PushRequest, 'pushId' | 'previousPushId'>,
 ): string {
-  const request: PushRequest = { ...pushIds, epoch: epoch ?? undefined, mutations: [] };
-  const [head, tail] = JSON.stringify(request).split('[]');
-  return `${head}[${mutations.map(({ json }) => json).join()}]${tail}`;
+  const fields = Object.entries({ epoch, ...pushIds }).flatMap(([name, id]) =>
+    id ? [`"${name}":${JSON.stringify(id)}`] : [],
+  );
+  fields.push(`"mutations":[${mutations.map(({ json }) => json).join()}]`);
+  return `{${fields.join()}}`;
 }
 
 /**
@@ -162,6 +164,7 @@ export async function storePushResponse(
 
   for (const [index, queued] of batch.mutations.entries()) {
     const result = results[index];
+    // Searching for the id checks the order of `results` without parsing `json`.
     if (!result || !queued.json.includes(result.id)) {
       throw new Error(
         `results[${index}] does not answer the mutation at sequence ${queued.sequence}`,
