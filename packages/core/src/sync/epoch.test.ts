@@ -8,7 +8,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { listRejections } from '.';
-import { createTestClip, createTestEntry } from '../../test/factories';
+import { createTestCrew } from '../../test/dayFactories';
+import { createTestClip, createTestEntry, createTestProject } from '../../test/factories';
 import {
   createPhonePair,
   getTitle,
@@ -17,7 +18,9 @@ import {
   syncInTurn,
 } from '../../test/syncFixtures';
 import { acknowledgedMutations } from '../database/schema';
+import { updateCrew } from '../daySheet';
 import { deleteEntry, updateEntryTitle } from '../entries';
+import { deleteProject } from '../projects';
 
 const server = useTestServer({ runsWorkers: false });
 
@@ -80,6 +83,30 @@ describe('after a restore from an older backup', () => {
 
     expect(await getTitle(phone, entryId)).toBe('Edited');
     expect(await listRejections(otherPhone.store)).toEqual([]);
+  });
+
+  it('stops resending an edit of a lost row once its project is deleted', async () => {
+    const { phone, otherPhone, projectId } = await createPhonePair(server);
+    const backup = await createBackup(server);
+    const crewId = await createTestCrew(otherPhone, { projectId, date: '2027-01-11' });
+    await syncInTurn(otherPhone, phone);
+    phone.setOffline(true);
+    await updateCrew(phone.store, crewId, { peopleCount: 4 });
+    await deleteProject(otherPhone.store, projectId);
+    await otherPhone.syncNow();
+    await restoreBackup(server, backup);
+    await signInAgain(otherPhone);
+    phone.setOffline(false);
+    await signInAgain(phone);
+    await createTestProject(otherPhone);
+    phone.requests.length = 0;
+
+    await syncInTurn(otherPhone, phone);
+
+    expect(phone.requests.map(({ path }) => path)).not.toContain('/sync/push');
+    expect(await listRejections(phone.store)).toMatchObject([
+      { reason: 'project_deleted', dates: ['2027-01-11'] },
+    ]);
   });
 
   it('keeps an entry deleted when the deleting phone never returns', async () => {

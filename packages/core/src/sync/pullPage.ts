@@ -1,9 +1,15 @@
 import { MUTATIONS, TABLE_NAMES, type PullResponse } from '@sitelog/protocol';
-import { and, asc, eq, isNull, sql } from 'drizzle-orm';
+import { and, asc, eq, isNull, notExists, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { inList } from '../database/inList';
-import { mediaFiles, outbox, rejectedMutations, uploads } from '../database/schema';
+import {
+  deferredTombstones,
+  mediaFiles,
+  outbox,
+  rejectedMutations,
+  uploads,
+} from '../database/schema';
 import type { Transaction } from '../database/store';
 import { queueKeptFiles } from '../media/keptProjects';
 import { writeRow } from './applyChange';
@@ -20,11 +26,23 @@ export function isLastPage(page: PullResponse): boolean {
   return page.cursor >= page.latestVersion;
 }
 
-export async function requeueRejections(
-  db: Database,
-  code: 'project_limit_exceeded' | 'row_missing',
-): Promise<void> {
-  await requeueMutations(db, rejectedMutations, eq(rejectedMutations.code, code));
+export async function requeueProjectsOverLimit(db: Database): Promise<void> {
+  const isOverLimit = eq(rejectedMutations.code, 'project_limit_exceeded');
+  await requeueMutations(db, rejectedMutations, isOverLimit);
+}
+
+/**
+ * After a restore, a missing row arrives when the phone that created it has replayed it. A row of a
+ * deleted project or entry never does, and its mutations stay rejected so that they can be moved.
+ */
+async function requeueMissingRows(db: Database): Promise<void> {
+  const { code, projectId, entryId } = rejectedMutations;
+  const deletedParents = db
+    .select()
+    .from(deferredTombstones)
+    .where(or(eq(deferredTombstones.id, projectId), eq(deferredTombstones.id, entryId)));
+  const canArrive = and(eq(code, 'row_missing'), notExists(deletedParents));
+  await requeueMutations(db, rejectedMutations, canArrive);
 }
 
 /** Puts rejected updates back on top of the pulled rows. A replay is older than what was pulled. */
@@ -88,9 +106,8 @@ export async function applyPage(
   });
 
   if (page.tombstones.some(({ table }) => table === 'projects')) {
-    await requeueRejections(db, 'project_limit_exceeded');
+    await requeueProjectsOverLimit(db);
   }
-  // After a restore, the missing row arrives when the phone that created it has replayed it.
-  if (isLastPage(page) && page.cursor > current.cursor) await requeueRejections(db, 'row_missing');
+  if (isLastPage(page) && page.cursor > current.cursor) await requeueMissingRows(db);
   return true;
 }

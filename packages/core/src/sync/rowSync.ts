@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import { rejectedMutations } from '../database/schema';
 import { resetEpoch } from './epoch';
 import { createPuller } from './puller';
-import { isOutboxEmpty, requeueRejections } from './pullPage';
+import { isOutboxEmpty, requeueProjectsOverLimit } from './pullPage';
 import { createPusher, type PusherDependencies } from './pusher';
 
 /** Returns whether the plan now allows a project that the server rejected. */
@@ -46,7 +46,7 @@ export function createRowSync(
       await exchangeChanges();
     }
     if (await store.read(isProjectLimitLifted)) {
-      await store.write(({ db }) => requeueRejections(db, 'project_limit_exceeded'));
+      await store.write(({ db }) => requeueProjectsOverLimit(db));
       await exchangeChanges();
     }
   };
