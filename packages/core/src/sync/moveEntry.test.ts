@@ -3,7 +3,7 @@ import { useTestServer } from '@sitelog/server/test/testServer';
 import { expect, it } from 'vitest';
 
 import { IncompleteEntryError, moveEntry, UploadingEntryError } from '.';
-import { createTestEntry, createTestProject } from '../../test/factories';
+import { createTestEntry, createTestPhoto, createTestProject } from '../../test/factories';
 import {
   createNetworkError,
   createPhonePair,
@@ -15,6 +15,7 @@ import {
 } from '../../test/syncFixtures';
 import { acknowledgedMutations, transcriptionJobs, transcripts } from '../database/schema';
 import { getEntry, updateEntryDetails } from '../entries';
+import { appendPhoto } from '../entries/entryPhotos';
 import { editTranscript } from '../transcription';
 import { applyChange } from './applyChange';
 
@@ -163,6 +164,22 @@ it('includes a change that this phone pushes during the download', async () => {
   await syncInTurn(otherPhone, phone);
 
   expect(await listEntryRows(phone)).toMatchObject([{ projectId: targetId, transcriptLang: 'pl' }]);
+});
+
+it('includes a photo that another phone adds during the download', async () => {
+  const { phone, otherPhone, projectId, entryId, move } = await setUpMove();
+  const photo = await createTestPhoto(phone);
+  otherPhone.interceptRequests(async ({ path }) => {
+    if (!path.startsWith('/media')) return;
+    otherPhone.interceptRequests(null);
+    const entry = { id: entryId, projectId };
+    await phone.store.write((transaction) => appendPhoto(transaction, entry, photo));
+    await phone.syncNow();
+  });
+
+  const newId = await move(otherPhone);
+
+  expect((await getEntry(otherPhone.store, newId)).photos).toHaveLength(1);
 });
 
 it('refuses the move when this phone pushes a change while the files are copied', async () => {

@@ -22,6 +22,8 @@ import { moveContent } from './moveContent';
 import type { SyncEngine } from './syncEngine';
 import { selectPosition } from './syncPosition';
 
+const MAX_DOWNLOAD_ROUND_COUNT = 3;
+
 /** This phone cannot be sure to have all of the entry, and a move would lose the rest. */
 export class IncompleteEntryError extends Error {
   override readonly name: string = 'IncompleteEntryError';
@@ -127,9 +129,13 @@ export async function moveEntry(
 ): Promise<string> {
   const scope = { ...EMPTY_SCOPE, entryIds: [entryId] };
   await pullEntry(dependencies, entryId);
-  await downloadFiles(dependencies, scope);
-  // A download can take minutes, in which any phone may change the entry.
-  await pullEntry(dependencies, entryId);
+  // A download can take minutes, in which any phone may change the entry or add a photo.
+  for (let roundIndex = 0; roundIndex < MAX_DOWNLOAD_ROUND_COUNT; roundIndex++) {
+    await downloadFiles(dependencies, scope);
+    await pullEntry(dependencies, entryId);
+    const { missingFileIds } = await dependencies.store.read((db) => selectContent(db, scope));
+    if (missingFileIds.length === 0) break;
+  }
   const { sentSequence } = await dependencies.store.read(selectPosition);
 
   async function selectCompleteScope(db: Database): Promise<ContentScope> {
