@@ -17,10 +17,11 @@ import {
   readMediaFile,
   syncInTurn,
 } from '../../test/syncFixtures';
+import { updateDraft } from '../capture/draft';
 import { acknowledgedMutations } from '../database/schema';
 import { updateCrew } from '../daySheet';
 import { deleteEntry, updateEntryTitle } from '../entries';
-import { deleteProject } from '../projects';
+import { deleteProject, updateProject } from '../projects';
 
 const server = useTestServer({ runsWorkers: false });
 
@@ -107,6 +108,25 @@ describe('after a restore from an older backup', () => {
     expect(await listRejections(phone.store)).toMatchObject([
       { reason: 'project_deleted', dates: ['2027-01-11'] },
     ]);
+  });
+
+  it('drops a replayed rename of a deleted project that only a draft keeps', async () => {
+    const { phone, otherPhone } = await createPhonePair(server);
+    const backup = await createBackup(server);
+    const projectId = await createTestProject(otherPhone);
+    await syncInTurn(otherPhone, phone);
+    await updateProject(phone.store, projectId, { name: 'Mill Lane' });
+    await phone.syncNow();
+    await deleteProject(otherPhone.store, projectId);
+    await otherPhone.syncNow();
+    await restoreBackup(server, backup);
+    await signInAgain(phone);
+    await phone.store.write((transaction) => updateDraft(transaction, projectId, () => ({})));
+
+    await signInAgain(otherPhone);
+    await phone.syncNow();
+
+    expect(await listRejections(phone.store)).toMatchObject([{ hasDraft: true, remedies: [] }]);
   });
 
   it('keeps an entry deleted when the deleting phone never returns', async () => {

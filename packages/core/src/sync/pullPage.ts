@@ -1,5 +1,5 @@
 import { MUTATIONS, TABLE_NAMES, type PullResponse } from '@sitelog/protocol';
-import { and, asc, eq, isNull, notExists, or, sql } from 'drizzle-orm';
+import { and, asc, eq, exists, isNull, not, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { inList } from '../database/inList';
@@ -13,7 +13,7 @@ import {
 import type { Transaction } from '../database/store';
 import { queueKeptFiles } from '../media/keptProjects';
 import { writeRow } from './applyChange';
-import { requeueMutations } from './mutationLog';
+import { isUnsyncedContent, requeueMutations } from './mutationLog';
 import { selectPosition, updatePosition, type SyncPosition } from './syncPosition';
 import { applyTombstones } from './tombstones';
 import { upsertRows } from './upsertRows';
@@ -33,7 +33,7 @@ export async function requeueProjectsOverLimit(db: Database): Promise<void> {
 
 /**
  * After a restore, a missing row arrives when the phone that created it has replayed it. A row of a
- * deleted project or entry never does, and its mutations stay rejected so that they can be moved.
+ * deleted project or entry never does, and its unsynced content stays rejected, to be moved.
  */
 async function requeueMissingRows(db: Database): Promise<void> {
   const { code, projectId, entryId } = rejectedMutations;
@@ -41,8 +41,14 @@ async function requeueMissingRows(db: Database): Promise<void> {
     .select()
     .from(deferredTombstones)
     .where(or(eq(deferredTombstones.id, projectId), eq(deferredTombstones.id, entryId)));
-  const canArrive = and(eq(code, 'row_missing'), notExists(deletedParents));
-  await requeueMutations(db, rejectedMutations, canArrive);
+  const isMissing = eq(code, 'row_missing');
+  const orphans = await db
+    .select()
+    .from(rejectedMutations)
+    .where(and(isMissing, exists(deletedParents)));
+  const keptSequences = orphans.filter(isUnsyncedContent).map((orphan) => orphan.sequence);
+  const isKept = inList(rejectedMutations.sequence, keptSequences);
+  await requeueMutations(db, rejectedMutations, and(isMissing, not(isKept)));
 }
 
 /** Puts rejected updates back on top of the pulled rows. A replay is older than what was pulled. */
